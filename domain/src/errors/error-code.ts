@@ -1,0 +1,3 @@
+import type { Wording } from "../language";
+
+export type ErrorCodes = Record<string, Wording & { status: number }>;
