@@ -1,0 +1,69 @@
+// Values as people type them. Forms and the API both parse with these; each message is an error code.
+import { z } from "zod";
+
+import { parseDay } from "./dates";
+import type { ErrorCode } from "./errors";
+import { MAX_AMOUNT_YEN, MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MIN_REASON_LENGTH } from "./limits";
+import { parseYen } from "./money";
+import { parseRegNo } from "./registration-number";
+
+/** Counts characters, so 𠮷 is one. */
+export const lengthOf = (text: string): number => [...text.trim()].length;
+
+// PostgreSQL can store neither a NUL nor half of a surrogate pair.
+const storable = (text: string) =>
+  [...text].filter((character) => character !== "\0" && !/^[\ud800-\udfff]$/.test(character)).join("");
+
+function readWith<T>(parse: (typed: string) => T | null, code: ErrorCode) {
+  return (typed: string | number, context: z.RefinementCtx) => {
+    const text = String(typed).trim();
+    const value = parse(text);
+    if (value !== null) return value;
+    context.addIssue({ code: "custom", message: text === "" ? "required" : code });
+    return z.NEVER;
+  };
+}
+
+export const textInput = (maxLength: number) =>
+  z
+    .string("required")
+    .overwrite(storable)
+    .trim()
+    .refine((text) => lengthOf(text) <= maxLength, "too_long");
+
+export const nameInput = textInput(MAX_NAME_LENGTH).min(1, "required");
+
+export const noteInput = textInput(MAX_NOTE_LENGTH);
+
+export const reasonInput = noteInput.refine((text) => lengthOf(text) >= MIN_REASON_LENGTH, "reason_too_short");
+
+export const emailInput = z
+  .string("required")
+  .normalize("NFKC")
+  .trim()
+  .toLowerCase()
+  .min(1, "required")
+  .pipe(z.email("email_invalid").max(254, "too_long"));
+
+export const isClaimableAmount = (amount: number): boolean => amount > 0 && amount <= MAX_AMOUNT_YEN;
+
+const parseSignedYen = (typed: string) => (/^-\d+$/.test(typed) ? Number(typed) : parseYen(typed));
+
+export const yenInput = z
+  .union([z.number(), z.string()], "required")
+  .transform(readWith(parseSignedYen, "amount_invalid"))
+  .refine(isClaimableAmount, "amount_out_of_range");
+
+export const dayInput = z.string("required").transform(readWith(parseDay, "date_invalid"));
+
+export const regNoInput = z.string("required").transform(readWith(parseRegNo, "reg_no_invalid"));
+
+/** An optional field: an empty box means "none". */
+export const orBlank = <Schema extends z.ZodType<unknown, string | number>>(schema: Schema) =>
+  z
+    .union([z.string(), z.number()])
+    .nullable()
+    .transform((typed): z.input<Schema> | null => (String(typed ?? "").trim() ? (typed as z.input<Schema>) : null))
+    .pipe(schema.nullable());
+
+export const idSchema = z.uuid("required").toLowerCase();

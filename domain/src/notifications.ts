@@ -1,0 +1,19 @@
+import type { Wording } from "./language";
+
+/** Headlines name no person and no amount, so they are safe on a lock screen. */
+export const NOTIFICATION_HEADLINES = {
+  claim_waiting: { ja: "承認待ちの申請があります", en: "A claim is waiting for your approval" },
+  claim_ready: {
+    ja: "領収書が確定し、最終承認できるようになりました",
+    en: "A claim's receipts are confirmed, so you can approve it",
+  },
+  claim_approved: { ja: "申請が承認されました", en: "Your claim was approved" },
+  claim_rejected: { ja: "申請が差し戻されました", en: "Your claim was returned" },
+  receipt_differs: { ja: "確定した領収書の内容が申請と異なります", en: "A confirmed receipt differs from its claim" },
+  receipt_returned: { ja: "領収書の撮り直しが必要です", en: "A receipt needs a new photo" },
+  correction_confirmed: { ja: "領収書の修正が反映されました", en: "Your correction was made" },
+  correction_declined: { ja: "領収書の修正依頼は見送られました", en: "Your correction request was declined" },
+} as const satisfies Record<string, Wording>;
+
+export type NotificationKind = keyof typeof NOTIFICATION_HEADLINES;
+export const NOTIFICATION_KINDS = Object.keys(NOTIFICATION_HEADLINES) as [NotificationKind, ...NotificationKind[]];
