@@ -59,11 +59,11 @@ export const dayInput = z.string("required").transform(readWith(parseDay, "date_
 export const regNoInput = z.string("required").transform(readWith(parseRegNo, "reg_no_invalid"));
 
 /** An optional field: an empty box means "none". */
-export const orBlank = <Schema extends z.ZodType<unknown, string | number>>(schema: Schema) =>
+export const orBlank = <Value>(schema: z.ZodType<Value, string>) =>
   z
-    .union([z.string(), z.number()])
+    .string()
     .nullable()
-    .transform((typed): z.input<Schema> | null => (String(typed ?? "").trim() ? (typed as z.input<Schema>) : null))
+    .transform((typed) => (typed?.trim() ? typed : null))
     .pipe(schema.nullable());
 
 export const idSchema = z.uuid("required").toLowerCase();

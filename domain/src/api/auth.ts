@@ -1,0 +1,51 @@
+import { z } from "zod";
+
+import { emailInput } from "../inputs";
+import { endpoint } from "./endpoint";
+import { meSchema } from "./me";
+
+export const codeInput = z
+  .string("required")
+  .normalize("NFKC")
+  .overwrite((typed) => typed.replace(/[\s-]/g, ""))
+  .regex(/^\d{6}$/, "code_invalid");
+
+/** `refreshToken` is left out when the session lives in the HttpOnly cookie. */
+export const sessionSchema = z.object({ accessToken: z.string(), refreshToken: z.string().optional(), user: meSchema });
+export type Session = z.infer<typeof sessionSchema>;
+
+const refreshTokenBody = z.object({ refreshToken: z.string().max(2000).optional() });
+
+export const authApi = {
+  start: endpoint({
+    method: "POST",
+    path: "/auth/start",
+    summary: "Mail a sign-in code. An unknown address gets the same reply.",
+    access: "public",
+    body: z.object({ email: emailInput }),
+    reply: z.object({ expiresInMinutes: z.int() }),
+  }),
+  verify: endpoint({
+    method: "POST",
+    path: "/auth/verify",
+    summary: "Trade a code for tokens. With `cookie`, the refresh token goes into an HttpOnly cookie.",
+    access: "public",
+    body: z.object({ email: emailInput, code: codeInput, cookie: z.boolean().optional() }),
+    reply: sessionSchema,
+  }),
+  refresh: endpoint({
+    method: "POST",
+    path: "/auth/refresh",
+    summary: "Trade a refresh token, from the body or else the cookie, for new tokens",
+    access: "public",
+    body: refreshTokenBody,
+    reply: sessionSchema,
+  }),
+  signOut: endpoint({
+    method: "POST",
+    path: "/auth/sign-out",
+    summary: "End the session of a refresh token, from the body or else the cookie",
+    access: "public",
+    body: refreshTokenBody,
+  }),
+};
