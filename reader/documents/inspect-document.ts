@@ -1,0 +1,32 @@
+import { Refusal } from "@expense/domain/errors";
+import { MAX_FILE_BYTES, MAX_IMAGE_PIXELS, MAX_PDF_PAGES } from "@expense/domain/limits";
+import sharp from "sharp";
+
+import { refusingDamage } from "./damage";
+import { mediaTypeOf, type MediaType } from "./media-type";
+import { openPdf } from "./pdf";
+
+export type DocumentFacts = { mediaType: MediaType; pageCount: number };
+
+/** Says what a file is, or refuses it. It reads headers only, so a refusal is quick. */
+export async function inspectDocument(bytes: Uint8Array): Promise<DocumentFacts> {
+  if (bytes.length === 0) throw new Refusal("file_empty");
+  if (bytes.length > MAX_FILE_BYTES) throw new Refusal("file_too_large");
+  const mediaType = await mediaTypeOf(bytes);
+  if (mediaType === "application/pdf") return { mediaType, pageCount: await countPdfPages(bytes) };
+
+  // libheif's default limits turn away the tiled photos that iPhones take.
+  const header = sharp(bytes, { limitInputPixels: false, unlimited: mediaType === "image/heic" });
+  const { width, height } = await refusingDamage(() => header.metadata());
+  if (width * height > MAX_IMAGE_PIXELS) throw new Refusal("image_too_large");
+  return { mediaType, pageCount: 1 };
+}
+
+async function countPdfPages(bytes: Uint8Array) {
+  const pdf = await openPdf(bytes);
+  const { numPages } = pdf;
+  await pdf.destroy();
+  if (numPages === 0) throw new Refusal("file_damaged");
+  if (numPages > MAX_PDF_PAGES) throw new Refusal("pdf_too_many_pages");
+  return numPages;
+}
