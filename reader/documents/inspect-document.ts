@@ -14,6 +14,7 @@ export async function inspectDocument(bytes: Uint8Array): Promise<DocumentFacts>
   if (bytes.length > MAX_FILE_BYTES) throw new Refusal("file_too_large");
   const mediaType = await mediaTypeOf(bytes);
   if (mediaType === "application/pdf") return { mediaType, pageCount: await countPdfPages(bytes) };
+  if (mediaType === "image/heic" && endsInsideABox(bytes)) throw new Refusal("file_damaged");
 
   // libheif's default limits turn away the tiled photos that iPhones take.
   const header = sharp(bytes, { limitInputPixels: false, unlimited: mediaType === "image/heic" });
@@ -29,4 +30,19 @@ async function countPdfPages(bytes: Uint8Array) {
   if (numPages === 0) throw new Refusal("file_damaged");
   if (numPages > MAX_PDF_PAGES) throw new Refusal("pdf_too_many_pages");
   return numPages;
+}
+
+/** A HEIC file is a row of boxes that state their lengths. Its decoder shows missing tiles as blank, without an error. */
+function endsInsideABox(bytes: Uint8Array) {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  for (let at = 0; at + 16 <= bytes.length;) {
+    const stated = view.getUint32(at);
+    const length = stated === 1 ? Number(view.getBigUint64(at + 8)) : stated;
+    // Some phones append data of their own after the pixels, which is not a box.
+    const isBox = /^\w{4}$/.test(String.fromCharCode(...bytes.subarray(at + 4, at + 8)));
+    if (length === 0 || !isBox) return false;
+    at += length;
+    if (at > bytes.length) return true;
+  }
+  return false;
 }
