@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { CARD_ERRORS } from "./errors/cards";
 import { CLAIM_ERRORS } from "./errors/claims";
 import { FIELD_ERRORS } from "./errors/fields";
 import { GENERAL_ERRORS } from "./errors/general";
@@ -12,6 +13,7 @@ export const ERRORS = {
   ...FIELD_ERRORS,
   ...RECEIPT_ERRORS,
   ...CLAIM_ERRORS,
+  ...CARD_ERRORS,
 };
 export type ErrorCode = keyof typeof ERRORS;
 

@@ -1,0 +1,49 @@
+import { Refusal } from "@expense/domain/errors";
+import { CsvError, parse } from "csv-parse/sync";
+import Encoding from "encoding-japanese";
+
+export type Row = { line: number; cells: string[] };
+
+export function decodeStatement(bytes: Uint8Array): string {
+  const text = Encoding.convert(bytes, { to: "UNICODE", from: "AUTO", type: "string" });
+  if (text.includes("\0") || text.startsWith("%PDF")) throw new Refusal("statement_not_csv");
+  return text;
+}
+
+/** One spelling for text, whatever the width and spacing: JIS and Windows even differ on which dash and tilde they mean. */
+export const tidy = (text: string): string =>
+  text
+    .normalize("NFKC")
+    .replace(/[\u200b-\u200d\ufeff]/g, "")
+    .replace(/[\s\p{Cc}]+/gu, " ")
+    .replaceAll("−", "-")
+    .replaceAll("〜", "~")
+    .trim();
+
+/** Every row, blank ones too, or only the first `limit`. */
+export function splitRows(text: string, delimiter: string, limit?: number): Row[] {
+  let next = 1;
+  return parseRecords(text, delimiter, limit).map((record) => {
+    const line = next;
+    next += record.join().split(/\r\n|\r|\n/).length;
+    return { line, cells: record.map(tidy) };
+  });
+}
+
+function parseRecords(text: string, delimiter: string, limit?: number) {
+  try {
+    return parse(text, {
+      delimiter,
+      record_delimiter: ["\r\n", "\n", "\r"],
+      bom: true,
+      ltrim: true,
+      relax_quotes: true,
+      relax_column_count: true,
+      to: limit,
+      // The opening rows are also tried with delimiters that are not the file's.
+      skip_records_with_error: limit !== undefined,
+    });
+  } catch (error) {
+    throw error instanceof CsvError ? new Refusal("statement_quote_unclosed") : error;
+  }
+}
