@@ -140,9 +140,12 @@ describe("a plain file", () => {
     expect(read(withDates(...dates)).lines.map(({ date }) => date)).toEqual(["2026-12-04", "2026-12-25"]);
   });
 
-  test.each(["-1,200", "▲1,200", "(1200)", "−１２００円", "-¥1,200", "\\-1200"])("reads %s as a refund", (amount) => {
-    expect(read(`日付,内容,金額\n2026/12/1,返品,"${amount}"`).lines[0].amountYen).toBe(-1200);
-  });
+  test.each(["-1,200", "▲1,200", "(1200)", "1,200-", "−１２００円", "-¥1,200", "\\-1200"])(
+    "reads %s as a refund",
+    (amount) => {
+      expect(read(`日付,内容,金額\n2026/12/1,返品,"${amount}"`).lines[0].amountYen).toBe(-1200);
+    },
+  );
 
   test("names each row that it cannot read, and keeps the rest", () => {
     const rows = [

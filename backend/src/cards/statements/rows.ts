@@ -5,8 +5,9 @@ import Encoding from "encoding-japanese";
 export type Row = { line: number; cells: string[] };
 
 export function decodeStatement(bytes: Uint8Array): string {
-  const text = Encoding.convert(bytes, { to: "UNICODE", from: "AUTO", type: "string" });
-  if (text.includes("\0") || text.startsWith("%PDF")) throw new Refusal("statement_not_csv");
+  const from = Encoding.detect(bytes, ["UTF16", "UTF8", "SJIS"]);
+  const text = from && Encoding.convert(bytes, { to: "UNICODE", from, type: "string" });
+  if (text === false || text.includes("\0") || text.startsWith("%PDF")) throw new Refusal("statement_not_csv");
   return text;
 }
 
@@ -14,7 +15,7 @@ export function decodeStatement(bytes: Uint8Array): string {
 export const tidy = (text: string): string =>
   text
     .normalize("NFKC")
-    .replace(/[\u200b-\u200d\ufeff]/g, "")
+    .replace(/[\u200b\ufeff]/g, "")
     .replace(/[\s\p{Cc}]+/gu, " ")
     .replaceAll("−", "-")
     .replaceAll("〜", "~")
