@@ -1,5 +1,6 @@
 import { dayParts, endOfMonth, startOfMonth, type Day } from "./dates";
 import type { Language } from "./language";
+import type { ReceiptStatus } from "./receipts";
 
 export const CLAIM_STATUSES = ["draft", "submitted", "approved", "rejected", "exported"] as const;
 export type ClaimStatus = (typeof CLAIM_STATUSES)[number];
@@ -29,6 +30,14 @@ export function claimAfter({ status, step }: ClaimPosition, move: ClaimMove, ste
       return status === "approved" ? { status: "exported", step } : null;
   }
 }
+
+/** Nothing is paid on a machine's reading: the last step waits until an operator has confirmed every receipt. */
+export const waitsForOperator = (
+  claim: ClaimPosition & { approverIds: readonly string[] },
+  receipts: readonly { status: ReceiptStatus }[],
+): boolean =>
+  claimAfter(claim, "approve", claim.approverIds.length)?.status === "approved" &&
+  receipts.some(({ status }) => status !== "digitized");
 
 const MONTH_NAMES = ["Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec"];
 

@@ -1,0 +1,64 @@
+import { tokyoDay, type Day } from "@expense/domain/dates";
+import { Refusal } from "@expense/domain/errors";
+
+import type { Employee } from "../actor";
+import type { Context } from "../context";
+import type { Database } from "../database/connection";
+import type { JobKind } from "../jobs/queue";
+import { findUser } from "../users/repository";
+import { extendChain, type AuditEvent } from "./chain";
+import { appendToChain, lockChainHead } from "./repository";
+
+/** One transaction on one company's data. */
+export type Change = {
+  context: Context;
+  tx: Database;
+  companyId: string;
+  /** Null for the system. */
+  actorId: string | null;
+  at: string;
+  today: Day;
+  audit: (event: AuditEvent) => void;
+  enqueue: <Payload extends object>(kind: JobKind<Payload>, payload: NoInfer<Payload>) => Promise<void>;
+};
+
+/**
+ * Runs `work` holding the company's lock, and appends its audit entries in the same transaction.
+ * A hash chain needs its writers in single file anyway, and the same lock settles every race within a company:
+ * what `work` reads through `tx` stays true until it commits. Keep slow work, such as files, outside.
+ */
+export async function changeCompany<Result>(
+  context: Context,
+  { companyId, actorId }: Pick<Change, "companyId" | "actorId">,
+  work: (change: Change) => Promise<Result>,
+): Promise<Result> {
+  const queued = new Set<JobKind>();
+  const result = await context.db.transaction(async (tx) => {
+    const head = await lockChainHead(tx, companyId);
+    // The actor may have lost access while waiting for the lock.
+    if (actorId && !(await findUser(tx, actorId))?.active) throw new Refusal("unauthenticated");
+
+    const at = context.now().toISOString();
+    const events: AuditEvent[] = [];
+    const outcome = await work({
+      context,
+      tx,
+      companyId,
+      actorId,
+      at,
+      today: tokyoDay(at),
+      audit: (event) => events.push(event),
+      enqueue(kind, payload) {
+        queued.add(kind);
+        return context.jobs.send(tx, kind, payload);
+      },
+    });
+    if (events.length > 0) await appendToChain(tx, extendChain(head, events, { actorId, at }));
+    return outcome;
+  });
+  queued.forEach(context.jobs.wake);
+  return result;
+}
+
+export const changeAs = <Result>(context: Context, actor: Employee, work: (change: Change) => Promise<Result>) =>
+  changeCompany(context, { companyId: actor.companyId, actorId: actor.id }, work);

@@ -1,0 +1,63 @@
+import { LANGUAGES } from "@expense/domain/language";
+import { ROLES } from "@expense/domain/roles";
+import { sql } from "drizzle-orm";
+import { boolean, check, index, integer, pgTable, text, uuid, type AnyPgColumn } from "drizzle-orm/pg-core";
+
+import { instant, primaryId } from "../columns";
+
+export const companies = pgTable("companies", {
+  id: primaryId(),
+  name: text().notNull(),
+  invoiceRegNo: text(),
+  retentionYears: integer().notNull().default(10),
+  fiscalYearEndMonth: integer().notNull().default(3),
+  mailbox: text().notNull().default(""),
+  defaultApproverId: uuid().references((): AnyPgColumn => users.id),
+  secondApproverId: uuid().references((): AnyPgColumn => users.id),
+  createdAt: instant().notNull(),
+});
+
+export const companyId = () =>
+  uuid()
+    .notNull()
+    .references(() => companies.id);
+
+export const users = pgTable(
+  "users",
+  {
+    id: primaryId(),
+    companyId: uuid().references(() => companies.id),
+    /** The user handle that passkeys hold. */
+    authSubject: uuid().defaultRandom(),
+    displayName: text().notNull(),
+    email: text().unique(),
+    role: text({ enum: ROLES }).notNull(),
+    approverId: uuid().references((): AnyPgColumn => users.id),
+    active: boolean().notNull().default(true),
+    language: text({ enum: LANGUAGES }).notNull().default("ja"),
+    createdAt: instant().notNull(),
+  },
+  (user) => [
+    index().on(user.companyId, user.role),
+    check("only_operators_lack_a_company", sql`(${user.role} = 'operator') = (${user.companyId} is null)`),
+  ],
+);
+export type UserRow = typeof users.$inferSelect;
+
+export const userId = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id);
+
+export const categories = pgTable(
+  "categories",
+  {
+    id: primaryId(),
+    companyId: companyId(),
+    name: text().notNull(),
+    accountCode: text().notNull(),
+    taxRate: integer().notNull(),
+    active: boolean().notNull().default(true),
+  },
+  (category) => [index().on(category.companyId)],
+);

@@ -1,0 +1,37 @@
+import { authJobs } from "./auth/codes";
+import { authRoutes } from "./auth/routes";
+import { claimRoutes } from "./claims/routes";
+import { companyRoutes } from "./companies/routes";
+import { homeRoutes } from "./home/routes";
+import { healthRoutes } from "./http/health";
+import type { Route } from "./http/route";
+import { itemRoutes } from "./items/routes";
+import type { JobHandler } from "./jobs/handler";
+import { mailJobs } from "./mail/outbox";
+import { notificationRoutes } from "./notifications/routes";
+import { operatorRoutes } from "./operator/routes";
+import { discardJobs } from "./receipts/discard";
+import { readingJobs } from "./receipts/reading";
+import { receiptRoutes } from "./receipts/routes";
+import { userRoutes } from "./users/routes";
+
+export const ROUTES: Route[] = [
+  ...healthRoutes,
+  ...authRoutes,
+  ...userRoutes,
+  ...companyRoutes,
+  ...homeRoutes,
+  ...receiptRoutes,
+  ...operatorRoutes,
+  ...itemRoutes,
+  ...claimRoutes,
+  ...notificationRoutes,
+];
+
+export const JOBS: JobHandler[] = [
+  // One feature a line.
+  ...authJobs,
+  ...mailJobs,
+  ...readingJobs,
+  ...discardJobs,
+];

@@ -1,0 +1,78 @@
+import type { ItemDetails } from "@expense/domain/api/item-details";
+import { isEditable } from "@expense/domain/claims";
+import type { Day } from "@expense/domain/dates";
+import { Refusal } from "@expense/domain/errors";
+import { exceedsReceipt } from "@expense/domain/items";
+import { bestValues } from "@expense/domain/receipts";
+
+import type { Employee } from "../actor";
+import type { Change } from "../audit/change";
+import { retotalClaim } from "../claims/save";
+import { foundIf } from "../claims/visibility";
+import { findCategory } from "../companies/repository";
+import type { ReceiptRow } from "../database/schema/receipts";
+import { ownReceipt } from "../receipts/access";
+import { receiptRows } from "../receipts/repository";
+import { findItem, itemRows } from "./repository";
+
+type ItemInput = Partial<ItemDetails & { date: Day; amountYen: number }>;
+
+export function refuseFutureDate(change: Change, date: Day | null | undefined) {
+  if (date && date > change.today) throw Refusal.ofField("date", "date_in_future");
+}
+
+async function checkCategory(change: Change, categoryId: string | null | undefined) {
+  if (categoryId && !(await findCategory(change.tx, change, categoryId))?.active) {
+    throw Refusal.ofField("categoryId", "category_unavailable");
+  }
+}
+
+/** A date or amount that equals the receipt's keeps following it; any other is the owner's own. */
+function ownValues(change: Change, { date, amountYen }: ItemInput, receipt: ReceiptRow | null) {
+  refuseFutureDate(change, date);
+  if (exceedsReceipt(amountYen ?? null, receipt?.amountYen ?? null)) throw Refusal.ofField("amountYen", "amount_over_receipt");
+  const best = receipt && bestValues(receipt);
+  return {
+    ...(date !== undefined && { date, dateEdited: date !== best?.date }),
+    ...(amountYen !== undefined && { amountYen, amountEdited: amountYen !== best?.amountYen }),
+  };
+}
+
+export async function createItem(change: Change, owner: Employee, input: ItemInput & { receiptId?: string | null }) {
+  const loaded = input.receiptId ? await ownReceipt(change.tx, owner, input.receiptId) : null;
+  if (loaded?.item) throw Refusal.ofField("receiptId", "receipt_in_use");
+  const missing = loaded ? [] : (["date", "amountYen"] as const).filter((field) => input[field] === undefined);
+  if (missing.length > 0) throw new Refusal("invalid_request", missing.map((path) => ({ path, code: "required" })));
+  await checkCategory(change, input.categoryId);
+
+  const receipt = loaded?.receipt ?? null;
+  const best = receipt && bestValues(receipt);
+  return itemRows.insert(change, {
+    ...input,
+    date: best?.date,
+    amountYen: best?.amountYen,
+    ...ownValues(change, input, receipt),
+    ownerId: owner.id,
+    createdAt: change.at,
+  });
+}
+
+async function editableItem(change: Change, owner: Employee, id: string) {
+  const loaded = foundIf(await findItem(change.tx, change, id), ({ item }) => item.ownerId === owner.id);
+  if (loaded.claim && !isEditable(loaded.claim.status)) throw new Refusal("claim_frozen");
+  return loaded;
+}
+
+export async function updateItem(change: Change, owner: Employee, id: string, input: ItemInput) {
+  const { item, claim, receipt } = await editableItem(change, owner, id);
+  if (input.categoryId !== item.categoryId) await checkCategory(change, input.categoryId);
+  await itemRows.update(change, item, "edited", { ...input, ...ownValues(change, input, receipt) });
+  if (claim) await retotalClaim(change, claim);
+}
+
+export async function removeItem(change: Change, owner: Employee, id: string) {
+  const { item, claim, receipt } = await editableItem(change, owner, id);
+  await itemRows.remove(change, [item], "deleted");
+  if (receipt) await receiptRows.update(change, receipt, "unclaimed", { claimId: null });
+  if (claim) await retotalClaim(change, claim);
+}

@@ -1,0 +1,34 @@
+import type { Unclaimed } from "@expense/domain/api/items";
+import { MAX_CLAIM_ITEMS } from "@expense/domain/limits";
+import { bestValues } from "@expense/domain/receipts";
+
+import type { Database } from "../database/connection";
+import type { ItemRow } from "../database/schema/claims";
+import type { ReceiptRow } from "../database/schema/receipts";
+import type { Owner } from "../database/scope";
+import { listUnclaimedReceipts, listUnclaimedWithoutReceipt } from "./repository";
+
+function unclaimedView({ item, receipt }: { item: ItemRow | null; receipt: ReceiptRow | null }): Unclaimed {
+  const best = receipt && bestValues(receipt);
+  return {
+    itemId: item?.id ?? null,
+    receiptId: receipt?.id ?? null,
+    date: (item ?? best)?.date ?? null,
+    amountYen: (item ?? best)?.amountYen ?? null,
+    payee: best?.payee ?? null,
+    purpose: item?.purpose ?? "",
+    categoryId: item?.categoryId ?? null,
+    provisional: receipt !== null && receipt.status !== "digitized",
+  };
+}
+
+const UNDATED_LAST = "9999";
+
+export async function listUnclaimed(db: Database, owner: Owner): Promise<Unclaimed[]> {
+  const withReceipt = await listUnclaimedReceipts(db, owner);
+  const without = (await listUnclaimedWithoutReceipt(db, owner)).map((item) => ({ item, receipt: null }));
+  return [...withReceipt, ...without]
+    .map(unclaimedView)
+    .sort((a, b) => (a.date ?? UNDATED_LAST).localeCompare(b.date ?? UNDATED_LAST))
+    .slice(0, MAX_CLAIM_ITEMS);
+}

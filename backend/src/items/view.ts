@@ -1,0 +1,46 @@
+import type { Item } from "@expense/domain/api/items";
+import { isEditable } from "@expense/domain/claims";
+import type { Day } from "@expense/domain/dates";
+import { found } from "@expense/domain/errors";
+import { itemProblems, itemTaxLines, itemWarnings } from "@expense/domain/items";
+import { mainRate } from "@expense/domain/tax";
+
+import type { Employee } from "../actor";
+import { foundIf, maySee } from "../claims/visibility";
+import type { Database } from "../database/connection";
+import type { Scope } from "../database/scope";
+import { findReceipts } from "../receipts/repository";
+import { receiptView } from "../receipts/view";
+import { findItem, type LoadedItem } from "./repository";
+
+export const problemsOf = ({ item, category, receipt }: LoadedItem, today: Day) => itemProblems({ ...item, category, receipt }, today);
+
+export const currentTaxLines = ({ item, category, receipt }: LoadedItem) =>
+  itemTaxLines(item.amountYen, receipt?.taxLines ?? [], category?.taxRate ?? null);
+
+function itemView(loaded: LoadedItem, receipt: Item["receipt"], today: Day): Item {
+  const { item, claim, category } = loaded;
+  const frozen = claim !== null && !isEditable(claim.status);
+  const taxLines = frozen ? item.taxLines : currentTaxLines(loaded);
+  return {
+    ...item,
+    claimStatus: claim?.status ?? null,
+    categoryName: frozen ? item.accountName : (category?.name ?? null),
+    taxLines,
+    taxRate: mainRate(taxLines),
+    problems: frozen ? [] : problemsOf(loaded, today),
+    warnings: itemWarnings({ ...item, receipt }, claim && { from: claim.periodFrom, to: claim.periodTo }),
+    receipt,
+  };
+}
+
+export async function itemViews(db: Database, scope: Scope, items: LoadedItem[], today: Day): Promise<Item[]> {
+  const loaded = await findReceipts(db, scope, items.flatMap(({ item }) => item.receiptId ?? []));
+  const receipts = new Map<string | null, Item["receipt"]>(loaded.map((one) => [one.receipt.id, receiptView(one)]));
+  return items.map((one) => itemView(one, receipts.get(one.item.receiptId) ?? null, today));
+}
+
+export async function showItem(db: Database, actor: Employee, id: string, today: Day): Promise<Item> {
+  const loaded = foundIf(await findItem(db, actor, id), ({ item, claim }) => maySee(actor, item.ownerId, claim));
+  return found((await itemViews(db, actor, [loaded], today))[0]);
+}

@@ -1,0 +1,9 @@
+import { notificationsApi } from "@expense/domain/api/notifications";
+
+import { route } from "../http/route";
+import { listNotifications, markRead } from "./repository";
+
+export const notificationRoutes = [
+  route(notificationsApi.list, ({ db }, { actor, query }) => listNotifications(db, actor, query)),
+  route(notificationsApi.markRead, ({ db, now }, { actor, body }) => markRead(db, actor, body.ids, now().toISOString())),
+];

@@ -1,0 +1,53 @@
+import { LEASE_MINUTES, type DeskReceipt } from "@expense/domain/api/operator";
+import { Refusal } from "@expense/domain/errors";
+import dayjs from "dayjs";
+
+import type { Operator } from "../actor";
+import { changeCompany, type Change } from "../audit/change";
+import { getCompany } from "../companies/repository";
+import type { Context } from "../context";
+import type { ReceiptRow } from "../database/schema/receipts";
+import { visibleReceipt } from "../receipts/access";
+import { receiptView } from "../receipts/view";
+import { leaseOldest, leaseOne, type Lease } from "./repository";
+
+const leaseFor = ({ now }: Context, operator: Operator): Lease => ({
+  operatorId: operator.id,
+  now: now().toISOString(),
+  until: dayjs(now()).add(LEASE_MINUTES, "minute").toISOString(),
+});
+
+export async function showOnDesk({ db }: Context, operator: Operator, id: string): Promise<DeskReceipt> {
+  const loaded = await visibleReceipt(db, operator, id);
+  const { receipt, item } = loaded;
+  return {
+    ...receiptView(loaded),
+    companyName: (await getCompany(db, receipt)).name,
+    claimed: item && { date: item.date, amountYen: item.amountYen },
+    queuedAt: receipt.queuedAt,
+    leasedUntil: receipt.leasedUntil,
+  };
+}
+
+export async function leaseNext(context: Context, operator: Operator, except: string[]) {
+  const leased = await leaseOldest(context.db, leaseFor(context, operator), except);
+  return leased ? showOnDesk(context, operator, leased.id) : null;
+}
+
+export async function renewLease(context: Context, operator: Operator, id: string) {
+  const renewed = await leaseOne(context.db, leaseFor(context, operator), id);
+  const receipt = await showOnDesk(context, operator, id);
+  if (!renewed) throw new Refusal(receipt.leasedUntil ? "receipt_leased" : "receipt_not_waiting");
+  return receipt;
+}
+
+/** Runs an operator's work on a receipt inside its company's transaction, unless a colleague holds it. */
+export async function changeOnDesk(context: Context, operator: Operator, id: string, work: (change: Change, receipt: ReceiptRow) => Promise<void>) {
+  const { companyId } = (await visibleReceipt(context.db, operator, id)).receipt;
+  await changeCompany(context, { companyId, actorId: operator.id }, async (change) => {
+    const { receipt } = await visibleReceipt(change.tx, operator, id);
+    if (receipt.leasedBy !== operator.id && receipt.leasedUntil && receipt.leasedUntil > change.at) throw new Refusal("receipt_leased");
+    await work(change, receipt);
+  });
+  return showOnDesk(context, operator, id);
+}

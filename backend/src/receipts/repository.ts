@@ -1,0 +1,100 @@
+import type { PageQuery } from "@expense/domain/api/endpoint";
+import type { Receipt, ReceiptFilter } from "@expense/domain/api/receipts";
+import { and, desc, eq, inArray, isNotNull, sql, type SQL } from "drizzle-orm";
+
+import { auditedTable } from "../audit/audited-table";
+import type { Database } from "../database/connection";
+import { paged } from "../database/paging";
+import { firstRow } from "../database/rows";
+import { claims, items } from "../database/schema/claims";
+import { RECEIPT_SETS, receiptImages, receipts, type ImageRow } from "../database/schema/receipts";
+import { ownedBy, within, type Owner, type Scope } from "../database/scope";
+
+export const receiptRows = auditedTable("receipt", receipts, {
+  ownerOf: ({ ownerId }) => ownerId,
+  unrecorded: ["proposal", "accepted", "listedOn", "bestAmountYen", "payeeKey", "queuedAt", "leasedBy", "leasedUntil"],
+});
+
+const twin = sql<Receipt["duplicate"]>`(
+  select json_build_object('reason', reason, 'receiptId', case when owner_id = ${receipts.ownerId} then id end)
+  from (
+    (select 'same_file' as reason, other.id, other.owner_id
+     from receipt_images same join receipts other on other.id = same.receipt_id
+     where same.company_id = ${receipts.companyId} and same.sha256 = ${receiptImages.sha256} and other.id <> ${receipts.id}
+     limit 1)
+    union all
+    (select 'same_values', other.id, other.owner_id
+     from receipts other
+     where other.company_id = ${receipts.companyId} and other.listed_on = ${receipts.listedOn}
+       and other.best_amount_yen = ${receipts.bestAmountYen} and other.payee_key = ${receipts.payeeKey}
+       and other.id <> ${receipts.id}
+     limit 1)
+  ) twins
+  order by reason
+  limit 1
+)`;
+
+// Learned from the receipts themselves, so erasing one also erases what it taught.
+const lastCategoryOfPayee = sql<string | null>`case when ${items.categoryId} is null then (
+  select used.category_id
+  from receipts earlier
+  join items used on used.receipt_id = earlier.id
+  join categories category on category.id = used.category_id and category.active
+  where earlier.company_id = ${receipts.companyId} and earlier.payee_key = ${receipts.payeeKey}
+    and earlier.digitized_at is not null
+  order by earlier.digitized_at desc
+  limit 1
+) end`;
+
+const selectReceipts = (db: Database, condition: SQL | undefined) =>
+  db
+    .select({
+      receipt: receipts,
+      image: receiptImages,
+      item: items,
+      claim: { status: claims.status, approverIds: claims.approverIds },
+      duplicate: twin,
+      suggestedCategoryId: lastCategoryOfPayee,
+    })
+    .from(receipts)
+    .leftJoin(receiptImages, and(eq(receiptImages.receiptId, receipts.id), eq(receiptImages.version, receipts.imageVersion)))
+    .leftJoin(items, eq(items.receiptId, receipts.id))
+    .leftJoin(claims, eq(claims.id, receipts.claimId))
+    .where(condition);
+
+/** A receipt with its newest image and what hangs on it. */
+export type LoadedReceipt = Awaited<ReturnType<typeof selectReceipts>>[number];
+
+export const findReceipt = (db: Database, scope: Scope, id: string) =>
+  firstRow(selectReceipts(db, within(scope, receipts, eq(receipts.id, id))));
+
+export const findReceipts = async (db: Database, scope: Scope, ids: string[]) =>
+  ids.length === 0 ? [] : selectReceipts(db, within(scope, receipts, inArray(receipts.id, ids)));
+
+export function listReceipts(db: Database, owner: Owner, query: PageQuery & { order: "captured" | "date"; filter?: ReceiptFilter }) {
+  const keys = query.order === "date" ? (["listedOn", "capturedAt", "id"] as const) : (["capturedAt", "id"] as const);
+  return paged(
+    query,
+    ({ after, orderBy, limit }) =>
+      selectReceipts(db, ownedBy(owner, receipts, query.filter && RECEIPT_SETS[query.filter], after)).orderBy(...orderBy).limit(limit),
+    { columns: keys.map((key) => receipts[key]), direction: "desc", keysOf: ({ receipt }) => keys.map((key) => receipt[key]) },
+  );
+}
+
+export const insertImage = (db: Database, image: ImageRow) => db.insert(receiptImages).values(image);
+
+export const listImages = (db: Database, scope: Scope, receiptId: string) =>
+  db.select().from(receiptImages).where(within(scope, receiptImages, eq(receiptImages.receiptId, receiptId))).orderBy(receiptImages.version);
+
+/** The payee that an operator last confirmed for this phone or registration number. */
+export async function lastPayeeWith(db: Database, scope: Scope, key: "payeePhone" | "payeeRegNo", value: string) {
+  const last = await firstRow(
+    db
+      .select({ payee: receipts.payee, payeeRegNo: receipts.payeeRegNo })
+      .from(receipts)
+      .where(within(scope, receipts, eq(receipts[key], value), isNotNull(receipts.digitizedAt)))
+      .orderBy(desc(receipts.digitizedAt))
+      .limit(1),
+  );
+  return last ?? null;
+}

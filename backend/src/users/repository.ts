@@ -1,0 +1,37 @@
+import { DECIDERS } from "@expense/domain/roles";
+import { and, eq, inArray } from "drizzle-orm";
+
+import type { Database } from "../database/connection";
+import { firstRow, onlyRow } from "../database/rows";
+import { companies, users, type UserRow } from "../database/schema/people";
+import { within, type Scope } from "../database/scope";
+
+/** For an id that came from a token or a row, never from a request. */
+export const findUser = (db: Database, id: string) => firstRow(db.select().from(users).where(eq(users.id, id)));
+
+export const findUserByEmail = (db: Database, email: string) => firstRow(db.select().from(users).where(eq(users.email, email)));
+
+export const findProfile = (db: Database, id: string) =>
+  onlyRow(
+    db
+      .select({ user: users, company: { name: companies.name, mailbox: companies.mailbox } })
+      .from(users)
+      .leftJoin(companies, eq(companies.id, users.companyId))
+      .where(eq(users.id, id)),
+  );
+
+export const listPeople = (db: Database, scope: Scope, ids: string[]) =>
+  db.select({ id: users.id, displayName: users.displayName }).from(users).where(within(scope, users, inArray(users.id, ids)));
+
+/** Active approvers and admins, longest-serving first. */
+export const listDeciders = (db: Database, scope: Scope) =>
+  db
+    .select({ id: users.id, role: users.role })
+    .from(users)
+    .where(within(scope, users, inArray(users.role, DECIDERS), eq(users.active, true)))
+    .orderBy(users.createdAt, users.id);
+
+export const insertUser = (db: Database, user: typeof users.$inferInsert) => onlyRow(db.insert(users).values(user).returning());
+
+export const updateActiveUser = (db: Database, id: string, patch: Partial<UserRow>) =>
+  db.update(users).set({ id, ...patch }).where(and(eq(users.id, id), eq(users.active, true)));
