@@ -1,8 +1,18 @@
 #!/usr/bin/env node
-import { Command } from "commander";
+import { Command, Option } from "commander";
+
+import { CommandError } from "./commands/command-error";
 
 // Each verb loads its own code, so that a quick command does not wait for the server's.
 const program = new Command("expense-settlement");
+
+program
+  .command("start")
+  .description("run the trial: an embedded database, invented accounts and a fixed sign-in code")
+  .addOption(new Option("--port <port>", "where to listen").env("PORT").default("4000"))
+  .addOption(new Option("--data-dir <folder>", "where the trial keeps its data").env("DATA_DIR").default("data"))
+  .option("--lan", "let a phone on this network in, with a random sign-in code")
+  .action(async (options) => (await import("./commands/start")).startTrial(options));
 
 program
   .command("statement <file>")
@@ -11,4 +21,7 @@ program
   .option("--today <date>", "the day from which dates without a year count back")
   .action(async (file, options) => (await import("./commands/statement")).printStatement(file, options));
 
-await program.parseAsync();
+await program.parseAsync().catch((error: unknown) => {
+  if (error instanceof CommandError) program.error(error.message);
+  throw error;
+});

@@ -9,7 +9,11 @@ export type ServerParts = Omit<Context, "db" | "jobs" | "vault"> & { connection:
 
 /** Puts the backend together from its parts. The caller listens, starts the jobs, or both. */
 export async function createServer({ connection, ...parts }: ServerParts) {
-  const jobs = await startJobQueue(connection, JOBS.map(({ kind }) => kind), parts.log);
+  const jobs = await startJobQueue(
+    connection,
+    JOBS.map(({ kind }) => kind),
+    parts.log,
+  );
   const context: Context = { ...parts, db: connection.db, jobs, vault: createVault(parts.settings.secret) };
   const app = await buildApp(context, ROUTES);
   return {

@@ -38,7 +38,14 @@ export async function startBackend({ settings, read, ...parts }: Options = {}) {
   const reader = { read: read === "real" ? workers.read : (read ?? (() => Promise.reject(new Error("No reader")))) };
 
   const server = await createServer({
-    settings: { secret: "a secret for tests", publicUrl: "http://localhost", trialCode: "000000", readers: 1, requestsPerMinute: 1_000_000, ...settings },
+    settings: {
+      secret: "a secret for tests",
+      publicUrl: "http://localhost",
+      trialCode: "000000",
+      readers: 1,
+      requestsPerMinute: 1_000_000,
+      ...settings,
+    },
     connection: parts.connection ?? (await freshDatabase(log)),
     files,
     mailer: { send: async (mail) => void mails.push(mail) },
@@ -68,7 +75,14 @@ export async function startBackend({ settings, read, ...parts }: Options = {}) {
 
   async function addUser(role, companyId: string | null, details = {}) {
     const email = `${role}-${randomUUID().slice(0, 8)}@example.net`;
-    const user = await insertUser(context.db, { role, companyId, email, displayName: role, createdAt: now().toISOString(), ...details });
+    const user = await insertUser(context.db, {
+      role,
+      companyId,
+      email,
+      displayName: role,
+      createdAt: now().toISOString(),
+      ...details,
+    });
     return signIn(user.email);
   }
 

@@ -1,6 +1,17 @@
 import { describe, expect, test } from "vitest";
 
-import { addItem, approve, approvedClaim, capture, confirm, confirmedReceipt, draftClaim, inboxOf, PAST_DAY, submittedClaim } from "./steps";
+import {
+  addItem,
+  approve,
+  approvedClaim,
+  capture,
+  confirm,
+  confirmedReceipt,
+  draftClaim,
+  inboxOf,
+  PAST_DAY,
+  submittedClaim,
+} from "./steps";
 import { useBackend } from "./use-backend";
 
 const backend = useBackend();
@@ -28,7 +39,9 @@ describe("items", () => {
     const company = await backend.addCompany();
     backend.setClock("2025-03-31T15:30:00Z");
     expect((await addItem(company, { date: "2025-04-01" })).date).toBe("2025-04-01");
-    expect(await company.applicant.refusal("POST", "/items", { date: "2025-04-02", amountYen: 1 })).toBe("400 date_in_future");
+    expect(await company.applicant.refusal("POST", "/items", { date: "2025-04-02", amountYen: 1 })).toBe(
+      "400 date_in_future",
+    );
   });
 
   test("a receipt backs one item, even when two ask at once", async () => {
@@ -40,7 +53,10 @@ describe("items", () => {
 
   test("an item follows its receipt until its owner sets another amount", async () => {
     const company = await backend.addCompany();
-    const receipts = [await capture(company.applicant, { provisional: { amountYen: 3000 } }), await capture(company.applicant)];
+    const receipts = [
+      await capture(company.applicant, { provisional: { amountYen: 3000 } }),
+      await capture(company.applicant),
+    ];
     const follower = await addItem(company, { receiptId: receipts[0].id });
     const own = await addItem(company, { receiptId: receipts[1].id, amountYen: 1100 });
     const claim = await draftClaim(company.applicant, [follower, own]);
@@ -48,9 +64,14 @@ describe("items", () => {
 
     for (const { id } of receipts) await confirm(company, id);
     expect(await company.applicant.get(`/items/${follower.id}`)).toMatchObject({ amountYen: 3300, date: PAST_DAY });
-    expect(await company.applicant.get(`/items/${own.id}`)).toMatchObject({ amountYen: 1100, taxLines: [{ rate: 10, grossYen: 1100, taxYen: 100 }] });
+    expect(await company.applicant.get(`/items/${own.id}`)).toMatchObject({
+      amountYen: 1100,
+      taxLines: [{ rate: 10, grossYen: 1100, taxYen: 100 }],
+    });
     expect((await company.applicant.get(`/claims/${claim.id}`)).totalYen).toBe(4400);
-    expect(await company.applicant.refusal("PATCH", `/items/${own.id}`, { amountYen: 3301 })).toBe("400 amount_over_receipt");
+    expect(await company.applicant.refusal("PATCH", `/items/${own.id}`, { amountYen: 3301 })).toBe(
+      "400 amount_over_receipt",
+    );
   });
 
   test("another person's receipt, item or category cannot be used", async () => {
@@ -63,7 +84,9 @@ describe("items", () => {
       expect(await stranger.refusal("POST", "/claims", { ...head, itemIds: [item.id] })).toBe("404 not_found");
       expect(await stranger.refusal("POST", "/claims", { ...head, receiptIds: [receipt.id] })).toBe("404 not_found");
     }
-    expect(await company.applicant.refusal("PATCH", `/items/${item.id}`, { categoryId: other.categories[0].id })).toBe("400 category_unavailable");
+    expect(await company.applicant.refusal("PATCH", `/items/${item.id}`, { categoryId: other.categories[0].id })).toBe(
+      "400 category_unavailable",
+    );
   });
 });
 
@@ -75,7 +98,10 @@ describe("drafts", () => {
     const claim = await draftClaim(company.applicant, [uncategorised, terse, await addItem(company)]);
     const { status, body } = await company.applicant.send("POST", `/claims/${claim.id}/submit`);
     expect(status).toBe(400);
-    expect(body.issues.map(({ path }) => path)).toEqual([`items.${uncategorised.id}.categoryId`, `items.${terse.id}.purpose`]);
+    expect(body.issues.map(({ path }) => path)).toEqual([
+      `items.${uncategorised.id}.categoryId`,
+      `items.${terse.id}.purpose`,
+    ]);
     expect((await company.applicant.get(`/claims/${claim.id}`)).status).toBe("draft");
   });
 
@@ -83,20 +109,27 @@ describe("drafts", () => {
     const { applicant } = await backend.addCompany();
     const claim = await draftClaim(applicant, []);
     expect(await applicant.refusal("POST", `/claims/${claim.id}/submit`)).toBe("400 claim_empty");
-    expect(await applicant.refusal("PATCH", `/claims/${claim.id}`, { periodTo: "2025-02-28" })).toBe("400 period_reversed");
+    expect(await applicant.refusal("PATCH", `/claims/${claim.id}`, { periodTo: "2025-02-28" })).toBe(
+      "400 period_reversed",
+    );
   });
 
   test("totals follow the items, and company-card items are not reimbursed", async () => {
     const company = await backend.addCompany();
     const { applicant } = company;
-    const items = [await addItem(company, { amountYen: 1000, date: "2025-02-01" }), await addItem(company, { amountYen: 200, paidBy: "company" })];
+    const items = [
+      await addItem(company, { amountYen: 1000, date: "2025-02-01" }),
+      await addItem(company, { amountYen: 200, paidBy: "company" }),
+    ];
     const claim = await draftClaim(applicant, items);
     expect(claim).toMatchObject({ totalYen: 1200, reimburseYen: 1000, itemCount: 2 });
     expect(claim.items[0].warnings).toEqual(["no_receipt", "outside_period"]);
 
     await applicant.delete(`/items/${items[0].id}`);
     expect(await applicant.get(`/claims/${claim.id}`)).toMatchObject({ totalYen: 200, reimburseYen: 0, itemCount: 1 });
-    expect(await applicant.refusal("PATCH", `/claims/${claim.id}`, { title: "x", version: claim.version })).toBe("409 stale_version");
+    expect(await applicant.refusal("PATCH", `/claims/${claim.id}`, { title: "x", version: claim.version })).toBe(
+      "409 stale_version",
+    );
     await expect(draftClaim(applicant, [items[1]])).rejects.toThrow("item_in_other_claim");
   });
 
@@ -109,7 +142,12 @@ describe("drafts", () => {
     expect(await applicant.get("/home")).toMatchObject({ unclaimedCount: 2, unclaimedYen: 920 });
 
     const claim = await applicant.post("/unclaimed/claim");
-    expect(claim).toMatchObject({ title: "Expenses, Mar 2025 – Apr 2025", periodFrom: "2025-03-01", periodTo: "2025-04-30", totalYen: 920 });
+    expect(claim).toMatchObject({
+      title: "Expenses, Mar 2025 – Apr 2025",
+      periodFrom: "2025-03-01",
+      periodTo: "2025-04-30",
+      totalYen: 920,
+    });
     expect(claim.items.map(({ problems }) => problems)).toEqual([[], []]);
     expect(await applicant.get("/home")).toMatchObject({ unclaimedCount: 0, unclaimedYen: 0, draftClaims: 1 });
     expect(await applicant.refusal("POST", "/unclaimed/claim")).toBe("409 nothing_unclaimed");
@@ -138,12 +176,23 @@ describe("approval", () => {
     const { applicant, approver } = company;
     const claim = await submittedClaim(company);
     expect(await decide(approver, claim, { action: "reject", reason: " nope " })).toBe("400 invalid_request");
-    await approver.post(`/claims/${claim.id}/decisions`, { action: "reject", reason: "wrong period", version: claim.version });
-    expect(await applicant.get(`/claims/${claim.id}`)).toMatchObject({ status: "rejected", rejectionReason: "wrong period" });
+    await approver.post(`/claims/${claim.id}/decisions`, {
+      action: "reject",
+      reason: "wrong period",
+      version: claim.version,
+    });
+    expect(await applicant.get(`/claims/${claim.id}`)).toMatchObject({
+      status: "rejected",
+      rejectionReason: "wrong period",
+    });
     expect((await applicant.get("/home")).returnedClaims).toBe(1);
 
     await applicant.patch(`/claims/${claim.id}`, { periodTo: "2025/3/15" });
-    expect(await applicant.post(`/claims/${claim.id}/submit`)).toMatchObject({ status: "submitted", step: 1, periodTo: "2025-03-15" });
+    expect(await applicant.post(`/claims/${claim.id}/submit`)).toMatchObject({
+      status: "submitted",
+      step: 1,
+      periodTo: "2025-03-15",
+    });
   });
 
   test("acceptance check 6: on a two-step route the first approval passes the claim on", async () => {
@@ -184,7 +233,8 @@ describe("approval", () => {
   test("known fault 16: of decisions and a withdrawal at once, one takes effect", async () => {
     const company = await backend.addCompany();
     const claim = await submittedClaim(company);
-    const approval = () => company.approver.send("POST", `/claims/${claim.id}/decisions`, { action: "approve", version: claim.version });
+    const approval = () =>
+      company.approver.send("POST", `/claims/${claim.id}/decisions`, { action: "approve", version: claim.version });
     const twice = await Promise.all([approval(), approval(), approval()]);
     expect(twice.map(({ status }) => status).sort()).toEqual([200, 409, 409]);
     expect((await company.applicant.get(`/claims/${claim.id}`)).decisions).toHaveLength(1);
@@ -222,7 +272,10 @@ describe("claiming before the operator confirms", () => {
     expect(await decide(company.approver, claim)).toBe("409 receipts_unconfirmed");
     await confirm(company, receipt.id, { taxRate: 8 });
     expect(await inboxOf(company.approver)).toEqual(["claim_ready", "claim_waiting"]);
-    expect(await approve(company.approver, claim)).toMatchObject({ status: "approved", items: [{ taxRate: 8, warnings: [] }] });
+    expect(await approve(company.approver, claim)).toMatchObject({
+      status: "approved",
+      items: [{ taxRate: 8, warnings: [] }],
+    });
   });
 
   test("a lower confirmed amount returns the claim, with the item put right", async () => {
@@ -230,14 +283,22 @@ describe("claiming before the operator confirms", () => {
     const { receipt, claim } = await provisionalClaim(company);
     await confirm(company, receipt.id, { amountYen: 3000 });
     const returned = await company.applicant.get(`/claims/${claim.id}`);
-    expect(returned).toMatchObject({ status: "rejected", totalYen: 3000, rejectionReason: expect.stringContaining("more than its confirmed receipt") });
+    expect(returned).toMatchObject({
+      status: "rejected",
+      totalYen: 3000,
+      rejectionReason: expect.stringContaining("more than its confirmed receipt"),
+    });
   });
 
   test("any other difference is flagged, and told to owner and admin", async () => {
     const company = await backend.addCompany();
     const { receipt, claim } = await provisionalClaim(company);
     await confirm(company, receipt.id, { amountYen: 3500 });
-    expect(await company.applicant.get(`/claims/${claim.id}`)).toMatchObject({ status: "submitted", totalYen: 3300, items: [{ warnings: ["differs"] }] });
+    expect(await company.applicant.get(`/claims/${claim.id}`)).toMatchObject({
+      status: "submitted",
+      totalYen: 3300,
+      items: [{ warnings: ["differs"] }],
+    });
     for (const person of [company.applicant, company.admin]) expect(await inboxOf(person)).toEqual(["receipt_differs"]);
     expect(await decide(company.approver, claim)).toBe("409 stale_version");
   });
@@ -248,6 +309,9 @@ describe("claiming before the operator confirms", () => {
     const { receiptId } = claim.items[0];
     await company.applicant.post(`/receipts/${receiptId}/corrections`, { reason: "金額が違います" });
     await confirm(company, receiptId, { amountYen: 300 });
-    expect(await company.applicant.get(`/claims/${claim.id}`)).toMatchObject({ status: "rejected", items: [{ receipt: { evidenceUntil: null } }] });
+    expect(await company.applicant.get(`/claims/${claim.id}`)).toMatchObject({
+      status: "rejected",
+      items: [{ receipt: { evidenceUntil: null } }],
+    });
   });
 });

@@ -12,7 +12,12 @@ export function createClient(url: string, headers: () => Promise<Record<string, 
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(url + path, {
       method,
-      headers: { "accept-language": "en", ...(isJson && { "content-type": "application/json" }), ...(await headers()), ...moreHeaders },
+      headers: {
+        "accept-language": "en",
+        ...(isJson && { "content-type": "application/json" }),
+        ...(await headers()),
+        ...moreHeaders,
+      },
       body: isJson ? JSON.stringify(body) : body,
     });
     const bytes = Buffer.from(await response.arrayBuffer());

@@ -23,12 +23,18 @@ async function freshPostgres(log) {
   await onServer(`create database ${name}`);
   const url = Object.assign(new URL(POSTGRES_URL), { pathname: name }).href;
   const connection = await openPostgres(url, log);
-  return { ...connection, url, close: () => connection.close().then(() => onServer(`drop database ${name} with (force)`)) };
+  return {
+    ...connection,
+    url,
+    close: () => connection.close().then(() => onServer(`drop database ${name} with (force)`)),
+  };
 }
 
 // Making a PGlite database takes seconds, and loading a copy of one much less.
 async function migratedImage() {
-  const hash = createHash("sha256").update(await readFile(packagePath("node_modules/@electric-sql/pglite/package.json")));
+  const hash = createHash("sha256").update(
+    await readFile(packagePath("node_modules/@electric-sql/pglite/package.json")),
+  );
   for (const file of await readdir(MIGRATIONS.migrationsFolder, { recursive: true })) {
     if (/\.(sql|json)$/.test(file)) hash.update(await readFile(join(MIGRATIONS.migrationsFolder, file)));
   }
@@ -44,4 +50,5 @@ async function migratedImage() {
   return new Blob([await readFile(path)]);
 }
 
-export const freshDatabase = async (log) => (POSTGRES_URL ? freshPostgres(log) : openEmbeddedDatabase({ loadDataDir: await migratedImage() }));
+export const freshDatabase = async (log) =>
+  POSTGRES_URL ? freshPostgres(log) : openEmbeddedDatabase({ loadDataDir: await migratedImage() });

@@ -11,7 +11,15 @@ export const ENTRY = { date: PAST_DAY, payee: "喫茶こもれび", amountYen: 3
 
 /** A small JPEG whose bytes no other has. */
 export const photo = () =>
-  sharp({ create: { width: 60, height: 90, channels: 3, background: "#fff", noise: { type: "gaussian", mean: 200, sigma: 30 } } })
+  sharp({
+    create: {
+      width: 60,
+      height: 90,
+      channels: 3,
+      background: "#fff",
+      noise: { type: "gaussian", mean: 200, sigma: 30 },
+    },
+  })
     .withExif({ IFD0: { ImageDescription: randomUUID() } })
     .jpeg()
     .toBuffer();
@@ -63,16 +71,34 @@ export async function confirmedReceipt(company: Company, entry = {}, owner = com
 }
 
 /** With no `receiptId`, an expense without a receipt. */
-export function addItem(company: Company, details: { receiptId?: string; [field: string]: unknown } = {}, owner = company.applicant) {
+export function addItem(
+  company: Company,
+  details: { receiptId?: string; [field: string]: unknown } = {},
+  owner = company.applicant,
+) {
   const withoutReceipt = { date: PAST_DAY, amountYen: 420, purpose: "客先訪問の電車代（往復）" };
-  return owner.post("/items", { categoryId: company.categories[0].id, ...(details.receiptId ? {} : withoutReceipt), ...details });
+  return owner.post("/items", {
+    categoryId: company.categories[0].id,
+    ...(details.receiptId ? {} : withoutReceipt),
+    ...details,
+  });
 }
 
 export const draftClaim = (owner: Person, items: { id: string }[], details = {}) =>
-  owner.post("/claims", { title: "3月の経費", periodFrom: "2025-03-01", periodTo: "2025-03-31", itemIds: items.map(({ id }) => id), ...details });
+  owner.post("/claims", {
+    title: "3月の経費",
+    periodFrom: "2025-03-01",
+    periodTo: "2025-03-31",
+    itemIds: items.map(({ id }) => id),
+    ...details,
+  });
 
 /** By default a claim of one confirmed receipt. */
-export async function submittedClaim(company: Company, items?: { id: string }[], { owner = company.applicant, ...details } = {}) {
+export async function submittedClaim(
+  company: Company,
+  items?: { id: string }[],
+  { owner = company.applicant, ...details } = {},
+) {
   items ??= [await addItem(company, { receiptId: (await confirmedReceipt(company, {}, owner)).id }, owner)];
   return owner.post(`/claims/${(await draftClaim(owner, items, details)).id}/submit`);
 }
@@ -80,6 +106,7 @@ export async function submittedClaim(company: Company, items?: { id: string }[],
 export const approve = (approver: Person, claim: { id: string; version: number }) =>
   approver.post(`/claims/${claim.id}/decisions`, { action: "approve", version: claim.version });
 
-export const approvedClaim = async (...args: Parameters<typeof submittedClaim>) => approve(args[0].approver, await submittedClaim(...args));
+export const approvedClaim = async (...args: Parameters<typeof submittedClaim>) =>
+  approve(args[0].approver, await submittedClaim(...args));
 
 export const inboxOf = async (person: Person) => (await person.get("/notifications")).items.map(({ kind }) => kind);

@@ -11,7 +11,9 @@ type CompanyTable = PgTable & { id: PgColumn; companyId: PgColumn };
 type Fields = Record<string, unknown>;
 
 const differing = (before: Fields, after: Fields) =>
-  Object.keys(after).filter((field) => after[field] !== undefined && !isDeepStrictEqual(before[field] ?? null, after[field]));
+  Object.keys(after).filter(
+    (field) => after[field] !== undefined && !isDeepStrictEqual(before[field] ?? null, after[field]),
+  );
 
 /**
  * The only way that rows of an audited table are written, so that no change can miss its entry.
@@ -30,7 +32,9 @@ export function auditedTable<Table extends CompanyTable>(
 
   function record(change: Change, row: Row, action: string, before: Fields, after: Fields) {
     const fields = differing(before, after).filter((field) => !unrecorded.has(field));
-    const changes: FieldChanges = Object.fromEntries(fields.map((field) => [field, [before[field] ?? null, after[field]]]));
+    const changes: FieldChanges = Object.fromEntries(
+      fields.map((field) => [field, [before[field] ?? null, after[field]]]),
+    );
     change.audit({ entity, entityId: idOf(row), action, ownerId: options.ownerOf(row), changes });
   }
 
@@ -44,7 +48,12 @@ export function auditedTable<Table extends CompanyTable>(
   return {
     updateAll,
     async insert(change: Change, values: Omit<Table["$inferInsert"], "companyId">): Promise<Row> {
-      const row: Row = await onlyRow(change.tx.insert(anyTable).values({ ...values, companyId: change.companyId }).returning());
+      const row: Row = await onlyRow(
+        change.tx
+          .insert(anyTable)
+          .values({ ...values, companyId: change.companyId })
+          .returning(),
+      );
       record(change, row, "created", {}, row);
       return row;
     },

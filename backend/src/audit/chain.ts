@@ -30,7 +30,12 @@ export function extendChain(start: ChainHead, events: AuditEvent[], stamp: { act
   let head = start;
   const links = events.map(({ ownerId, changes, ...event }) => {
     const id = randomUUID();
-    const values = changes && { entryId: id, ownerId, salt: randomBytes(16).toString("hex"), change: JSON.stringify(changes) };
+    const values = changes && {
+      entryId: id,
+      ownerId,
+      salt: randomBytes(16).toString("hex"),
+      change: JSON.stringify(changes),
+    };
     const position = { companyId: head.companyId, sequence: head.sequence + 1 };
     const entry = { id, ...position, ...event, ...stamp, digest: values ? digestOf(values) : "" };
     head = { ...position, hash: hashOf(head.hash, entry) };

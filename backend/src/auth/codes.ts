@@ -6,7 +6,15 @@ import { randomInt } from "node:crypto";
 import type { Context } from "../context";
 import { handleJob } from "../jobs/handler";
 import { queueMail } from "../mail/outbox";
-import { countCodesSince, deleteCodesBefore, deleteCodesOf, deleteSessionsIdleSince, insertCode, lockActiveUser, spendTry } from "./repository";
+import {
+  countCodesSince,
+  deleteCodesBefore,
+  deleteCodesOf,
+  deleteSessionsIdleSince,
+  insertCode,
+  lockActiveUser,
+  spendTry,
+} from "./repository";
 import { idleCutoff, openSession } from "./sessions";
 
 const CODE_MINUTES = 10;
@@ -35,8 +43,19 @@ export async function sendCode(context: Context, email: string) {
 
     const code = String(randomInt(1_000_000)).padStart(6, "0");
     const now = dayjs(context.now());
-    await insertCode(tx, { userId: user.id, digest: context.vault.digest(user.id + code), triesLeft: TRIES_A_CODE, createdAt: now.toISOString() });
-    await queueMail(context, tx, user.id, { to: email, ...CODE_MAIL[user.language](code) }, now.add(CODE_MINUTES, "minute").toDate());
+    await insertCode(tx, {
+      userId: user.id,
+      digest: context.vault.digest(user.id + code),
+      triesLeft: TRIES_A_CODE,
+      createdAt: now.toISOString(),
+    });
+    await queueMail(
+      context,
+      tx,
+      user.id,
+      { to: email, ...CODE_MAIL[user.language](code) },
+      now.add(CODE_MINUTES, "minute").toDate(),
+    );
   });
   return { expiresInMinutes: CODE_MINUTES };
 }

@@ -12,7 +12,12 @@ export const refreshCookie = (reply: FastifyReply) => reply.request.cookies[NAME
 export const clearRefreshCookie = (reply: FastifyReply) => void reply.clearCookie(NAME, { path: PATH });
 
 /** A browser gets its refresh token where its scripts cannot read it. */
-export function deliverSession(context: Context, reply: FastifyReply, session: IssuedSession, asCookie?: boolean): Session {
+export function deliverSession(
+  context: Context,
+  reply: FastifyReply,
+  session: IssuedSession,
+  asCookie?: boolean,
+): Session {
   if (!asCookie) return session;
   const { refreshToken, ...rest } = session;
   reply.setCookie(NAME, refreshToken, {

@@ -5,19 +5,32 @@ import { firstRow, onlyRow } from "../database/rows";
 import { sessions, signInCodes } from "../database/schema/auth";
 import { users } from "../database/schema/people";
 
-const codesSince = (userId: string, since: string) => and(eq(signInCodes.userId, userId), gt(signInCodes.createdAt, since));
+const codesSince = (userId: string, since: string) =>
+  and(eq(signInCodes.userId, userId), gt(signInCodes.createdAt, since));
 
 /** Holds the user's row, so that requests at the same moment cannot pass the limit on codes together. */
 export const lockActiveUser = (tx: Database, email: string) =>
-  firstRow(tx.select().from(users).where(and(eq(users.email, email), eq(users.active, true))).for("no key update"));
+  firstRow(
+    tx
+      .select()
+      .from(users)
+      .where(and(eq(users.email, email), eq(users.active, true)))
+      .for("no key update"),
+  );
 
-export const countCodesSince = (db: Database, userId: string, since: string) => db.$count(signInCodes, codesSince(userId, since));
+export const countCodesSince = (db: Database, userId: string, since: string) =>
+  db.$count(signInCodes, codesSince(userId, since));
 
 export const insertCode = (db: Database, code: typeof signInCodes.$inferInsert) => db.insert(signInCodes).values(code);
 
 /** Spends one try of the newest code, if it has one left. */
 export function spendTry(db: Database, userId: string, since: string) {
-  const newest = db.select({ id: signInCodes.id }).from(signInCodes).where(codesSince(userId, since)).orderBy(desc(signInCodes.createdAt)).limit(1);
+  const newest = db
+    .select({ id: signInCodes.id })
+    .from(signInCodes)
+    .where(codesSince(userId, since))
+    .orderBy(desc(signInCodes.createdAt))
+    .limit(1);
   return firstRow(
     db
       .update(signInCodes)
@@ -27,9 +40,11 @@ export function spendTry(db: Database, userId: string, since: string) {
   );
 }
 
-export const deleteCodesOf = (db: Database, userId: string) => db.delete(signInCodes).where(eq(signInCodes.userId, userId));
+export const deleteCodesOf = (db: Database, userId: string) =>
+  db.delete(signInCodes).where(eq(signInCodes.userId, userId));
 
-export const deleteCodesBefore = (db: Database, before: string) => db.delete(signInCodes).where(lt(signInCodes.createdAt, before));
+export const deleteCodesBefore = (db: Database, before: string) =>
+  db.delete(signInCodes).where(lt(signInCodes.createdAt, before));
 
 export const insertSession = (db: Database, userId: string, at: string) =>
   onlyRow(db.insert(sessions).values({ userId, signedInAt: at, refreshedAt: at }).returning());
@@ -44,8 +59,12 @@ export const findLiveSession = (db: Database, id: string) =>
   );
 
 export const rotateSession = (db: Database, id: string, from: number, at: string) =>
-  db.update(sessions).set({ generation: from + 1, refreshedAt: at }).where(and(eq(sessions.id, id), eq(sessions.generation, from)));
+  db
+    .update(sessions)
+    .set({ generation: from + 1, refreshedAt: at })
+    .where(and(eq(sessions.id, id), eq(sessions.generation, from)));
 
 export const deleteSession = (db: Database, id: string) => db.delete(sessions).where(eq(sessions.id, id));
 
-export const deleteSessionsIdleSince = (db: Database, before: string) => db.delete(sessions).where(lt(sessions.refreshedAt, before));
+export const deleteSessionsIdleSince = (db: Database, before: string) =>
+  db.delete(sessions).where(lt(sessions.refreshedAt, before));

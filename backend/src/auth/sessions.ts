@@ -50,5 +50,7 @@ export async function authenticate(context: Context, authorization: string | und
   if (!live) throw new Refusal("unauthenticated");
   const { session, role, companyId } = live;
   const signedIn = { id: session.userId, sessionId: session.id, signedInAt: session.signedInAt };
-  return role === "operator" || companyId === null ? { ...signedIn, role: "operator", companyId: null } : { ...signedIn, role, companyId };
+  return role === "operator" || companyId === null
+    ? { ...signedIn, role: "operator", companyId: null }
+    : { ...signedIn, role, companyId };
 }

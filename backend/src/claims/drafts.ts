@@ -38,26 +38,46 @@ async function itemIdsOfReceipts(change: Change, owner: Employee, receiptIds: st
   if (own.length < new Set(receiptIds).size) throw new Refusal("not_found");
   const itemIds: string[] = [];
   for (const { receipt, item, suggestedCategoryId } of own) {
-    itemIds.push((item ?? (await createItem(change, owner, { receiptId: receipt.id, categoryId: suggestedCategoryId }))).id);
+    itemIds.push(
+      (item ?? (await createItem(change, owner, { receiptId: receipt.id, categoryId: suggestedCategoryId }))).id,
+    );
   }
   return itemIds;
 }
 
 async function moveItems(change: Change, moved: LoadedItem[], claimId: string | null) {
   const action = claimId ? "claimed" : "unclaimed";
-  await itemRows.updateAll(change, moved.map(({ item }) => item), action, { claimId });
-  await receiptRows.updateAll(change, moved.flatMap(({ receipt }) => receipt ?? []), action, { claimId });
+  await itemRows.updateAll(
+    change,
+    moved.map(({ item }) => item),
+    action,
+    { claimId },
+  );
+  await receiptRows.updateAll(
+    change,
+    moved.flatMap(({ receipt }) => receipt ?? []),
+    action,
+    { claimId },
+  );
 }
 
 async function setContents(change: Change, owner: Employee, claim: ClaimRow, { itemIds, receiptIds = [] }: Contents) {
   const present = await listItemsOfClaim(change.tx, change, claim.id);
-  const wantedIds = new Set([...(itemIds ?? present.map(({ item }) => item.id)), ...(await itemIdsOfReceipts(change, owner, receiptIds))]);
+  const wantedIds = new Set([
+    ...(itemIds ?? present.map(({ item }) => item.id)),
+    ...(await itemIdsOfReceipts(change, owner, receiptIds)),
+  ]);
   if (wantedIds.size > MAX_CLAIM_ITEMS) throw Refusal.ofField("itemIds", "too_many_items");
 
   const wanted = await findOwnItems(change.tx, owner, [...wantedIds]);
   if (wanted.length < wantedIds.size) throw new Refusal("not_found");
-  if (wanted.some(({ item }) => item.claimId !== null && item.claimId !== claim.id)) throw Refusal.ofField("itemIds", "item_in_other_claim");
-  await moveItems(change, present.filter(({ item }) => !wantedIds.has(item.id)), null);
+  if (wanted.some(({ item }) => item.claimId !== null && item.claimId !== claim.id))
+    throw Refusal.ofField("itemIds", "item_in_other_claim");
+  await moveItems(
+    change,
+    present.filter(({ item }) => !wantedIds.has(item.id)),
+    null,
+  );
   await moveItems(change, wanted, claim.id);
 }
 
@@ -72,13 +92,22 @@ export async function claimAllUnclaimed(change: Change, owner: Employee, languag
   const unclaimed = await listUnclaimed(change.tx, owner);
   if (unclaimed.length === 0) throw new Refusal("nothing_unclaimed");
   return createClaim(change, owner, {
-    ...suggestClaim(unclaimed.map(({ date }) => date), change.today, language),
+    ...suggestClaim(
+      unclaimed.map(({ date }) => date),
+      change.today,
+      language,
+    ),
     itemIds: unclaimed.flatMap(({ itemId }) => itemId ?? []),
     receiptIds: unclaimed.flatMap(({ itemId, receiptId }) => (itemId ? [] : (receiptId ?? []))),
   });
 }
 
-export async function updateClaim(change: Change, owner: Employee, id: string, body: Partial<Head> & Contents & { version?: number }) {
+export async function updateClaim(
+  change: Change,
+  owner: Employee,
+  id: string,
+  body: Partial<Head> & Contents & { version?: number },
+) {
   const { itemIds, receiptIds, version, ...head } = body;
   const claim = await editableClaim(change, owner, id);
   if (version !== undefined && version !== claim.version) throw new Refusal("stale_version");

@@ -14,7 +14,8 @@ import { returnOverclaimed } from "./workflow";
 async function tellApproverIfReady(change: Change, claim: ClaimRow, before: ReceiptRow) {
   if (!claim.waitingFor || !waitsForOperator(claim, [before])) return;
   const receipts = (await listItemsOfClaim(change.tx, change, claim.id)).flatMap(({ receipt }) => receipt ?? []);
-  if (!waitsForOperator(claim, receipts)) await notify(change, [claim.waitingFor], "claim_ready", { claimId: claim.id });
+  if (!waitsForOperator(claim, receipts))
+    await notify(change, [claim.waitingFor], "claim_ready", { claimId: claim.id });
 }
 
 /** Brings a frozen claim in line with what an operator has just settled for one of its receipts. */
@@ -23,18 +24,27 @@ export async function reconcileClaim(change: Change, before: ReceiptRow, receipt
   if (!loaded?.claim || isEditable(loaded.claim.status)) return;
   const { item, claim } = loaded;
   const exported = claim.status === "exported";
-  if (!exported && exceedsReceipt(item.amountYen, receipt.amountYen)) return void (await returnOverclaimed(change, claim));
+  if (!exported && exceedsReceipt(item.amountYen, receipt.amountYen))
+    return void (await returnOverclaimed(change, claim));
 
   const settled = ({ date, amountYen, taxLines }: ReceiptRow) => ({ date, amountYen, taxLines });
   if (!isDeepStrictEqual(settled(before), settled(receipt))) {
     // Exported books stay as they were written, so there even a change of tax is a difference to flag.
     const taxLines = currentTaxLines(loaded);
     const differsFromReceipt =
-      item.date !== receipt.date || item.amountYen !== receipt.amountYen || (exported && !isDeepStrictEqual(taxLines, item.taxLines));
-    await itemRows.update(change, item, "receipt_confirmed", { differsFromReceipt, taxLines: exported ? item.taxLines : taxLines });
+      item.date !== receipt.date ||
+      item.amountYen !== receipt.amountYen ||
+      (exported && !isDeepStrictEqual(taxLines, item.taxLines));
+    await itemRows.update(change, item, "receipt_confirmed", {
+      differsFromReceipt,
+      taxLines: exported ? item.taxLines : taxLines,
+    });
     if (differsFromReceipt) {
       if (claim.status === "submitted") await saveClaim(change, claim, "receipt_differs", {});
-      await notify(change, [claim.ownerId, ...(await adminIds(change))], "receipt_differs", { claimId: claim.id, receiptId: receipt.id });
+      await notify(change, [claim.ownerId, ...(await adminIds(change))], "receipt_differs", {
+        claimId: claim.id,
+        receiptId: receipt.id,
+      });
     }
   }
   await tellApproverIfReady(change, claim, before);

@@ -10,20 +10,30 @@ import { claims, decisions } from "../database/schema/claims";
 import { users } from "../database/schema/people";
 import { ownedBy, within, type Owner, type Scope } from "../database/scope";
 
-export const claimRows = auditedTable("claim", claims, { ownerOf: ({ ownerId }) => ownerId, unrecorded: ["waitingFor"] });
+export const claimRows = auditedTable("claim", claims, {
+  ownerOf: ({ ownerId }) => ownerId,
+  unrecorded: ["waitingFor"],
+});
 
 const person = { id: users.id, displayName: users.displayName };
 
 const selectClaims = (db: Database, condition: SQL | undefined) =>
-  db.select({ ...getTableColumns(claims), owner: person }).from(claims).innerJoin(users, eq(users.id, claims.ownerId)).where(condition);
+  db
+    .select({ ...getTableColumns(claims), owner: person })
+    .from(claims)
+    .innerJoin(users, eq(users.id, claims.ownerId))
+    .where(condition);
 
-export const findClaim = (db: Database, scope: Scope, id: string) => firstRow(selectClaims(db, within(scope, claims, eq(claims.id, id))));
+export const findClaim = (db: Database, scope: Scope, id: string) =>
+  firstRow(selectClaims(db, within(scope, claims, eq(claims.id, id))));
 
 export const listOwnClaims = (db: Database, owner: Owner, query: PageQuery & { status?: ClaimStatus }) =>
   paged(
     query,
     ({ after, orderBy, limit }) =>
-      selectClaims(db, ownedBy(owner, claims, query.status && eq(claims.status, query.status), after)).orderBy(...orderBy).limit(limit),
+      selectClaims(db, ownedBy(owner, claims, query.status && eq(claims.status, query.status), after))
+        .orderBy(...orderBy)
+        .limit(limit),
     { columns: [claims.createdAt, claims.id], direction: "desc", keysOf: (claim) => [claim.createdAt, claim.id] },
   );
 
@@ -31,11 +41,14 @@ export const listWaitingFor = (db: Database, approver: Owner, query: PageQuery) 
   paged(
     query,
     ({ after, orderBy, limit }) =>
-      selectClaims(db, within(approver, claims, eq(claims.waitingFor, approver.id), after)).orderBy(...orderBy).limit(limit),
+      selectClaims(db, within(approver, claims, eq(claims.waitingFor, approver.id), after))
+        .orderBy(...orderBy)
+        .limit(limit),
     { columns: [claims.submittedAt, claims.id], direction: "asc", keysOf: (claim) => [claim.submittedAt, claim.id] },
   );
 
-export const insertDecision = (db: Database, decision: typeof decisions.$inferInsert) => db.insert(decisions).values(decision);
+export const insertDecision = (db: Database, decision: typeof decisions.$inferInsert) =>
+  db.insert(decisions).values(decision);
 
 export const listDecisions = (db: Database, scope: Scope, claimId: string) =>
   db

@@ -23,11 +23,31 @@ export const claimRoutes = [
   route(claimsApi.list, ({ db }, { actor, query }) => listOwnClaims(db, actor, query)),
   route(claimsApi.approvals, ({ db }, { actor, query }) => listWaitingFor(db, actor, query)),
   route(claimsApi.get, (context, { actor, params, language }) => showClaim(context, actor, params.id, language)),
-  route(claimsApi.create, changeAndShow((change, { actor, body }) => createClaim(change, actor, body))),
-  route(claimsApi.claimAll, changeAndShow((change, { actor, language }) => claimAllUnclaimed(change, actor, language))),
-  route(claimsApi.update, changeAndShow((change, { actor, params, body }) => updateClaim(change, actor, params.id, body))),
-  route(claimsApi.remove, (context, { actor, params }) => changeAs(context, actor, (change) => removeClaim(change, actor, params.id))),
-  route(claimsApi.submit, changeAndShow((change, { actor, params }) => submitClaim(change, actor, params.id))),
-  route(claimsApi.withdraw, changeAndShow(async (change, { actor, params }) => withdraw(change, await ownClaim(change, actor, params.id)))),
-  route(claimsApi.decide, changeAndShow((change, { actor, params, body }) => decideClaim(change, actor, params.id, body))),
+  route(
+    claimsApi.create,
+    changeAndShow((change, { actor, body }) => createClaim(change, actor, body)),
+  ),
+  route(
+    claimsApi.claimAll,
+    changeAndShow((change, { actor, language }) => claimAllUnclaimed(change, actor, language)),
+  ),
+  route(
+    claimsApi.update,
+    changeAndShow((change, { actor, params, body }) => updateClaim(change, actor, params.id, body)),
+  ),
+  route(claimsApi.remove, (context, { actor, params }) =>
+    changeAs(context, actor, (change) => removeClaim(change, actor, params.id)),
+  ),
+  route(
+    claimsApi.submit,
+    changeAndShow((change, { actor, params }) => submitClaim(change, actor, params.id)),
+  ),
+  route(
+    claimsApi.withdraw,
+    changeAndShow(async (change, { actor, params }) => withdraw(change, await ownClaim(change, actor, params.id))),
+  ),
+  route(
+    claimsApi.decide,
+    changeAndShow((change, { actor, params, body }) => decideClaim(change, actor, params.id, body)),
+  ),
 ];

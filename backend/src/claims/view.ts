@@ -21,7 +21,9 @@ export async function showClaim({ db, now }: Context, actor: Employee, id: strin
     listPeople(db, actor, claim.approverIds),
   ]);
   const decisions = stored.map((decision) =>
-    decision.approverId === null && decision.reason ? { ...decision, reason: errorMessage(decision.reason, language) } : decision,
+    decision.approverId === null && decision.reason
+      ? { ...decision, reason: errorMessage(decision.reason, language) }
+      : decision,
   );
   return {
     ...claim,
@@ -30,6 +32,9 @@ export async function showClaim({ db, now }: Context, actor: Employee, id: strin
     decisions,
     rejectionReason: claim.status === "rejected" ? (decisions.at(-1)?.reason ?? null) : null,
     canDecide: claim.waitingFor === actor.id,
-    waitsForOperator: waitsForOperator(claim, loadedItems.flatMap(({ receipt }) => receipt ?? [])),
+    waitsForOperator: waitsForOperator(
+      claim,
+      loadedItems.flatMap(({ receipt }) => receipt ?? []),
+    ),
   };
 }

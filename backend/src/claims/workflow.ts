@@ -48,7 +48,12 @@ export async function submitClaim(change: Change, owner: Employee, id: string) {
     await itemRows.update(change, loaded.item, "submitted", { ...account, taxLines: currentTaxLines(loaded) });
   }
   await receiptRows.updateAll(change, receiptsOf(items), "submitted", { everSubmitted: true });
-  const submitted = await saveClaim(change, claim, "submitted", { ...position, approverIds, submittedAt: change.at, decidedAt: null });
+  const submitted = await saveClaim(change, claim, "submitted", {
+    ...position,
+    approverIds,
+    submittedAt: change.at,
+    decidedAt: null,
+  });
   await notifyApprover(change, submitted);
   return submitted;
 }
@@ -57,19 +62,39 @@ export async function submitClaim(change: Change, owner: Employee, id: string) {
 async function reopen(change: Change, claim: ClaimRow, action: string, patch: Partial<ClaimRow>) {
   const items = await listItemsOfClaim(change.tx, change, claim.id);
   for (const { item, receipt } of items) {
-    if (receipt) await itemRows.update(change, item, "followed_receipt", { ...followedValues(item, receipt), differsFromReceipt: false });
+    if (receipt)
+      await itemRows.update(change, item, "followed_receipt", {
+        ...followedValues(item, receipt),
+        differsFromReceipt: false,
+      });
   }
   await receiptRows.updateAll(change, receiptsOf(items), "unbooked", { evidenceUntil: null });
   return saveClaim(change, claim, action, { ...patch, ...(await totalsOf(change, claim.id)), evidenceUntil: null });
 }
 
 export const withdraw = (change: Change, claim: ClaimRow) =>
-  reopen(change, claim, "withdrawn", { ...positionAfter(claim, "withdraw", "claim_not_submitted"), approverIds: [], submittedAt: null });
+  reopen(change, claim, "withdrawn", {
+    ...positionAfter(claim, "withdraw", "claim_not_submitted"),
+    approverIds: [],
+    submittedAt: null,
+  });
 
 async function recordDecision(change: Change, claim: ClaimRow, { approverId, action, reason }: Decision) {
   const decision = { approverId, action, reason: reason || null, step: claim.step };
-  await insertDecision(change.tx, { ...decision, companyId: change.companyId, claimId: claim.id, claimVersion: claim.version, at: change.at });
-  change.audit({ entity: "claim", entityId: claim.id, action: "decided", ownerId: claim.ownerId, changes: { decision: [null, decision] } });
+  await insertDecision(change.tx, {
+    ...decision,
+    companyId: change.companyId,
+    claimId: claim.id,
+    claimVersion: claim.version,
+    at: change.at,
+  });
+  change.audit({
+    entity: "claim",
+    entityId: claim.id,
+    action: "decided",
+    ownerId: claim.ownerId,
+    changes: { decision: [null, decision] },
+  });
 }
 
 async function sendBack(change: Change, claim: ClaimRow, move: ClaimMove, decision: Omit<Decision, "action">) {
@@ -100,7 +125,12 @@ async function approve(change: Change, claim: ClaimRow, decision: Decision) {
   return saveClaim(change, claim, "approved", { ...position, decidedAt: change.at, evidenceUntil: until });
 }
 
-export async function decideClaim(change: Change, actor: Employee, id: string, body: Omit<Decision, "approverId"> & { version: number }) {
+export async function decideClaim(
+  change: Change,
+  actor: Employee,
+  id: string,
+  body: Omit<Decision, "approverId"> & { version: number },
+) {
   const claim = foundIf(await findClaim(change.tx, change, id), (row) => maySee(actor, row.ownerId, row));
   if (claim.ownerId === actor.id) throw new Refusal("own_claim");
   if (claim.version !== body.version) throw new Refusal("stale_version");

@@ -20,7 +20,9 @@ const REQUESTS_A_MINUTE = 60_000;
 const REQUESTS_A_MINUTE_ON_LAN = 1_200;
 
 function lanAddress() {
-  const address = Object.values(networkInterfaces()).flat().find((one) => one?.family === "IPv4" && !one.internal)?.address;
+  const address = Object.values(networkInterfaces())
+    .flat()
+    .find((one) => one?.family === "IPv4" && !one.internal)?.address;
   if (!address) throw new CommandError("This computer is on no network, so no phone could reach it.");
   return address;
 }
@@ -35,13 +37,16 @@ Expense Settlement trial
 
 Sign in with the code ${code} as
 
-${Object.entries(TRIAL_ACCOUNTS).map(([email, job]) => `  ${email.padEnd(24)}${job}`).join("\n")}
+${Object.entries(TRIAL_ACCOUNTS)
+  .map(([email, job]) => `  ${email.padEnd(24)}${job}`)
+  .join("\n")}
 
 Press Ctrl+C to stop.`;
 
 export async function startTrial(options: StartOptions) {
   const port = Number(options.port);
-  if (!Number.isInteger(port) || port < 1 || port > 65_535) throw new CommandError(`PORT must be from 1 to 65535, not "${options.port}".`);
+  if (!Number.isInteger(port) || port < 1 || port > 65_535)
+    throw new CommandError(`PORT must be from 1 to 65535, not "${options.port}".`);
   const folder = resolve(options.dataDir);
   const publicUrl = `http://${options.lan ? lanAddress() : "localhost"}:${port}`;
   const trialCode = String(options.lan ? randomInt(1, 1_000_000) : 0).padStart(6, "0");
@@ -66,9 +71,11 @@ export async function startTrial(options: StartOptions) {
 
   await createTrialAccounts(server.context.db, new Date());
   await server.runJobs();
-  await server.app.listen({ port, host: options.lan ? "0.0.0.0" : "localhost" }).catch(async (error: NodeJS.ErrnoException) => {
-    await stop();
-    throw error.code === "EADDRINUSE" ? new CommandError(`Port ${port} is in use. Set PORT to another.`) : error;
-  });
+  await server.app
+    .listen({ port, host: options.lan ? "0.0.0.0" : "localhost" })
+    .catch(async (error: NodeJS.ErrnoException) => {
+      await stop();
+      throw error.code === "EADDRINUSE" ? new CommandError(`Port ${port} is in use. Set PORT to another.`) : error;
+    });
   console.log(greeting(publicUrl, trialCode, folder));
 }

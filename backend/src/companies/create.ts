@@ -19,10 +19,22 @@ const DEFAULT_CATEGORIES = [
 ];
 
 /** A company with its audit chain, the usual Japanese categories and its first admin. */
-export async function createCompany(tx: Database, details: typeof companies.$inferInsert, firstAdmin: { email: string; displayName: string }) {
+export async function createCompany(
+  tx: Database,
+  details: typeof companies.$inferInsert,
+  firstAdmin: { email: string; displayName: string },
+) {
   const company = await insertCompany(tx, details);
   await startChain(tx, company.id);
-  await insertCategories(tx, DEFAULT_CATEGORIES.map((category) => ({ ...category, companyId: company.id })));
-  const admin = await insertUser(tx, { ...firstAdmin, companyId: company.id, role: "admin", createdAt: company.createdAt });
+  await insertCategories(
+    tx,
+    DEFAULT_CATEGORIES.map((category) => ({ ...category, companyId: company.id })),
+  );
+  const admin = await insertUser(tx, {
+    ...firstAdmin,
+    companyId: company.id,
+    role: "admin",
+    createdAt: company.createdAt,
+  });
   return { company, admin };
 }

@@ -23,7 +23,11 @@ function readCursor(cursor: string, columns: PgColumn[]) {
   }
 }
 
-const commaList = (parts: unknown[]) => sql.join(parts.map((part) => sql`${part}`), sql`, `);
+const commaList = (parts: unknown[]) =>
+  sql.join(
+    parts.map((part) => sql`${part}`),
+    sql`, `,
+  );
 
 export type Window = { after: SQL | undefined; orderBy: SQL[]; limit: number };
 
@@ -36,7 +40,9 @@ export async function paged<Row>(
   const { columns, direction, keysOf } = order;
   const beyond = direction === "asc" ? sql`>` : sql`<`;
   const rows = await select({
-    after: query.cursor ? sql`(${commaList(columns)}) ${beyond} (${commaList(readCursor(query.cursor, columns))})` : undefined,
+    after: query.cursor
+      ? sql`(${commaList(columns)}) ${beyond} (${commaList(readCursor(query.cursor, columns))})`
+      : undefined,
     orderBy: columns.map(direction === "asc" ? asc : desc),
     limit: query.limit + 1,
   });

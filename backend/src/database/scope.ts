@@ -12,5 +12,8 @@ export const within = (scope: Scope, table: { companyId: PgColumn }, ...conditio
 
 export type Owner = { id: string; companyId: string };
 
-export const ownedBy = (owner: Owner, table: { companyId: PgColumn; ownerId: PgColumn }, ...conditions: (SQL | undefined)[]) =>
-  within(owner, table, eq(table.ownerId, owner.id), ...conditions);
+export const ownedBy = (
+  owner: Owner,
+  table: { companyId: PgColumn; ownerId: PgColumn },
+  ...conditions: (SQL | undefined)[]
+) => within(owner, table, eq(table.ownerId, owner.id), ...conditions);

@@ -10,8 +10,10 @@ import { countUnread } from "../notifications/repository";
 
 /** Every count runs on a partial index of open work, so years of finished receipts add nothing to it. */
 export async function countHome(db: Database, owner: Owner): Promise<Home> {
-  const receiptsIn = (set: keyof typeof RECEIPT_SETS) => db.$count(receipts, ownedBy(owner, receipts, RECEIPT_SETS[set]));
-  const claimsIn = (status: "draft" | "rejected") => db.$count(claims, ownedBy(owner, claims, eq(claims.status, status)));
+  const receiptsIn = (set: keyof typeof RECEIPT_SETS) =>
+    db.$count(receipts, ownedBy(owner, receipts, RECEIPT_SETS[set]));
+  const claimsIn = (status: "draft" | "rejected") =>
+    db.$count(claims, ownedBy(owner, claims, eq(claims.status, status)));
   const [counts, withReceipt, withoutReceipt, anyReceipt] = await Promise.all([
     onlyRow(
       db
@@ -28,7 +30,10 @@ export async function countHome(db: Database, owner: Owner): Promise<Home> {
     ),
     onlyRow(
       db
-        .select({ count: count(), yen: sql`sum(coalesce(${items.amountYen}, ${receipts.bestAmountYen}))`.mapWith(Number) })
+        .select({
+          count: count(),
+          yen: sql`sum(coalesce(${items.amountYen}, ${receipts.bestAmountYen}))`.mapWith(Number),
+        })
         .from(receipts)
         .leftJoin(items, eq(items.receiptId, receipts.id))
         .where(ownedBy(owner, receipts, RECEIPT_SETS.unclaimed)),
@@ -39,7 +44,14 @@ export async function countHome(db: Database, owner: Owner): Promise<Home> {
         .from(items)
         .where(ownedBy(owner, items, isNull(items.claimId), isNull(items.receiptId))),
     ),
-    firstRow(db.select({ id: receipts.id }).from(receipts).where(ownedBy(owner, receipts)).orderBy(receipts.capturedAt).limit(1)),
+    firstRow(
+      db
+        .select({ id: receipts.id })
+        .from(receipts)
+        .where(ownedBy(owner, receipts))
+        .orderBy(receipts.capturedAt)
+        .limit(1),
+    ),
   ]);
   return {
     ...counts,

@@ -20,7 +20,9 @@ export async function serveClients(app: FastifyInstance) {
           reply.header("cache-control", lasting ? "public, max-age=31536000, immutable" : "no-cache");
         });
         scope.setNotFoundHandler((request, reply) =>
-          request.method === "GET" && !BUILT_FILE.test(request.url) ? reply.code(200).sendFile("index.html") : reply.code(404).send(),
+          request.method === "GET" && !BUILT_FILE.test(request.url)
+            ? reply.code(200).sendFile("index.html")
+            : reply.code(404).send(),
         );
       },
       { prefix: `/${client}` },

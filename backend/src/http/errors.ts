@@ -3,7 +3,11 @@ import { languageOf } from "@expense/domain/language";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
 
-const CODE_OF_STATUS: Record<number, ErrorCode> = { 404: "not_found", 413: "request_too_large", 429: "too_many_requests" };
+const CODE_OF_STATUS: Record<number, ErrorCode> = {
+  404: "not_found",
+  413: "request_too_large",
+  429: "too_many_requests",
+};
 
 /** `detail` is an error code, or a library's own words. */
 type Explained = { code: ErrorCode; issues: { path: string; detail: string }[] };

@@ -34,7 +34,9 @@ async function readUpload(request: FastifyRequest, field: string | undefined, ma
 
 function sendFile(reply: FastifyReply, { content, mediaType, fileName }: FileReply) {
   if (fileName) reply.header("content-disposition", `attachment; filename="${fileName}"`);
-  return reply.type(mediaType).send(content instanceof Uint8Array ? content : Readable.from(content, { objectMode: false }));
+  return reply
+    .type(mediaType)
+    .send(content instanceof Uint8Array ? content : Readable.from(content, { objectMode: false }));
 }
 
 function schemaOf({ summary, access, params, query, body, reply, status, path }: Endpoint) {
@@ -82,7 +84,9 @@ export function registerRoute(app: FastifyInstance, context: Context, { endpoint
       const answer = await handle(context, call as never);
       if (reply.sent) return reply;
       if (endpoint.reply === "file") return sendFile(reply, answer as FileReply);
-      return endpoint.reply && answer != null ? reply.code(endpoint.status ?? 200).send(answer) : reply.code(204).send();
+      return endpoint.reply && answer != null
+        ? reply.code(endpoint.status ?? 200).send(answer)
+        : reply.code(204).send();
     },
   });
 }

@@ -23,12 +23,14 @@ const selectItems = (db: Database, condition: SQL | undefined) =>
 
 export type LoadedItem = Awaited<ReturnType<typeof selectItems>>[number];
 
-export const findItem = (db: Database, scope: Scope, id: string) => firstRow(selectItems(db, within(scope, items, eq(items.id, id))));
+export const findItem = (db: Database, scope: Scope, id: string) =>
+  firstRow(selectItems(db, within(scope, items, eq(items.id, id))));
 
 export const findItemOfReceipt = (db: Database, scope: Scope, receiptId: string) =>
   firstRow(selectItems(db, within(scope, items, eq(items.receiptId, receiptId))));
 
-export const findOwnItems = (db: Database, owner: Owner, ids: string[]) => selectItems(db, ownedBy(owner, items, inArray(items.id, ids)));
+export const findOwnItems = (db: Database, owner: Owner, ids: string[]) =>
+  selectItems(db, ownedBy(owner, items, inArray(items.id, ids)));
 
 export const listItemsOfClaim = (db: Database, scope: Scope, claimId: string) =>
   selectItems(db, within(scope, items, eq(items.claimId, claimId)));

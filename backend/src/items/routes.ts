@@ -23,5 +23,7 @@ export const itemRoutes = [
     await changeAs(context, actor, (change) => updateItem(change, actor, params.id, body));
     return show(context, actor, params.id);
   }),
-  route(itemsApi.remove, (context, { actor, params }) => changeAs(context, actor, (change) => removeItem(change, actor, params.id))),
+  route(itemsApi.remove, (context, { actor, params }) =>
+    changeAs(context, actor, (change) => removeItem(change, actor, params.id)),
+  ),
 ];

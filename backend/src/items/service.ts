@@ -30,7 +30,8 @@ async function checkCategory(change: Change, categoryId: string | null | undefin
 /** A date or amount that equals the receipt's keeps following it; any other is the owner's own. */
 function ownValues(change: Change, { date, amountYen }: ItemInput, receipt: ReceiptRow | null) {
   refuseFutureDate(change, date);
-  if (exceedsReceipt(amountYen ?? null, receipt?.amountYen ?? null)) throw Refusal.ofField("amountYen", "amount_over_receipt");
+  if (exceedsReceipt(amountYen ?? null, receipt?.amountYen ?? null))
+    throw Refusal.ofField("amountYen", "amount_over_receipt");
   const best = receipt && bestValues(receipt);
   return {
     ...(date !== undefined && { date, dateEdited: date !== best?.date }),
@@ -42,7 +43,11 @@ export async function createItem(change: Change, owner: Employee, input: ItemInp
   const loaded = input.receiptId ? await ownReceipt(change.tx, owner, input.receiptId) : null;
   if (loaded?.item) throw Refusal.ofField("receiptId", "receipt_in_use");
   const missing = loaded ? [] : (["date", "amountYen"] as const).filter((field) => input[field] === undefined);
-  if (missing.length > 0) throw new Refusal("invalid_request", missing.map((path) => ({ path, code: "required" })));
+  if (missing.length > 0)
+    throw new Refusal(
+      "invalid_request",
+      missing.map((path) => ({ path, code: "required" })),
+    );
   await checkCategory(change, input.categoryId);
 
   const receipt = loaded?.receipt ?? null;

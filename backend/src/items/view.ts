@@ -13,7 +13,8 @@ import { findReceipts } from "../receipts/repository";
 import { receiptView } from "../receipts/view";
 import { findItem, type LoadedItem } from "./repository";
 
-export const problemsOf = ({ item, category, receipt }: LoadedItem, today: Day) => itemProblems({ ...item, category, receipt }, today);
+export const problemsOf = ({ item, category, receipt }: LoadedItem, today: Day) =>
+  itemProblems({ ...item, category, receipt }, today);
 
 export const currentTaxLines = ({ item, category, receipt }: LoadedItem) =>
   itemTaxLines(item.amountYen, receipt?.taxLines ?? [], category?.taxRate ?? null);
@@ -35,7 +36,11 @@ function itemView(loaded: LoadedItem, receipt: Item["receipt"], today: Day): Ite
 }
 
 export async function itemViews(db: Database, scope: Scope, items: LoadedItem[], today: Day): Promise<Item[]> {
-  const loaded = await findReceipts(db, scope, items.flatMap(({ item }) => item.receiptId ?? []));
+  const loaded = await findReceipts(
+    db,
+    scope,
+    items.flatMap(({ item }) => item.receiptId ?? []),
+  );
   const receipts = new Map<string | null, Item["receipt"]>(loaded.map((one) => [one.receipt.id, receiptView(one)]));
   return items.map((one) => itemView(one, receipts.get(one.item.receiptId) ?? null, today));
 }

@@ -21,7 +21,9 @@ const RETRIES = { retryLimit: 12, retryDelay: 2, retryBackoff: true };
 /** Lets pg-boss write its job inside our transaction. */
 const sqlOn = (tx: Database): PgBoss.Db => ({
   async executeSql(text, values) {
-    const parts = text.split(/\$(\d+)/).map((part, index) => (index % 2 ? sql.param(values[Number(part) - 1] ?? null) : sql.raw(part)));
+    const parts = text
+      .split(/\$(\d+)/)
+      .map((part, index) => (index % 2 ? sql.param(values[Number(part) - 1] ?? null) : sql.raw(part)));
     return (await tx.execute(sql.join(parts))) as { rows: unknown[] };
   },
 });
@@ -29,7 +31,12 @@ const sqlOn = (tx: Database): PgBoss.Db => ({
 export type JobQueue = Awaited<ReturnType<typeof startJobQueue>>;
 
 export async function startJobQueue(connection: Connection, kinds: readonly JobKind[], log: FastifyBaseLogger) {
-  const boss = new PgBoss({ db: connection, maintenanceIntervalSeconds: 30, pollingIntervalSeconds: 1, deleteAfterDays: 1 });
+  const boss = new PgBoss({
+    db: connection,
+    maintenanceIntervalSeconds: 30,
+    pollingIntervalSeconds: 1,
+    deleteAfterDays: 1,
+  });
   boss.on("error", (err) => log.error({ err }, "job queue error"));
   await boss.start();
   for (const { name, cron } of kinds) {

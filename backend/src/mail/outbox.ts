@@ -10,7 +10,11 @@ const SWEEP_OUTBOX: JobKind = { name: "sweep-outbox", timeoutSeconds: 120, cron:
 
 /** Sends once `tx` commits, and keeps trying until `expiresAt`. The message waits encrypted. */
 export async function queueMail(context: Context, tx: Database, userId: string, mail: Mail, expiresAt: Date) {
-  const { id } = await insertMail(tx, { userId, sealed: await context.vault.seal(mail), expiresAt: expiresAt.toISOString() });
+  const { id } = await insertMail(tx, {
+    userId,
+    sealed: await context.vault.seal(mail),
+    expiresAt: expiresAt.toISOString(),
+  });
   await context.jobs.send(tx, SEND_MAIL, { mailId: id });
 }
 

@@ -7,7 +7,13 @@ import { insertNotifications } from "./repository";
 type About = { claimId?: string | null; receiptId?: string | null };
 
 export async function notify(change: Change, userIds: string[], kind: NotificationKind, about: About) {
-  const rows = [...new Set(userIds)].map((userId) => ({ ...about, userId, kind, companyId: change.companyId, createdAt: change.at }));
+  const rows = [...new Set(userIds)].map((userId) => ({
+    ...about,
+    userId,
+    kind,
+    companyId: change.companyId,
+    createdAt: change.at,
+  }));
   if (rows.length > 0) await insertNotifications(change.tx, rows);
 }
 

@@ -11,7 +11,8 @@ import { within, type Owner } from "../database/scope";
 const addressedTo = (person: Owner, ...conditions: (SQL | undefined)[]) =>
   within(person, notifications, eq(notifications.userId, person.id), ...conditions);
 
-export const insertNotifications = (db: Database, rows: (typeof notifications.$inferInsert)[]) => db.insert(notifications).values(rows);
+export const insertNotifications = (db: Database, rows: (typeof notifications.$inferInsert)[]) =>
+  db.insert(notifications).values(rows);
 
 // A withdrawn claim is its owner's alone again, so its title stops showing in an approver's inbox.
 const subject = sql<string | null>`coalesce(
@@ -31,10 +32,15 @@ export const listNotifications = (db: Database, person: Owner, query: PageQuery)
         .where(addressedTo(person, after))
         .orderBy(...orderBy)
         .limit(limit),
-    { columns: [notifications.createdAt, notifications.id], direction: "desc", keysOf: (row) => [row.createdAt, row.id] },
+    {
+      columns: [notifications.createdAt, notifications.id],
+      direction: "desc",
+      keysOf: (row) => [row.createdAt, row.id],
+    },
   );
 
-export const countUnread = (db: Database, person: Owner) => db.$count(notifications, addressedTo(person, isNull(notifications.readAt)));
+export const countUnread = (db: Database, person: Owner) =>
+  db.$count(notifications, addressedTo(person, isNull(notifications.readAt)));
 
 export async function markRead(db: Database, person: Owner, ids: string[] | undefined, readAt: string) {
   await db

@@ -5,5 +5,7 @@ import { listNotifications, markRead } from "./repository";
 
 export const notificationRoutes = [
   route(notificationsApi.list, ({ db }, { actor, query }) => listNotifications(db, actor, query)),
-  route(notificationsApi.markRead, ({ db, now }, { actor, body }) => markRead(db, actor, body.ids, now().toISOString())),
+  route(notificationsApi.markRead, ({ db, now }, { actor, body }) =>
+    markRead(db, actor, body.ids, now().toISOString()),
+  ),
 ];

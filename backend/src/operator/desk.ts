@@ -42,11 +42,17 @@ export async function renewLease(context: Context, operator: Operator, id: strin
 }
 
 /** Runs an operator's work on a receipt inside its company's transaction, unless a colleague holds it. */
-export async function changeOnDesk(context: Context, operator: Operator, id: string, work: (change: Change, receipt: ReceiptRow) => Promise<void>) {
+export async function changeOnDesk(
+  context: Context,
+  operator: Operator,
+  id: string,
+  work: (change: Change, receipt: ReceiptRow) => Promise<void>,
+) {
   const { companyId } = (await visibleReceipt(context.db, operator, id)).receipt;
   await changeCompany(context, { companyId, actorId: operator.id }, async (change) => {
     const { receipt } = await visibleReceipt(change.tx, operator, id);
-    if (receipt.leasedBy !== operator.id && receipt.leasedUntil && receipt.leasedUntil > change.at) throw new Refusal("receipt_leased");
+    if (receipt.leasedBy !== operator.id && receipt.leasedUntil && receipt.leasedUntil > change.at)
+      throw new Refusal("receipt_leased");
     await work(change, receipt);
   });
   return showOnDesk(context, operator, id);

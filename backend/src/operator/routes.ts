@@ -11,7 +11,10 @@ export const operatorRoutes = [
   route(operatorApi.stats, ({ db }) => deskStats(db)),
   route(operatorApi.get, (context, { actor, params }) => showOnDesk(context, actor, params.id)),
   route(operatorApi.renewLease, (context, { actor, params }) => renewLease(context, actor, params.id)),
-  route(operatorApi.releaseLease, async ({ db }, { actor, params }) => void (await releaseLease(db, actor.id, params.id))),
+  route(
+    operatorApi.releaseLease,
+    async ({ db }, { actor, params }) => void (await releaseLease(db, actor.id, params.id)),
+  ),
   route(operatorApi.confirm, (context, { actor, params, body }) =>
     changeOnDesk(context, actor, params.id, (change, receipt) => confirmReceipt(change, receipt, body)),
   ),

@@ -14,7 +14,11 @@ import { saveReceipt, statusAfter } from "./save";
 const LOCKED_FIELDS = ["date", "amountYen", "payee"] as const;
 
 /** The owner's values, less those that only repeat what the receipt shows without them. */
-function requestedValues(change: Change, receipt: ReceiptRow, typed: Partial<ReceiptValues>): Partial<ReceiptValues> | null {
+function requestedValues(
+  change: Change,
+  receipt: ReceiptRow,
+  typed: Partial<ReceiptValues>,
+): Partial<ReceiptValues> | null {
   refuseFutureDate(change, typed.date);
   const shown = bestValues({ ...receipt, requested: null });
   const requested = LOCKED_FIELDS.map((field) => [field, typed[field] ?? receipt.requested?.[field]] as const).filter(
@@ -23,14 +27,23 @@ function requestedValues(change: Change, receipt: ReceiptRow, typed: Partial<Rec
   return requested.length > 0 ? Object.fromEntries(requested) : null;
 }
 
-export async function editReceipt(change: Change, owner: Employee, id: string, body: ParsedRequestOf<typeof receiptsApi.update>["body"]) {
+export async function editReceipt(
+  change: Change,
+  owner: Employee,
+  id: string,
+  body: ParsedRequestOf<typeof receiptsApi.update>["body"],
+) {
   const { date, amountYen, payee, kind, ...details } = body;
   const { receipt, item } = await ownReceipt(change.tx, owner, id);
 
   const typed = { date, amountYen, payee };
   const typedFields = LOCKED_FIELDS.filter((field) => typed[field] !== undefined);
   const locked = typedFields.filter((field) => receipt.status === "digitized" && typed[field] !== receipt[field]);
-  if (locked.length > 0) throw new Refusal("receipt_locked", locked.map((path) => ({ path, code: "receipt_locked" })));
+  if (locked.length > 0)
+    throw new Refusal(
+      "receipt_locked",
+      locked.map((path) => ({ path, code: "receipt_locked" })),
+    );
   if (kind && kind !== receipt.kind && receipt.originalStatus !== "none") throw new Refusal("original_move_invalid");
   const requested = typedFields.length > 0 ? requestedValues(change, receipt, typed) : receipt.requested;
   await saveReceipt(change, receipt, "edited", { kind: kind ?? receipt.kind, requested });
@@ -40,7 +53,12 @@ export async function editReceipt(change: Change, owner: Employee, id: string, b
   else await createItem(change, owner, { ...details, receiptId: id });
 }
 
-export async function requestCorrection(change: Change, owner: Employee, id: string, { reason, ...typed }: Partial<ReceiptValues> & { reason: string }) {
+export async function requestCorrection(
+  change: Change,
+  owner: Employee,
+  id: string,
+  { reason, ...typed }: Partial<ReceiptValues> & { reason: string },
+) {
   const { receipt } = await ownReceipt(change.tx, owner, id);
   await saveReceipt(change, receipt, "correction_requested", {
     status: statusAfter(receipt, "requestCorrection", "receipt_not_digitized"),

@@ -10,7 +10,9 @@ import { listImages } from "./repository";
 
 /** Only fields that the receipt itself shows: operators read this too, and learn nothing of claims from it. */
 const shownFields = (change: string) =>
-  Object.fromEntries(Object.entries(JSON.parse(change) as FieldChanges).filter(([field]) => field in receiptSchema.shape));
+  Object.fromEntries(
+    Object.entries(JSON.parse(change) as FieldChanges).filter(([field]) => field in receiptSchema.shape),
+  );
 
 export async function historyOf(db: Database, receipt: ReceiptRow): Promise<ReceiptHistory> {
   const entries = (await listHistory(db, receipt, "receipt", receipt.id)).map(({ entry, change, actorRole }) => {
@@ -24,4 +26,5 @@ export async function historyOf(db: Database, receipt: ReceiptRow): Promise<Rece
   };
 }
 
-export const visibleHistory = async (db: Database, actor: Actor, id: string) => historyOf(db, (await visibleReceipt(db, actor, id)).receipt);
+export const visibleHistory = async (db: Database, actor: Actor, id: string) =>
+  historyOf(db, (await visibleReceipt(db, actor, id)).receipt);

@@ -14,7 +14,10 @@ type Which = { id: string; version?: number };
 async function visibleImage({ db }: Context, actor: Actor, { id, version }: Which) {
   const { receipt, image } = await visibleReceipt(db, actor, id);
   const isNewest = version === undefined || version === image?.version;
-  return { receipt, image: found(isNewest ? image : (await listImages(db, actor, id)).find((older) => older.version === version)) };
+  return {
+    receipt,
+    image: found(isNewest ? image : (await listImages(db, actor, id)).find((older) => older.version === version)),
+  };
 }
 
 async function storedBytes({ files, log }: Context, key: string) {

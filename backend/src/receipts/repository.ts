@@ -57,7 +57,10 @@ const selectReceipts = (db: Database, condition: SQL | undefined) =>
       suggestedCategoryId: lastCategoryOfPayee,
     })
     .from(receipts)
-    .leftJoin(receiptImages, and(eq(receiptImages.receiptId, receipts.id), eq(receiptImages.version, receipts.imageVersion)))
+    .leftJoin(
+      receiptImages,
+      and(eq(receiptImages.receiptId, receipts.id), eq(receiptImages.version, receipts.imageVersion)),
+    )
     .leftJoin(items, eq(items.receiptId, receipts.id))
     .leftJoin(claims, eq(claims.id, receipts.claimId))
     .where(condition);
@@ -71,20 +74,34 @@ export const findReceipt = (db: Database, scope: Scope, id: string) =>
 export const findReceipts = async (db: Database, scope: Scope, ids: string[]) =>
   ids.length === 0 ? [] : selectReceipts(db, within(scope, receipts, inArray(receipts.id, ids)));
 
-export function listReceipts(db: Database, owner: Owner, query: PageQuery & { order: "captured" | "date"; filter?: ReceiptFilter }) {
+export function listReceipts(
+  db: Database,
+  owner: Owner,
+  query: PageQuery & { order: "captured" | "date"; filter?: ReceiptFilter },
+) {
   const keys = query.order === "date" ? (["listedOn", "capturedAt", "id"] as const) : (["capturedAt", "id"] as const);
   return paged(
     query,
     ({ after, orderBy, limit }) =>
-      selectReceipts(db, ownedBy(owner, receipts, query.filter && RECEIPT_SETS[query.filter], after)).orderBy(...orderBy).limit(limit),
-    { columns: keys.map((key) => receipts[key]), direction: "desc", keysOf: ({ receipt }) => keys.map((key) => receipt[key]) },
+      selectReceipts(db, ownedBy(owner, receipts, query.filter && RECEIPT_SETS[query.filter], after))
+        .orderBy(...orderBy)
+        .limit(limit),
+    {
+      columns: keys.map((key) => receipts[key]),
+      direction: "desc",
+      keysOf: ({ receipt }) => keys.map((key) => receipt[key]),
+    },
   );
 }
 
 export const insertImage = (db: Database, image: ImageRow) => db.insert(receiptImages).values(image);
 
 export const listImages = (db: Database, scope: Scope, receiptId: string) =>
-  db.select().from(receiptImages).where(within(scope, receiptImages, eq(receiptImages.receiptId, receiptId))).orderBy(receiptImages.version);
+  db
+    .select()
+    .from(receiptImages)
+    .where(within(scope, receiptImages, eq(receiptImages.receiptId, receiptId)))
+    .orderBy(receiptImages.version);
 
 /** The payee that an operator last confirmed for this phone or registration number. */
 export async function lastPayeeWith(db: Database, scope: Scope, key: "payeePhone" | "payeeRegNo", value: string) {

@@ -32,7 +32,9 @@ const imageRoute = (move: "upload" | "retake") =>
   });
 
 export const receiptRoutes = [
-  route(receiptsApi.list, async ({ db }, { actor, query }) => mapPage(await listReceipts(db, actor, query), receiptView)),
+  route(receiptsApi.list, async ({ db }, { actor, query }) =>
+    mapPage(await listReceipts(db, actor, query), receiptView),
+  ),
   route(receiptsApi.create, (context, { actor, body }) =>
     changeAndShow(context, actor, body.id, (change) => announceReceipt(change, actor, body)),
   ),
@@ -42,7 +44,9 @@ export const receiptRoutes = [
   route(receiptsApi.update, (context, { actor, params, body }) =>
     changeAndShow(context, actor, params.id, (change) => editReceipt(change, actor, params.id, body)),
   ),
-  route(receiptsApi.discard, (context, { actor, params }) => changeAs(context, actor, (change) => discardReceipt(change, actor, params.id))),
+  route(receiptsApi.discard, (context, { actor, params }) =>
+    changeAs(context, actor, (change) => discardReceipt(change, actor, params.id)),
+  ),
   route(receiptsApi.requestCorrection, (context, { actor, params, body }) =>
     changeAndShow(context, actor, params.id, (change) => requestCorrection(change, actor, params.id, body)),
   ),
@@ -50,7 +54,13 @@ export const receiptRoutes = [
     changeAndShow(context, actor, params.id, (change) => markPosted(change, actor, params.id)),
   ),
   route(receiptsApi.history, ({ db }, { actor, params }) => visibleHistory(db, actor, params.id)),
-  route(receiptsApi.image, (context, { actor, params, query }) => originalFile(context, actor, { ...params, ...query })),
-  route(receiptsApi.thumbnail, (context, { actor, params, query }) => thumbnailFile(context, actor, { ...params, ...query })),
-  route(receiptsApi.preview, (context, { actor, params, query }) => previewFile(context, actor, { ...params, ...query }, query.page)),
+  route(receiptsApi.image, (context, { actor, params, query }) =>
+    originalFile(context, actor, { ...params, ...query }),
+  ),
+  route(receiptsApi.thumbnail, (context, { actor, params, query }) =>
+    thumbnailFile(context, actor, { ...params, ...query }),
+  ),
+  route(receiptsApi.preview, (context, { actor, params, query }) =>
+    previewFile(context, actor, { ...params, ...query }, query.page),
+  ),
 ];

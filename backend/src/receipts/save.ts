@@ -18,7 +18,10 @@ export function bestValueColumns(receipt: Parameters<typeof bestValues>[0] & { c
 
 /** Updates a receipt, and with it the copies of its best values and the item that follows them. */
 export async function saveReceipt(change: Change, receipt: ReceiptRow, action: string, patch: Partial<ReceiptRow>) {
-  const saved = await receiptRows.update(change, receipt, action, { ...patch, ...bestValueColumns({ ...receipt, ...patch }) });
+  const saved = await receiptRows.update(change, receipt, action, {
+    ...patch,
+    ...bestValueColumns({ ...receipt, ...patch }),
+  });
   await followReceipt(change, saved);
   return saved;
 }

@@ -16,7 +16,11 @@ import { bestValueColumns, saveReceipt, statusAfter } from "./save";
 
 const MAX_IMAGE_VERSIONS = 20;
 
-export async function announceReceipt(change: Change, owner: Employee, body: ParsedRequestOf<typeof receiptsApi.create>["body"]) {
+export async function announceReceipt(
+  change: Change,
+  owner: Employee,
+  body: ParsedRequestOf<typeof receiptsApi.create>["body"],
+) {
   const existing = await findReceipt(change.tx, EVERY_COMPANY, body.id);
   if (existing?.receipt.ownerId === owner.id) return;
   if (existing) throw new Refusal("receipt_id_taken");
@@ -24,7 +28,9 @@ export async function announceReceipt(change: Change, owner: Employee, body: Par
   // A phone's clock can be ahead, and its rough reading wrong. Neither may date a receipt in the future.
   const capturedAt = new Date(Math.min(Date.parse(body.capturedAt), Date.parse(change.at))).toISOString();
   const rough = body.provisional;
-  const provisional = rough ? { date: rough.date && rough.date <= change.today ? rough.date : null, amountYen: rough.amountYen ?? null } : null;
+  const provisional = rough
+    ? { date: rough.date && rough.date <= change.today ? rough.date : null, amountYen: rough.amountYen ?? null }
+    : null;
   const values = { date: null, amountYen: null, payee: null, requested: null, proposal: null, provisional, capturedAt };
   await receiptRows.insert(change, {
     ...values,
@@ -38,7 +44,13 @@ export async function announceReceipt(change: Change, owner: Employee, body: Par
 }
 
 /** The file is durable before the row names it, so an acknowledged receipt always has its image. */
-export async function storeImage(context: Context, owner: Employee, id: string, move: "upload" | "retake", upload: () => Promise<Buffer>) {
+export async function storeImage(
+  context: Context,
+  owner: Employee,
+  id: string,
+  move: "upload" | "retake",
+  upload: () => Promise<Buffer>,
+) {
   const place = (await ownReceipt(context.db, owner, id)).receipt;
   const { bytes, thumbnail, mediaType, pageCount } = await context.workers.accept(await upload());
   const hash = sha256(bytes);
@@ -55,12 +67,30 @@ export async function storeImage(context: Context, owner: Employee, id: string, 
       const status = statusAfter(receipt, move, move === "upload" ? "image_already_stored" : "retake_not_allowed");
       if (images.length >= MAX_IMAGE_VERSIONS) throw new Refusal("too_many_retakes");
       const version = images.length + 1;
-      await insertImage(change.tx, { receiptId: id, version, companyId: change.companyId, key, sha256: hash, mediaType, pageCount, storedAt: change.at });
-      change.audit({ entity: "image", entityId: id, action: "stored", ownerId: owner.id, changes: { version: [null, version], sha256: [null, hash] } });
+      await insertImage(change.tx, {
+        receiptId: id,
+        version,
+        companyId: change.companyId,
+        key,
+        sha256: hash,
+        mediaType,
+        pageCount,
+        storedAt: change.at,
+      });
+      change.audit({
+        entity: "image",
+        entityId: id,
+        action: "stored",
+        ownerId: owner.id,
+        changes: { version: [null, version], sha256: [null, hash] },
+      });
       await saveReceipt(change, receipt, move === "upload" ? "uploaded" : "retaken", {
         status,
         imageVersion: version,
-        kind: move === "upload" && mediaType === "application/pdf" && receipt.originalStatus === "none" ? "electronic" : receipt.kind,
+        kind:
+          move === "upload" && mediaType === "application/pdf" && receipt.originalStatus === "none"
+            ? "electronic"
+            : receipt.kind,
         provisional: move === "upload" ? receipt.provisional : null,
         reading: "pending",
         proposal: null,

@@ -3,7 +3,14 @@ import { bestValues, isDiscardable } from "@expense/domain/receipts";
 
 import type { LoadedReceipt } from "./repository";
 
-export const receiptView = ({ receipt, image, item, claim, duplicate, suggestedCategoryId }: LoadedReceipt): Receipt => ({
+export const receiptView = ({
+  receipt,
+  image,
+  item,
+  claim,
+  duplicate,
+  suggestedCategoryId,
+}: LoadedReceipt): Receipt => ({
   ...receipt,
   image,
   imageKey: image?.key ?? null,

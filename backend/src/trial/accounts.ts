@@ -29,7 +29,12 @@ export const createTrialAccounts = (db: Database, now: Date): Promise<boolean> =
     );
     const colleague = { companyId: company.id, createdAt };
     await insertUser(tx, { ...colleague, email: "applicant@example.com", displayName: "佐藤 花子", role: "applicant" });
-    const approver = await insertUser(tx, { ...colleague, email: "approver@example.com", displayName: "鈴木 一郎", role: "approver" });
+    const approver = await insertUser(tx, {
+      ...colleague,
+      email: "approver@example.com",
+      displayName: "鈴木 一郎",
+      role: "approver",
+    });
     await insertUser(tx, { ...colleague, email: "approver2@example.com", displayName: "高橋 恵", role: "approver" });
     await updateCompany(tx, colleague, { defaultApproverId: approver.id });
 

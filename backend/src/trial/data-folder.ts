@@ -22,6 +22,7 @@ export async function claimDataFolder(folder: string) {
   });
 
   const secretFile = join(folder, "secret");
-  if (!existsSync(secretFile)) await writeFile(secretFile, randomBytes(32).toString("hex"), { mode: 0o600, flush: true });
+  if (!existsSync(secretFile))
+    await writeFile(secretFile, randomBytes(32).toString("hex"), { mode: 0o600, flush: true });
   return { secret: await readFile(secretFile, "utf8"), release };
 }

@@ -8,7 +8,11 @@ export async function getProfile(db: Database, userId: string): Promise<Me> {
   return { ...user, email: user.email ?? "", company };
 }
 
-export async function updateProfile(db: Database, userId: string, patch: Partial<Pick<Me, "displayName" | "language">>) {
+export async function updateProfile(
+  db: Database,
+  userId: string,
+  patch: Partial<Pick<Me, "displayName" | "language">>,
+) {
   await updateActiveUser(db, userId, patch);
   return getProfile(db, userId);
 }

@@ -9,7 +9,8 @@ import { within, type Scope } from "../database/scope";
 /** For an id that came from a token or a row, never from a request. */
 export const findUser = (db: Database, id: string) => firstRow(db.select().from(users).where(eq(users.id, id)));
 
-export const findUserByEmail = (db: Database, email: string) => firstRow(db.select().from(users).where(eq(users.email, email)));
+export const findUserByEmail = (db: Database, email: string) =>
+  firstRow(db.select().from(users).where(eq(users.email, email)));
 
 export const findProfile = (db: Database, id: string) =>
   onlyRow(
@@ -21,7 +22,10 @@ export const findProfile = (db: Database, id: string) =>
   );
 
 export const listPeople = (db: Database, scope: Scope, ids: string[]) =>
-  db.select({ id: users.id, displayName: users.displayName }).from(users).where(within(scope, users, inArray(users.id, ids)));
+  db
+    .select({ id: users.id, displayName: users.displayName })
+    .from(users)
+    .where(within(scope, users, inArray(users.id, ids)));
 
 /** Active approvers and admins, longest-serving first. */
 export const listDeciders = (db: Database, scope: Scope) =>
@@ -31,7 +35,11 @@ export const listDeciders = (db: Database, scope: Scope) =>
     .where(within(scope, users, inArray(users.role, DECIDERS), eq(users.active, true)))
     .orderBy(users.createdAt, users.id);
 
-export const insertUser = (db: Database, user: typeof users.$inferInsert) => onlyRow(db.insert(users).values(user).returning());
+export const insertUser = (db: Database, user: typeof users.$inferInsert) =>
+  onlyRow(db.insert(users).values(user).returning());
 
 export const updateActiveUser = (db: Database, id: string, patch: Partial<UserRow>) =>
-  db.update(users).set({ id, ...patch }).where(and(eq(users.id, id), eq(users.active, true)));
+  db
+    .update(users)
+    .set({ id, ...patch })
+    .where(and(eq(users.id, id), eq(users.active, true)));

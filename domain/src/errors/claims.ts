@@ -28,7 +28,11 @@ export const CLAIM_ERRORS = {
   },
   retake_needed: { status: 400, ja: "領収書の撮り直しが必要です。", en: "The receipt needs a new photo." },
   nothing_unclaimed: { status: 409, ja: "未申請の経費はありません。", en: "You have no unclaimed expenses." },
-  overclaimed: { status: 409, ja: "確定した領収書の金額が申請額を下回っています。金額を確認して再申請してください。", en: "An item is for more than its confirmed receipt. Check the amount and submit again." },
+  overclaimed: {
+    status: 409,
+    ja: "確定した領収書の金額が申請額を下回っています。金額を確認して再申請してください。",
+    en: "An item is for more than its confirmed receipt. Check the amount and submit again.",
+  },
   claim_empty: { status: 400, ja: "明細を1件以上追加してください。", en: "Add at least one item." },
   claim_incomplete: {
     status: 400,

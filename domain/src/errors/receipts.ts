@@ -72,7 +72,11 @@ export const RECEIPT_ERRORS = {
     ja: "申請済み、原本を送付済み、または保全中の領収書は破棄できません。",
     en: "A receipt cannot be discarded once it was submitted or its paper was sent, or while it is on hold.",
   },
-  too_many_retakes: { status: 409, ja: "この領収書はこれ以上撮り直せません。", en: "This receipt has been retaken too many times." },
+  too_many_retakes: {
+    status: 409,
+    ja: "この領収書はこれ以上撮り直せません。",
+    en: "This receipt has been retaken too many times.",
+  },
   retake_not_allowed: {
     status: 409,
     ja: "確定済みの領収書は撮り直せません。",

@@ -70,7 +70,9 @@ export const items = pgTable(
   (item) => [
     index().on(item.claimId),
     index().on(item.ownerId),
-    index("items_unclaimed").on(item.ownerId, item.date).where(sql`${item.claimId} is null`),
+    index("items_unclaimed")
+      .on(item.ownerId, item.date)
+      .where(sql`${item.claimId} is null`),
   ],
 );
 export type ItemRow = typeof items.$inferSelect;

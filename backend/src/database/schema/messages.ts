@@ -22,7 +22,9 @@ export const notifications = pgTable(
   },
   (notification) => [
     index().on(notification.userId, notification.createdAt, notification.id),
-    index("notifications_unread").on(notification.userId).where(sql`${notification.readAt} is null`),
+    index("notifications_unread")
+      .on(notification.userId)
+      .where(sql`${notification.readAt} is null`),
     index().on(notification.claimId),
     index().on(notification.receiptId),
   ],

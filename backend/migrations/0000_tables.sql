@@ -1,0 +1,266 @@
+CREATE TABLE "audit_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sequence" bigint NOT NULL,
+	"entity" text NOT NULL,
+	"entity_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"actor_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	"digest" text NOT NULL,
+	"hash" text NOT NULL,
+	CONSTRAINT "audit_entries_companyId_sequence_unique" UNIQUE("company_id","sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "audit_heads" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint DEFAULT 0 NOT NULL,
+	"hash" text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "audit_values" (
+	"entry_id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid,
+	"salt" text NOT NULL,
+	"change" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"generation" integer DEFAULT 0 NOT NULL,
+	"signed_in_at" timestamp (3) with time zone NOT NULL,
+	"refreshed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"digest" text NOT NULL,
+	"tries_left" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "claims" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"period_from" date NOT NULL,
+	"period_to" date NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"step" integer DEFAULT 0 NOT NULL,
+	"approver_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"waiting_for" uuid,
+	"total_yen" bigint DEFAULT 0 NOT NULL,
+	"reimburse_yen" bigint DEFAULT 0 NOT NULL,
+	"item_count" integer DEFAULT 0 NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"submitted_at" timestamp (3) with time zone,
+	"decided_at" timestamp (3) with time zone,
+	"evidence_until" date
+);
+--> statement-breakpoint
+CREATE TABLE "decisions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"claim_id" uuid NOT NULL,
+	"approver_id" uuid,
+	"action" text NOT NULL,
+	"reason" text,
+	"step" integer NOT NULL,
+	"claim_version" integer NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"receipt_id" uuid,
+	"card_line_id" uuid,
+	"claim_id" uuid,
+	"category_id" uuid,
+	"date" date,
+	"amount_yen" integer,
+	"date_edited" boolean DEFAULT false NOT NULL,
+	"amount_edited" boolean DEFAULT false NOT NULL,
+	"purpose" text DEFAULT '' NOT NULL,
+	"attendees" text,
+	"paid_by" text DEFAULT 'employee' NOT NULL,
+	"account_name" text,
+	"account_code" text,
+	"tax_lines" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"differs_from_receipt" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "items_receiptId_unique" UNIQUE("receipt_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"claim_id" uuid,
+	"receipt_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "outbox" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sealed" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "categories" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"account_code" text NOT NULL,
+	"tax_rate" integer NOT NULL,
+	"active" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "companies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"invoice_reg_no" text,
+	"retention_years" integer DEFAULT 10 NOT NULL,
+	"fiscal_year_end_month" integer DEFAULT 3 NOT NULL,
+	"mailbox" text DEFAULT '' NOT NULL,
+	"default_approver_id" uuid,
+	"second_approver_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid,
+	"auth_subject" uuid DEFAULT gen_random_uuid(),
+	"display_name" text NOT NULL,
+	"email" text,
+	"role" text NOT NULL,
+	"approver_id" uuid,
+	"active" boolean DEFAULT true NOT NULL,
+	"language" text DEFAULT 'ja' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "only_operators_lack_a_company" CHECK (("users"."role" = 'operator') = ("users"."company_id" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "receipt_images" (
+	"receipt_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"company_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"sha256" text NOT NULL,
+	"media_type" text NOT NULL,
+	"page_count" integer NOT NULL,
+	"stored_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "receipt_images_receipt_id_version_pk" PRIMARY KEY("receipt_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "receipts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"status" text NOT NULL,
+	"captured_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"image_version" integer,
+	"provisional" jsonb,
+	"reading" text DEFAULT 'pending' NOT NULL,
+	"proposal" jsonb,
+	"requested" jsonb,
+	"date" date,
+	"amount_yen" integer,
+	"payee" text,
+	"tax_rate" integer,
+	"tax_lines" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"payee_reg_no" text,
+	"payee_phone" text,
+	"digitized_at" timestamp (3) with time zone,
+	"accepted" jsonb,
+	"listed_on" date NOT NULL,
+	"best_amount_yen" integer,
+	"payee_key" text,
+	"correction_reason" text,
+	"declined_reason" text,
+	"returned_reason" text,
+	"queued_at" timestamp (3) with time zone,
+	"leased_by" uuid,
+	"leased_until" timestamp (3) with time zone,
+	"claim_id" uuid,
+	"ever_submitted" boolean DEFAULT false NOT NULL,
+	"original_status" text DEFAULT 'none' NOT NULL,
+	"mismatch_note" text,
+	"batch_id" uuid,
+	"box_code" text,
+	"stored_at" date,
+	"retain_until" date,
+	"evidence_until" date
+);
+--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_heads" ADD CONSTRAINT "audit_heads_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_waiting_for_users_id_fk" FOREIGN KEY ("waiting_for") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "decisions" ADD CONSTRAINT "decisions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "decisions" ADD CONSTRAINT "decisions_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "decisions" ADD CONSTRAINT "decisions_approver_id_users_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_receipt_id_receipts_id_fk" FOREIGN KEY ("receipt_id") REFERENCES "public"."receipts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_receipt_id_receipts_id_fk" FOREIGN KEY ("receipt_id") REFERENCES "public"."receipts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outbox" ADD CONSTRAINT "outbox_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "categories" ADD CONSTRAINT "categories_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "companies" ADD CONSTRAINT "companies_default_approver_id_users_id_fk" FOREIGN KEY ("default_approver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "companies" ADD CONSTRAINT "companies_second_approver_id_users_id_fk" FOREIGN KEY ("second_approver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_approver_id_users_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_images" ADD CONSTRAINT "receipt_images_receipt_id_receipts_id_fk" FOREIGN KEY ("receipt_id") REFERENCES "public"."receipts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_images" ADD CONSTRAINT "receipt_images_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "audit_entries_entity_id_index" ON "audit_entries" USING btree ("entity_id");--> statement-breakpoint
+CREATE INDEX "audit_values_owner_id_index" ON "audit_values" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_user_id_created_at_index" ON "sign_in_codes" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "claims_owner_id_created_at_id_index" ON "claims" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "claims_owner_id_status_created_at_id_index" ON "claims" USING btree ("owner_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "claims_waiting_for_submitted_at_id_index" ON "claims" USING btree ("waiting_for","submitted_at","id");--> statement-breakpoint
+CREATE INDEX "decisions_claim_id_index" ON "decisions" USING btree ("claim_id");--> statement-breakpoint
+CREATE INDEX "items_claim_id_index" ON "items" USING btree ("claim_id");--> statement-breakpoint
+CREATE INDEX "items_owner_id_index" ON "items" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "items_unclaimed" ON "items" USING btree ("owner_id","date") WHERE "items"."claim_id" is null;--> statement-breakpoint
+CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "notifications_claim_id_index" ON "notifications" USING btree ("claim_id");--> statement-breakpoint
+CREATE INDEX "notifications_receipt_id_index" ON "notifications" USING btree ("receipt_id");--> statement-breakpoint
+CREATE INDEX "categories_company_id_index" ON "categories" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "users_company_id_role_index" ON "users" USING btree ("company_id","role");--> statement-breakpoint
+CREATE INDEX "receipt_images_company_id_sha256_index" ON "receipt_images" USING btree ("company_id","sha256");--> statement-breakpoint
+CREATE INDEX "receipts_owner_id_captured_at_id_index" ON "receipts" USING btree ("owner_id","captured_at","id");--> statement-breakpoint
+CREATE INDEX "receipts_owner_id_listed_on_captured_at_id_index" ON "receipts" USING btree ("owner_id","listed_on","captured_at","id");--> statement-breakpoint
+CREATE INDEX "receipts_waiting" ON "receipts" USING btree ("owner_id","listed_on","captured_at","id") WHERE receipts.status in ('uploading', 'digitizing') and receipts.returned_reason is null;--> statement-breakpoint
+CREATE INDEX "receipts_retake" ON "receipts" USING btree ("owner_id","listed_on","captured_at","id") WHERE receipts.returned_reason is not null;--> statement-breakpoint
+CREATE INDEX "receipts_unposted" ON "receipts" USING btree ("owner_id","listed_on","captured_at","id") WHERE receipts.original_status = 'none' and receipts.kind = 'paper';--> statement-breakpoint
+CREATE INDEX "receipts_unclaimed" ON "receipts" USING btree ("owner_id","listed_on","captured_at","id") WHERE receipts.claim_id is null and receipts.status <> 'uploading';--> statement-breakpoint
+CREATE INDEX "receipts_operator_queue" ON "receipts" USING btree ("queued_at","id") WHERE receipts.status in ('digitizing', 'correction') and receipts.returned_reason is null;--> statement-breakpoint
+CREATE INDEX "receipts_digitized_at_index" ON "receipts" USING btree ("digitized_at");--> statement-breakpoint
+CREATE INDEX "receipts_by_values" ON "receipts" USING btree ("company_id","listed_on","best_amount_yen");--> statement-breakpoint
+CREATE INDEX "receipts_company_id_payee_key_digitized_at_index" ON "receipts" USING btree ("company_id","payee_key","digitized_at");--> statement-breakpoint
+CREATE INDEX "receipts_company_id_payee_reg_no_digitized_at_index" ON "receipts" USING btree ("company_id","payee_reg_no","digitized_at");--> statement-breakpoint
+CREATE INDEX "receipts_company_id_payee_phone_digitized_at_index" ON "receipts" USING btree ("company_id","payee_phone","digitized_at");
