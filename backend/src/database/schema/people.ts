@@ -12,6 +12,9 @@ export const companies = pgTable("companies", {
   retentionYears: integer().notNull().default(10),
   fiscalYearEndMonth: integer().notNull().default(3),
   mailbox: text().notNull().default(""),
+  /** The credit side of a journal row. */
+  creditAccountName: text().notNull().default("未払金"),
+  creditAccountCode: text().notNull().default("305"),
   defaultApproverId: uuid().references((): AnyPgColumn => users.id),
   secondApproverId: uuid().references((): AnyPgColumn => users.id),
   createdAt: instant().notNull(),
