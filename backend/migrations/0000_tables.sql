@@ -131,6 +131,8 @@ CREATE TABLE "companies" (
 	"retention_years" integer DEFAULT 10 NOT NULL,
 	"fiscal_year_end_month" integer DEFAULT 3 NOT NULL,
 	"mailbox" text DEFAULT '' NOT NULL,
+	"credit_account_name" text DEFAULT '未払金' NOT NULL,
+	"credit_account_code" text DEFAULT '305' NOT NULL,
 	"default_approver_id" uuid,
 	"second_approver_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL
