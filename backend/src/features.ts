@@ -1,5 +1,6 @@
 import { authJobs } from "./auth/codes";
 import { authRoutes } from "./auth/routes";
+import { bankRoutes } from "./bank/routes";
 import { claimRoutes } from "./claims/routes";
 import { companyRoutes } from "./companies/routes";
 import { homeRoutes } from "./home/routes";
@@ -19,6 +20,7 @@ export const ROUTES: Route[] = [
   ...healthRoutes,
   ...authRoutes,
   ...userRoutes,
+  ...bankRoutes,
   ...companyRoutes,
   ...homeRoutes,
   ...receiptRoutes,

@@ -4,6 +4,7 @@ import { CARD_ERRORS } from "./errors/cards";
 import { CLAIM_ERRORS } from "./errors/claims";
 import { FIELD_ERRORS } from "./errors/fields";
 import { GENERAL_ERRORS } from "./errors/general";
+import { PRIVACY_ERRORS } from "./errors/privacy";
 import { RECEIPT_ERRORS } from "./errors/receipts";
 import type { Language } from "./language";
 
@@ -11,6 +12,7 @@ import type { Language } from "./language";
 export const ERRORS = {
   ...GENERAL_ERRORS,
   ...FIELD_ERRORS,
+  ...PRIVACY_ERRORS,
   ...RECEIPT_ERRORS,
   ...CLAIM_ERRORS,
   ...CARD_ERRORS,

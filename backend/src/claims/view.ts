@@ -5,6 +5,7 @@ import { errorMessage } from "@expense/domain/errors";
 import type { Language } from "@expense/domain/language";
 
 import type { Employee } from "../actor";
+import { recordViews } from "../audit/views";
 import type { Context } from "../context";
 import { listItemsOfClaim } from "../items/repository";
 import { itemViews } from "../items/view";
@@ -12,9 +13,11 @@ import { listPeople } from "../users/repository";
 import { findClaim, listDecisions } from "./repository";
 import { foundIf, maySee } from "./visibility";
 
-export async function showClaim({ db, now }: Context, actor: Employee, id: string, language: Language): Promise<Claim> {
+export async function showClaim(context: Context, actor: Employee, id: string, language: Language): Promise<Claim> {
+  const { db, now } = context;
   // The claim is read first: if it changes meanwhile, the reply carries the older version and a decision on it is refused.
   const claim = foundIf(await findClaim(db, actor, id), (row) => maySee(actor, row.ownerId, row));
+  await recordViews(context, actor, "claim", [claim]);
   const [loadedItems, stored, approvers] = await Promise.all([
     listItemsOfClaim(db, actor, id),
     listDecisions(db, actor, id),

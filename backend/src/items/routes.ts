@@ -1,27 +1,22 @@
 import { itemsApi } from "@expense/domain/api/items";
-import { tokyoDay } from "@expense/domain/dates";
 
-import type { Employee } from "../actor";
 import { changeAs } from "../audit/change";
-import type { Context } from "../context";
 import { wholePage } from "../database/paging";
 import { route } from "../http/route";
 import { createItem, removeItem, updateItem } from "./service";
 import { listUnclaimed } from "./unclaimed";
 import { showItem } from "./view";
 
-const show = ({ db, now }: Context, actor: Employee, id: string) => showItem(db, actor, id, tokyoDay(now()));
-
 export const itemRoutes = [
   route(itemsApi.unclaimed, async ({ db }, { actor }) => wholePage(await listUnclaimed(db, actor))),
   route(itemsApi.create, async (context, { actor, body }) => {
     const item = await changeAs(context, actor, (change) => createItem(change, actor, body));
-    return show(context, actor, item.id);
+    return showItem(context, actor, item.id);
   }),
-  route(itemsApi.get, (context, { actor, params }) => show(context, actor, params.id)),
+  route(itemsApi.get, (context, { actor, params }) => showItem(context, actor, params.id)),
   route(itemsApi.update, async (context, { actor, params, body }) => {
     await changeAs(context, actor, (change) => updateItem(change, actor, params.id, body));
-    return show(context, actor, params.id);
+    return showItem(context, actor, params.id);
   }),
   route(itemsApi.remove, (context, { actor, params }) =>
     changeAs(context, actor, (change) => removeItem(change, actor, params.id)),

@@ -1,12 +1,14 @@
 import type { Item } from "@expense/domain/api/items";
 import { isEditable } from "@expense/domain/claims";
-import type { Day } from "@expense/domain/dates";
+import { tokyoDay, type Day } from "@expense/domain/dates";
 import { found } from "@expense/domain/errors";
 import { itemProblems, itemTaxLines, itemWarnings } from "@expense/domain/items";
 import { mainRate } from "@expense/domain/tax";
 
 import type { Employee } from "../actor";
+import { recordViews } from "../audit/views";
 import { foundIf, maySee } from "../claims/visibility";
+import type { Context } from "../context";
 import type { Database } from "../database/connection";
 import type { Scope } from "../database/scope";
 import { findReceipts } from "../receipts/repository";
@@ -45,7 +47,10 @@ export async function itemViews(db: Database, scope: Scope, items: LoadedItem[],
   return items.map((one) => itemView(one, receipts.get(one.item.receiptId) ?? null, today));
 }
 
-export async function showItem(db: Database, actor: Employee, id: string, today: Day): Promise<Item> {
+export async function showItem(context: Context, actor: Employee, id: string): Promise<Item> {
+  const { db, now } = context;
   const loaded = foundIf(await findItem(db, actor, id), ({ item, claim }) => maySee(actor, item.ownerId, claim));
-  return found((await itemViews(db, actor, [loaded], today))[0]);
+  const restricted = Boolean(loaded.claim?.restricted || loaded.receipt?.restricted);
+  await recordViews(context, actor, "item", [{ ...loaded.item, restricted }]);
+  return found((await itemViews(db, actor, [loaded], tokyoDay(now())))[0]);
 }

@@ -1,13 +1,15 @@
 import { LEASE_MINUTES, type DeskReceipt } from "@expense/domain/api/operator";
-import { Refusal } from "@expense/domain/errors";
+import { found, Refusal } from "@expense/domain/errors";
 import dayjs from "dayjs";
 
 import type { Operator } from "../actor";
 import { changeCompany, type Change } from "../audit/change";
+import { recordViews } from "../audit/views";
 import { getCompany } from "../companies/repository";
 import type { Context } from "../context";
 import type { ReceiptRow } from "../database/schema/receipts";
 import { visibleReceipt } from "../receipts/access";
+import { findReceipt, type LoadedReceipt } from "../receipts/repository";
 import { receiptView } from "../receipts/view";
 import { leaseOldest, leaseOne, type Lease } from "./repository";
 
@@ -17,17 +19,20 @@ const leaseFor = ({ now }: Context, operator: Operator): Lease => ({
   until: dayjs(now()).add(LEASE_MINUTES, "minute").toISOString(),
 });
 
-export async function showOnDesk({ db }: Context, operator: Operator, id: string): Promise<DeskReceipt> {
-  const loaded = await visibleReceipt(db, operator, id);
+async function deskView(context: Context, operator: Operator, loaded: LoadedReceipt): Promise<DeskReceipt> {
   const { receipt, item } = loaded;
+  await recordViews(context, operator, "receipt", [receipt]);
   return {
     ...receiptView(loaded),
-    companyName: (await getCompany(db, receipt)).name,
+    companyName: (await getCompany(context.db, receipt)).name,
     claimed: item && { date: item.date, amountYen: item.amountYen },
     queuedAt: receipt.queuedAt,
     leasedUntil: receipt.leasedUntil,
   };
 }
+
+export const showOnDesk = async (context: Context, operator: Operator, id: string) =>
+  deskView(context, operator, await visibleReceipt(context.db, operator, id));
 
 export async function leaseNext(context: Context, operator: Operator, except: string[]) {
   const leased = await leaseOldest(context.db, leaseFor(context, operator), except);
@@ -55,5 +60,6 @@ export async function changeOnDesk(
       throw new Refusal("receipt_leased");
     await work(change, receipt);
   });
-  return showOnDesk(context, operator, id);
+  // The work itself, such as shelving kept evidence, may have been the last that operators are allowed to see of it.
+  return deskView(context, operator, found(await findReceipt(context.db, operator, id)));
 }

@@ -3,9 +3,10 @@ import { receiptSchema, type ReceiptHistory } from "@expense/domain/api/receipts
 import type { Actor } from "../actor";
 import type { FieldChanges } from "../audit/chain";
 import { listHistory } from "../audit/repository";
+import type { Context } from "../context";
 import type { Database } from "../database/connection";
 import type { ReceiptRow } from "../database/schema/receipts";
-import { visibleReceipt } from "./access";
+import { viewReceipt } from "./access";
 import { listImages } from "./repository";
 
 /** Only fields that the receipt itself shows: operators read this too, and learn nothing of claims from it. */
@@ -26,5 +27,5 @@ export async function historyOf(db: Database, receipt: ReceiptRow): Promise<Rece
   };
 }
 
-export const visibleHistory = async (db: Database, actor: Actor, id: string) =>
-  historyOf(db, (await visibleReceipt(db, actor, id)).receipt);
+export const visibleHistory = async (context: Context, actor: Actor, id: string) =>
+  historyOf(context.db, (await viewReceipt(context, actor, id)).receipt);

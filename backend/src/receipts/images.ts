@@ -4,19 +4,21 @@ import type { Actor } from "../actor";
 import type { Context } from "../context";
 import { readWhole } from "../files/whole-files";
 import type { FileReply } from "../http/route";
-import { visibleReceipt } from "./access";
+import { viewReceipt } from "./access";
 import { removeUnusedFiles } from "./discard";
 import { previewKey, thumbnailKey } from "./file-keys";
 import { listImages } from "./repository";
 
 type Which = { id: string; version?: number };
 
-async function visibleImage({ db }: Context, actor: Actor, { id, version }: Which) {
-  const { receipt, image } = await visibleReceipt(db, actor, id);
+async function visibleImage(context: Context, actor: Actor, { id, version }: Which) {
+  const { receipt, image } = await viewReceipt(context, actor, id);
   const isNewest = version === undefined || version === image?.version;
   return {
     receipt,
-    image: found(isNewest ? image : (await listImages(db, actor, id)).find((older) => older.version === version)),
+    image: found(
+      isNewest ? image : (await listImages(context.db, actor, id)).find((older) => older.version === version),
+    ),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { PageQuery } from "@expense/domain/api/endpoint";
 import type { Receipt, ReceiptFilter } from "@expense/domain/api/receipts";
-import { and, desc, eq, inArray, isNotNull, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, inArray, isNotNull, not, sql, type SQL } from "drizzle-orm";
 
 import { auditedTable } from "../audit/audited-table";
 import type { Database } from "../database/connection";
@@ -21,27 +21,28 @@ const twin = sql<Receipt["duplicate"]>`(
     (select 'same_file' as reason, other.id, other.owner_id
      from receipt_images same join receipts other on other.id = same.receipt_id
      where same.company_id = ${receipts.companyId} and same.sha256 = ${receiptImages.sha256} and other.id <> ${receipts.id}
+       and not other.restricted
      limit 1)
     union all
     (select 'same_values', other.id, other.owner_id
      from receipts other
      where other.company_id = ${receipts.companyId} and other.listed_on = ${receipts.listedOn}
        and other.best_amount_yen = ${receipts.bestAmountYen} and other.payee_key = ${receipts.payeeKey}
-       and other.id <> ${receipts.id}
+       and other.id <> ${receipts.id} and not other.restricted
      limit 1)
   ) twins
   order by reason
   limit 1
 )`;
 
-// Learned from the receipts themselves, so erasing one also erases what it taught.
+// Learned from the receipts themselves, so erasing one also erases what it taught. Kept evidence teaches nothing.
 const lastCategoryOfPayee = sql<string | null>`case when ${items.categoryId} is null then (
   select used.category_id
   from receipts earlier
   join items used on used.receipt_id = earlier.id
   join categories category on category.id = used.category_id and category.active
   where earlier.company_id = ${receipts.companyId} and earlier.payee_key = ${receipts.payeeKey}
-    and earlier.digitized_at is not null
+    and earlier.digitized_at is not null and not earlier.restricted
   order by earlier.digitized_at desc
   limit 1
 ) end`;
@@ -52,7 +53,7 @@ const selectReceipts = (db: Database, condition: SQL | undefined) =>
       receipt: receipts,
       image: receiptImages,
       item: items,
-      claim: { status: claims.status, approverIds: claims.approverIds },
+      claim: { status: claims.status, approverIds: claims.approverIds, restricted: claims.restricted },
       duplicate: twin,
       suggestedCategoryId: lastCategoryOfPayee,
     })
@@ -109,7 +110,9 @@ export async function lastPayeeWith(db: Database, scope: Scope, key: "payeePhone
     db
       .select({ payee: receipts.payee, payeeRegNo: receipts.payeeRegNo })
       .from(receipts)
-      .where(within(scope, receipts, eq(receipts[key], value), isNotNull(receipts.digitizedAt)))
+      .where(
+        within(scope, receipts, eq(receipts[key], value), isNotNull(receipts.digitizedAt), not(receipts.restricted)),
+      )
       .orderBy(desc(receipts.digitizedAt))
       .limit(1),
   );

@@ -6,7 +6,7 @@ import { changeAs, type Change } from "../audit/change";
 import type { Context } from "../context";
 import { mapPage } from "../database/paging";
 import { route } from "../http/route";
-import { visibleReceipt } from "./access";
+import { viewReceipt } from "./access";
 import { discardReceipt } from "./discard";
 import { editReceipt, markPosted, requestCorrection } from "./edit";
 import { visibleHistory } from "./history";
@@ -15,8 +15,8 @@ import { listReceipts } from "./repository";
 import { announceReceipt, storeImage } from "./upload";
 import { receiptView } from "./view";
 
-async function show({ db }: Context, actor: Actor, id: string) {
-  const receipt = receiptView(await visibleReceipt(db, actor, id));
+async function show(context: Context, actor: Actor, id: string) {
+  const receipt = receiptView(await viewReceipt(context, actor, id));
   return actor.role === "operator" ? { ...receipt, item: null, suggestedCategoryId: null } : receipt;
 }
 
@@ -53,7 +53,7 @@ export const receiptRoutes = [
   route(receiptsApi.markPosted, (context, { actor, params }) =>
     changeAndShow(context, actor, params.id, (change) => markPosted(change, actor, params.id)),
   ),
-  route(receiptsApi.history, ({ db }, { actor, params }) => visibleHistory(db, actor, params.id)),
+  route(receiptsApi.history, (context, { actor, params }) => visibleHistory(context, actor, params.id)),
   route(receiptsApi.image, (context, { actor, params, query }) =>
     originalFile(context, actor, { ...params, ...query }),
   ),

@@ -3,9 +3,11 @@ import { expect, test } from "vitest";
 import { useBackend } from "../use-backend";
 import { CORE } from "./core";
 import { PERSONAS, type Expectations } from "./expectation";
+import { PRIVACY } from "./privacy";
 
 const EXPECTATIONS: Expectations = {
   // One feature a line.
+  ...PRIVACY,
   ...CORE,
 };
 

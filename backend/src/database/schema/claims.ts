@@ -26,6 +26,8 @@ export const claims = pgTable(
     reimburseYen: bigint({ mode: "number" }).notNull().default(0),
     itemCount: integer().notNull().default(0),
     version: integer().notNull().default(1),
+    /** Kept as evidence after its owner's erasure. */
+    restricted: boolean().notNull().default(false),
     createdAt: instant().notNull(),
     submittedAt: instant(),
     decidedAt: instant(),

@@ -60,6 +60,8 @@ export const receipts = pgTable(
     /** A copy of its item's claim. */
     claimId: uuid(),
     everSubmitted: boolean().notNull().default(false),
+    /** Kept as evidence after its owner's erasure. */
+    restricted: boolean().notNull().default(false),
 
     originalStatus: text({ enum: ORIGINAL_STATUSES }).notNull().default("none"),
     mismatchNote: text(),
