@@ -1,0 +1,66 @@
+import type { Day } from "@expense/domain/dates";
+import { READING_FIELDS, type Proposal, type ReadingWarning } from "@expense/domain/reading";
+
+import { findDate } from "./date";
+import { isInForeignCurrency, looksLikeReceipt } from "./document-kind";
+import { readEntries } from "./entries";
+import { arrangeRows } from "./layout";
+import { findPayee } from "./payee/find-payee";
+import { findPhone } from "./phone";
+import { findRegistrationNumber } from "./registration";
+import { findTaxes, type Taxes } from "./tax";
+import type { Finding, TextLine } from "./text-line";
+import { findTotal } from "./total";
+
+export { cornersOf, type Point, type TextLine } from "./text-line";
+
+export type Findings = {
+  date: Finding<Day> | null;
+  amountYen: Finding<number> | null;
+  payee: Finding<string> | null;
+  taxRates: Finding<Taxes> | null;
+  payeeRegNo: Finding<string> | null;
+  payeePhone: string | null;
+  warnings: ReadingWarning[];
+};
+
+export type ReceiptFields = Omit<Proposal, "boxes" | "rotation">;
+
+const NOTHING = { date: null, amountYen: null, payee: null, taxRates: null, payeeRegNo: null, payeePhone: null };
+
+/** Each field with its evidence, for a reader that may look again. */
+export function findFields(lines: readonly TextLine[], today: Day): Findings {
+  const rows = arrangeRows(lines.filter(({ text }) => text.trim()));
+  const entries = readEntries(rows);
+  const date = findDate(rows, today);
+  const isForeign = isInForeignCurrency(rows);
+  if (!looksLikeReceipt(rows, entries, date !== null)) return { ...NOTHING, warnings: ["not_receipt"] };
+
+  const amountYen = isForeign ? null : findTotal(rows, entries);
+  const payeeRegNo = findRegistrationNumber(rows);
+  return {
+    date,
+    amountYen,
+    payee: findPayee(rows, entries, payeeRegNo?.value),
+    taxRates: isForeign ? null : findTaxes(rows, entries, amountYen?.value ?? null, date?.value ?? today),
+    payeeRegNo,
+    payeePhone: findPhone(rows),
+    warnings: isForeign ? ["foreign_currency"] : [],
+  };
+}
+
+export const fieldsOf = (findings: Findings): ReceiptFields => ({
+  date: findings.date?.value ?? null,
+  amountYen: findings.amountYen?.value ?? null,
+  payee: findings.payee?.value ?? null,
+  taxRates: findings.taxRates?.value.rates ?? [],
+  taxLines: findings.taxRates?.value.lines ?? [],
+  payeeRegNo: findings.payeeRegNo?.value ?? null,
+  payeePhone: findings.payeePhone,
+  sure: READING_FIELDS.filter((field) => findings[field]?.sure),
+  warnings: findings.warnings,
+});
+
+/** A receipt's fields from its lines of text, in any order and any orientation. */
+export const extractFields = (lines: readonly TextLine[], { today }: { today: Day }): ReceiptFields =>
+  fieldsOf(findFields(lines, today));

@@ -1,0 +1,76 @@
+import { MAX_AMOUNT_YEN } from "@expense/domain/limits";
+
+export type PrintedAmount = {
+  value: number;
+  start: number;
+  end: number;
+  /** It has a yen sign or 円. */
+  marked: boolean;
+  /** Closed as on a formal receipt, so that no digit can be added: `¥12,000-`, `金12,000円也`. */
+  closed: boolean;
+  negative: boolean;
+};
+
+const NOT_MONEY = [
+  /(?:\d{2,4} ?年)? ?\d{1,2} ?月 ?\d{1,2} ?日?/,
+  /\d{2,4} ?[/.-] ?-?\d{1,2} ?[/.-] ?-?\d{1,2}(?!\d)/,
+  /(?<![\d,¥])\d{1,2}(?:[:/]\d{2})+(?![\d,円])/,
+  /\d+(?:-\d+)+/,
+  /(?:1 0|\d{1,2})(?:\.\d{1,2})? ?%/,
+  /(?<![\d,.]|¥ ?)\d+(?:\.\d+)? ?(?:[点個名枚品本件泊人時分階番号回台]|コ(?![ァ-ー])|(?:km|ml|pt|[lgp])(?![a-z]))/,
+  /(?:@|no\.?|#|[x×](?= ?\d{1,2}(?![\d,])))[ :]?¥?\d[\d,.]*/,
+  /(?<![\d,.])\d[\d,]*\.(?!00)\d{2}(?![\d-]| \d(?!\d))(?!.*¥$)/,
+  /\d{9,}/,
+  /(?<=^\(?[内外]税? ?)(?:8|10)(?![\d,])(?=.*\d)/,
+];
+const MASK = new RegExp(NOT_MONEY.map(({ source }) => source).join("|"), "gi");
+
+// Double-width digits come apart, but only a yen sign makes it safe to join any of them.
+const AFTER_SIGN = String.raw`\d(?: ?\d){0,2}(?: ?[,.]\s?\d ?\d ?\d)+(?!\d)|\d(?: ?\d)*(?![\d,])|\d+`;
+const BARE = String.raw`\d{1,3}(?: ?[,.] ?\d{3})+(?!\d)|\d(?: \d){2,}(?![\d,])|\d+`;
+const AMOUNT = new RegExp(
+  String.raw`([-△▲] ?)?(?:(?:¥|JPY)\s?[*※]*(-)?(${AFTER_SIGN})|(${BARE}))(?:\.00)?(\s?(?:円|yen|JPY))?( ?\.?[-也※★])?`,
+  "gi",
+);
+
+const DIGITS = "〇一二三四五六七八九";
+const FORMAL_DIGITS: Record<string, string> = { 壱: "一", 弐: "二", 参: "三", 伍: "五", 拾: "十", 阡: "千", 萬: "万" };
+const UNITS: Record<string, number> = { 十: 10, 百: 100, 千: 1000 };
+const IN_KANJI = /金\s?([〇一二三四五六七八九十百千万壱弐参伍拾阡萬, ]{2,})[円圓]也?/g;
+
+/** `壱万弐千`, or digit by digit as in `一二、〇〇〇`. */
+function kanjiValue(numeral: string): number {
+  let [myriads, section, pending] = [0, 0, 0];
+  for (const written of numeral) {
+    const character = FORMAL_DIGITS[written] ?? written;
+    const unit = UNITS[character];
+    if (DIGITS.includes(character)) pending = pending * 10 + DIGITS.indexOf(character);
+    else if (unit) [section, pending] = [section + (pending || 1) * unit, 0];
+    else if (character === "万") [myriads, section, pending] = [section + pending || 1, 0, 0];
+  }
+  return myriads * 10_000 + section + pending;
+}
+
+/** The numbers in a row that can be yen: not dates, times, counts, rates, unit prices or codes. */
+export function printedAmounts(text: string): PrintedAmount[] {
+  const masked = text.replace(MASK, (found) => "_".repeat(found.length));
+  const span = ({ index = 0, 0: found }: RegExpMatchArray) => ({ start: index, end: index + found.length });
+
+  const inDigits = [...masked.matchAll(AMOUNT)].flatMap((match) => {
+    const [, minus, innerMinus, signed, bare = "", unit, closing] = match;
+    const digits = (signed ?? bare).replace(/\D/g, "");
+    if (/^0\d/.test(digits)) return [];
+    const marked = Boolean(signed ?? unit);
+    const closed = /[-也]/.test(closing ?? "") && (marked || digits.length > 2);
+    const negative = Boolean(minus ?? innerMinus) && !closed;
+    return [{ ...span(match), value: Number(digits), marked, closed, negative }];
+  });
+  const inKanji = [...text.matchAll(IN_KANJI)].map((match) => ({
+    ...span(match),
+    value: kanjiValue(match[1] ?? ""),
+    marked: true,
+    closed: true,
+    negative: false,
+  }));
+  return [...inDigits, ...inKanji].filter(({ value }) => value <= MAX_AMOUNT_YEN).sort((a, b) => a.start - b.start);
+}

@@ -1,0 +1,126 @@
+import { crossChecks, type CrossChecks } from "./cross-checks";
+import { withRole, type Entry } from "./entries";
+import { linesOf, type Row } from "./layout";
+import { distinct, ranked } from "./numbers";
+import { roleOf, type Role } from "./roles";
+import { digitConfidenceOf, type Finding } from "./text-line";
+
+const WEIGHT_BY_ROLE: Partial<Record<Role, number>> = {
+  grandTotal: 6,
+  total: 5,
+  due: 3.5,
+  charge: 3,
+  method: 2.5,
+  subtotal: 1.5,
+  taxable: 1,
+  tendered: 0.5,
+  unlabelled: 0,
+  item: 0,
+};
+const NAMES_THE_TOTAL = 2.5;
+const FORMAL_RECEIPT = /領収|受領|receipt|乗車券|特急券|入場券|利用証明|利用明細/;
+
+/** One way to read a printed amount. `doubt` is above zero when it is not what the recogniser saw. */
+type Reading = { value: number; entry: Entry; weight: number; doubt: number };
+
+function weightOf(entry: Entry, isFormal: boolean): number | undefined {
+  const weight = WEIGHT_BY_ROLE[entry.role];
+  if (weight === undefined || entry.negative) return undefined;
+  // A bare digit after a label is more often a count or a speck than a sum.
+  if (!entry.marked && entry.value < 10) return undefined;
+  if (!isFormal || !["unlabelled", "item", "charge"].includes(entry.role)) return weight;
+  // A formal receipt has no 合計: its sum stands alone, large or closed with a dash.
+  const alone = entry.role !== "item" || entry.label.length <= 1 || entry.label.endsWith("様");
+  if (entry.closed && alone) return entry.marked || entry.large ? 4.5 : 3;
+  if (entry.marked && alone) return Math.max(weight, entry.large ? 3.5 : 1);
+  return weight;
+}
+
+function readingsOf(entry: Entry, isFormal: boolean): Reading[] {
+  const weight = weightOf(entry, isFormal);
+  if (weight === undefined) return [];
+  const readings = [{ value: entry.value, entry, weight, doubt: 0 }];
+  // A faint yen sign reads as a digit, usually 4.
+  const withoutSign = /^[147]([1-9]\d+)$/.exec(String(entry.value))?.[1];
+  if (withoutSign && !entry.row.text.includes("¥")) {
+    readings.push({ value: Number(withoutSign), entry, weight, doubt: 1.5 });
+  }
+  return readings.filter(({ value }) => value > 0);
+}
+
+function assess(value: number, readings: readonly Reading[], checks: CrossChecks) {
+  const own = ranked(
+    readings
+      .filter((reading) => reading.value === value)
+      .map((reading) => ({ ...reading, score: reading.weight - reading.doubt + (reading.entry.large ? 0.8 : 0) })),
+  );
+  const best = own[0]!;
+  const echoes = own.slice(1).filter(({ weight, entry }) => weight > 0 && entry.row !== best.entry.row).length;
+  const proofs = [
+    checks.paid.includes(value) ? 3 : 0,
+    checks.isNetPlusTax(value) ? 2.5 : 0,
+    checks.isSumOfParts(value) ? 2 : 0,
+    checks.holdsPrintedTax(value) ? 2 : 0,
+  ];
+  const named = readings.filter(({ weight, doubt }) => weight >= NAMES_THE_TOTAL && !doubt);
+  const isOutranked = named.some(
+    (other) =>
+      checks.isBeforeTax(value, other.value) ||
+      (other.weight > best.weight && other.value > value && checks.isRemainderOf(value, other.value)),
+  );
+  const legibility = digitConfidenceOf(linesOf(best.entry.cells));
+  const score =
+    best.score +
+    Math.min(echoes, 3) * 1.1 +
+    proofs.reduce((total, proof) => total + proof) +
+    (best.entry.marked ? 0.5 : 0) -
+    (isOutranked ? 4 : 0) -
+    2 * (1 - legibility);
+  // Tax alone cannot tell a total from one a few yen away.
+  const exactProofs = proofs.slice(0, 3).filter(Boolean).length + echoes;
+  return { ...best, score, legibility, exactProofs, holdsTax: Boolean(proofs[3]) };
+}
+
+type Candidate = ReturnType<typeof assess>;
+
+const isSure = (best: Candidate, rival: Candidate | undefined) => {
+  const lead = best.score - (rival?.score ?? 0);
+  if (best.doubt || lead < 2.5) return false;
+  if (best.weight < NAMES_THE_TOTAL) return best.exactProofs >= 2 && best.holdsTax;
+  if (best.exactProofs > 0) return best.weight >= 4.5 || best.holdsTax || best.exactProofs > 1;
+  if (best.holdsTax) return best.legibility >= 0.9;
+  return best.legibility >= 0.98 && best.entry.marked && (rival?.weight ?? 0) < NAMES_THE_TOTAL;
+};
+
+/** The tax-inclusive total. It is always a printed amount, or tendered less change beside an unreadable 合計. */
+export function findTotal(rows: readonly Row[], entries: readonly Entry[]): Finding<number> | null {
+  const checks = crossChecks(entries);
+  const isFormal = rows.some(({ words }) => FORMAL_RECEIPT.test(words) || /上記|但し?|様$/.test(words));
+  const readings = entries.flatMap((entry) => readingsOf(entry, isFormal));
+  const totalRow = rows.find(({ words }) => ["total", "grandTotal"].includes(roleOf(words, false)));
+  const reachesPayment = Boolean(totalRow) || withRole(entries, "tendered", "change", "method", "due").length > 0;
+  const markedValues = distinct(
+    entries.filter(({ marked, role }) => marked && role !== "tax").map(({ value }) => value),
+  );
+
+  // A photo that ends among the items or at the subtotal has no total to offer.
+  const isCredible = ({ weight, entry, exactProofs, holdsTax, value, doubt }: Candidate) => {
+    if (doubt && !exactProofs && !holdsTax) return false;
+    if (weight >= NAMES_THE_TOTAL || checks.paid.includes(value) || checks.isNetPlusTax(value)) return true;
+    if (reachesPayment) return holdsTax || exactProofs > 0 || (entry.large && entry.role !== "tendered");
+    if (entry.role === "subtotal") return false;
+    return holdsTax || (entry.role === "unlabelled" && markedValues.length <= 1 && (entry.marked || entry.large));
+  };
+
+  const [best, rival] = ranked(
+    distinct(readings.map(({ value }) => value))
+      .map((value) => assess(value, readings, checks))
+      .filter(isCredible),
+  );
+  const derived = checks.paid.find((value) => checks.holdsPrintedTax(value) || checks.isNetPlusTax(value));
+  if (totalRow && derived && !readings.some(({ value }) => value === derived) && !best?.exactProofs) {
+    return { value: derived, lines: linesOf(totalRow.cells), score: 5, sure: false };
+  }
+  if (!best) return null;
+  return { value: best.value, lines: linesOf(best.entry.cells), score: best.score, sure: isSure(best, rival) };
+}
