@@ -1,6 +1,7 @@
 import type { ReceiptWorkers } from "@expense/reader/workers/pool";
 import type { FastifyBaseLogger } from "fastify";
 
+import type { CardProviderSettings } from "./cards/consent/provider";
 import type { Database } from "./database/connection";
 import type { FileStore } from "./files/store";
 import type { JobQueue } from "./jobs/queue";
@@ -18,6 +19,8 @@ export type Settings = {
   readers: number;
   /** From one network address. Sign-in gets a tenth of it. */
   requestsPerMinute: number;
+  /** Without one, sources are linked by statement file alone. */
+  cardProvider?: CardProviderSettings;
 };
 
 /** What services use of the outside world, passed in so that the trial and tests can replace it. */

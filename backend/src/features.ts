@@ -1,6 +1,8 @@
 import { authJobs } from "./auth/codes";
 import { authRoutes } from "./auth/routes";
 import { bankRoutes } from "./bank/routes";
+import { cardJobs } from "./cards/jobs";
+import { cardRoutes } from "./cards/routes";
 import { claimRoutes } from "./claims/routes";
 import { companyRoutes } from "./companies/routes";
 import { homeRoutes } from "./home/routes";
@@ -27,6 +29,7 @@ export const ROUTES: Route[] = [
   ...operatorRoutes,
   ...itemRoutes,
   ...claimRoutes,
+  ...cardRoutes,
   ...notificationRoutes,
 ];
 
@@ -34,6 +37,7 @@ export const JOBS: JobHandler[] = [
   // One feature a line.
   ...authJobs,
   ...mailJobs,
+  ...cardJobs,
   ...readingJobs,
   ...discardJobs,
 ];

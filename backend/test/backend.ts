@@ -7,6 +7,7 @@ import { updateCompany } from "../src/companies/repository";
 import { createLog } from "../src/log";
 import { createServer, type ServerParts } from "../src/server";
 import { createTrialAccounts } from "../src/trial/accounts";
+import { addStandInProvider } from "../src/trial/card-provider/provider";
 import { findUserByEmail, insertUser } from "../src/users/repository";
 import { createClient } from "./client";
 import { freshDatabase } from "./database";
@@ -56,6 +57,7 @@ export async function startBackend({ settings, read, ...parts }: Options = {}) {
   });
   const { context } = server;
   await createTrialAccounts(context.db, now());
+  const cardProvider = await addStandInProvider(server);
   await server.runJobs();
   await server.app.listen({ port: 0, host: "127.0.0.1" });
   const url = `http://localhost:${server.app.addresses()[0].port}`;
@@ -110,6 +112,7 @@ export async function startBackend({ settings, read, ...parts }: Options = {}) {
     mails,
     logLines,
     reader,
+    cardProvider,
     signedOut: createClient(url),
     signIn,
     addUser,

@@ -4,6 +4,7 @@ import { eq, inArray, isNull, type SQL } from "drizzle-orm";
 import { auditedTable } from "../audit/audited-table";
 import type { Database } from "../database/connection";
 import { firstRow } from "../database/rows";
+import { cardLines } from "../database/schema/cards";
 import { claims, items } from "../database/schema/claims";
 import { categories } from "../database/schema/people";
 import { RECEIPT_SETS, receipts } from "../database/schema/receipts";
@@ -13,8 +14,9 @@ export const itemRows = auditedTable("item", items, { ownerOf: ({ ownerId }) => 
 
 const selectItems = (db: Database, condition: SQL | undefined) =>
   db
-    .select({ item: items, claim: claims, category: categories, receipt: receipts })
+    .select({ item: items, claim: claims, category: categories, receipt: receipts, cardLine: cardLines })
     .from(items)
+    .leftJoin(cardLines, eq(cardLines.id, items.cardLineId))
     .leftJoin(claims, eq(claims.id, items.claimId))
     .leftJoin(categories, eq(categories.id, items.categoryId))
     .leftJoin(receipts, eq(receipts.id, items.receiptId))
@@ -37,8 +39,9 @@ export const listItemsOfClaim = (db: Database, scope: Scope, claimId: string) =>
 
 export const listUnclaimedWithoutReceipt = (db: Database, owner: Owner) =>
   db
-    .select()
+    .select({ item: items, cardLine: cardLines })
     .from(items)
+    .leftJoin(cardLines, eq(cardLines.id, items.cardLineId))
     .where(ownedBy(owner, items, isNull(items.claimId), isNull(items.receiptId)))
     .orderBy(items.date)
     .limit(MAX_CLAIM_ITEMS);

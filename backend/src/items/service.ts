@@ -7,6 +7,8 @@ import { bestValues } from "@expense/domain/receipts";
 
 import type { Employee } from "../actor";
 import type { Change } from "../audit/change";
+import { findLine } from "../cards/line-repository";
+import { checkAgainstLine, freeLine, matchLine } from "../cards/match";
 import { retotalClaim } from "../claims/save";
 import { foundIf } from "../claims/visibility";
 import { findCategory } from "../companies/repository";
@@ -39,7 +41,19 @@ function ownValues(change: Change, { date, amountYen }: ItemInput, receipt: Rece
   };
 }
 
-export async function createItem(change: Change, owner: Employee, input: ItemInput & { receiptId?: string | null }) {
+type NewItem = ItemInput & { receiptId?: string | null; cardLineId?: string | null };
+
+export async function createItem(change: Change, owner: Employee, given: NewItem) {
+  if (!given.cardLineId) return insertItem(change, owner, given);
+  const line = await freeLine(change, owner, given.cardLineId);
+  const fromLine = given.receiptId ? {} : { date: line.date, amountYen: line.amountYen };
+  const item = await insertItem(change, owner, { ...fromLine, paidBy: line.paidBy, ...given });
+  checkAgainstLine(item, line);
+  await matchLine(change, line, item);
+  return item;
+}
+
+async function insertItem(change: Change, owner: Employee, input: NewItem) {
   const loaded = input.receiptId ? await ownReceipt(change.tx, owner, input.receiptId) : null;
   if (loaded?.item) throw Refusal.ofField("receiptId", "receipt_in_use");
   const missing = loaded ? [] : (["date", "amountYen"] as const).filter((field) => input[field] === undefined);
@@ -71,7 +85,18 @@ async function editableItem(change: Change, owner: Employee, id: string) {
 export async function updateItem(change: Change, owner: Employee, id: string, input: ItemInput) {
   const { item, claim, receipt } = await editableItem(change, owner, id);
   if (input.categoryId !== item.categoryId) await checkCategory(change, input.categoryId);
-  await itemRows.update(change, item, "edited", { ...input, ...ownValues(change, input, receipt) });
+  const edited = await itemRows.update(change, item, "edited", { ...input, ...ownValues(change, input, receipt) });
+  const line = item.cardLineId && (await findLine(change.tx, owner, item.cardLineId));
+  if (line) checkAgainstLine(edited, line);
+  if (claim) await retotalClaim(change, claim);
+}
+
+export async function attachCardLine(change: Change, owner: Employee, id: string, cardLineId: string) {
+  const line = await freeLine(change, owner, cardLineId);
+  const { item, claim } = await editableItem(change, owner, id);
+  if (item.cardLineId) throw Refusal.ofField("receiptId", "receipt_has_card_line");
+  await itemRows.update(change, item, "matched_card_line", { cardLineId, paidBy: line.paidBy });
+  await matchLine(change, line, item);
   if (claim) await retotalClaim(change, claim);
 }
 

@@ -33,6 +33,7 @@ function itemView(loaded: LoadedItem, receipt: Item["receipt"], today: Day): Ite
     taxRate: mainRate(taxLines),
     problems: frozen ? [] : problemsOf(loaded, today),
     warnings: itemWarnings({ ...item, receipt }, claim && { from: claim.periodFrom, to: claim.periodTo }),
+    cardLine: loaded.cardLine,
     receipt,
   };
 }

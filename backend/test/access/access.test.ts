@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 
 import { useBackend } from "../use-backend";
+import { CARDS } from "./cards";
 import { CORE } from "./core";
 import { PERSONAS, type Expectations } from "./expectation";
 import { PRIVACY } from "./privacy";
@@ -9,6 +10,7 @@ const EXPECTATIONS: Expectations = {
   // One feature a line.
   ...PRIVACY,
   ...CORE,
+  ...CARDS,
 };
 
 const backend = useBackend();

@@ -5,6 +5,7 @@ import { dayInput, idSchema, yenInput } from "../inputs";
 import { ITEM_WARNINGS, PAYERS } from "../items";
 import { EMPLOYEES } from "../roles";
 import { taxLineSchema } from "../tax";
+import { lineValuesSchema } from "./cards";
 import { byId, day, endpoint, pageOf } from "./endpoint";
 import { itemDetailsInput } from "./item-details";
 import { receiptSchema } from "./receipts";
@@ -29,6 +30,7 @@ export const itemSchema = z.object({
   /** What stops submission, as error codes. Empty once submitted. */
   problems: z.array(z.object({ path: z.string(), code: z.string() })),
   warnings: z.array(z.enum(ITEM_WARNINGS)),
+  cardLine: lineValuesSchema.nullable(),
   receipt: receiptSchema.omit({ item: true }).nullable(),
 });
 export type Item = z.infer<typeof itemSchema>;
@@ -59,9 +61,9 @@ export const itemsApi = {
   create: endpoint({
     method: "POST",
     path: "/items",
-    summary: "Add an expense. Date and amount follow the receipt, and are required without one.",
+    summary: "Add an expense. Date and amount follow the receipt, else the card line, and are required with neither.",
     access: EMPLOYEES,
-    body: itemInput.extend({ receiptId: idSchema.nullish() }),
+    body: itemInput.extend({ receiptId: idSchema.nullish(), cardLineId: idSchema.nullish() }),
     reply: itemSchema,
     status: 201,
   }),

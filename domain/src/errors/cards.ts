@@ -1,3 +1,4 @@
+import { MAX_SOURCES } from "../cards/sources";
 import { MAX_STATEMENT_BYTES } from "../cards/statement";
 import type { ErrorCodes } from "./error-code";
 
@@ -48,5 +49,65 @@ export const CARD_ERRORS = {
     status: 400,
     ja: "日付の月と日の順序を判別できません。2027/01/31 のように年から始まる形式で保存し直してください。",
     en: "The dates could be month first or day first. Save them year first, such as 2027/01/31.",
+  },
+  too_many_sources: {
+    status: 409,
+    ja: `連携できるカード・口座は${MAX_SOURCES}件までです。`,
+    en: `You can link at most ${MAX_SOURCES} cards and accounts.`,
+  },
+  source_unlinked: {
+    status: 409,
+    ja: "連携が解除されています。もう一度連携してください。",
+    en: "This source is unlinked. Link it again first.",
+  },
+  source_takes_no_files: {
+    status: 409,
+    ja: "自動連携中のカード・口座にファイルは取り込めません。明細が重複するためです。",
+    en: "This source gets its lines from the provider, so a file would bring them in twice.",
+  },
+  consent_unavailable: {
+    status: 409,
+    ja: "このカード・口座は自動連携に対応していません。明細ファイルを取り込んでください。",
+    en: "This source cannot be linked by consent here. Import a statement file.",
+  },
+  consent_lapsed: {
+    status: 409,
+    ja: "連携の手続きの有効期限が切れました。最初からやり直してください。",
+    en: "That consent took too long or was already used. Please start again.",
+  },
+  consent_declined: {
+    status: 409,
+    ja: "連携は許可されませんでした。",
+    en: "Consent was not given, so nothing was linked.",
+  },
+  provider_unavailable: {
+    status: 502,
+    ja: "連携先に接続できません。しばらくしてからお試しください。",
+    en: "The card-data provider cannot be reached. Please try again later.",
+  },
+  card_line_in_use: {
+    status: 409,
+    ja: "この利用明細はすでに経費に使われています。",
+    en: "This card line is already matched to an item.",
+  },
+  card_line_not_claimable: {
+    status: 400,
+    ja: "返金や上限額を超える利用明細は経費にできません。",
+    en: "A refund, or a line above the limit for one item, cannot be claimed.",
+  },
+  receipt_has_card_line: {
+    status: 409,
+    ja: "この領収書には別の利用明細がひも付いています。",
+    en: "This receipt is already matched to another card line.",
+  },
+  amount_over_card_line: {
+    status: 400,
+    ja: "利用明細の金額を超えて申請することはできません。",
+    en: "You cannot claim more than the card line's amount.",
+  },
+  paid_by_company_card: {
+    status: 400,
+    ja: "法人カードの利用分は立替払いにできません。",
+    en: "This was paid by company card, so it cannot be reimbursed.",
   },
 } as const satisfies ErrorCodes;

@@ -7,7 +7,7 @@ import fc from "fast-check";
 import { spawnSync } from "node:child_process";
 import { describe, expect, test } from "vitest";
 
-import { SAMPLE_DAY, samplePath, sampleOf, SAMPLES } from "../test/samples";
+import { SAMPLE_DAY, samplePath, sampleOf, SAMPLES } from "../../../test/sample-statements";
 import { readStatement } from "./read-statement";
 
 const cp932 = (text) => Buffer.from(Encoding.convert(text, { to: "SJIS", from: "UNICODE", type: "array" }));

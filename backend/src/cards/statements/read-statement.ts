@@ -7,13 +7,12 @@ import {
 } from "@expense/domain/cards/statement";
 import type { Day } from "@expense/domain/dates";
 import { Refusal } from "@expense/domain/errors";
-import { MAX_NOTE_LENGTH } from "@expense/domain/limits";
 
 import { isYen, readYen } from "./amounts";
 import { readDates } from "./dates";
 import { findTable, type Table } from "./find-table";
 import type { Cells, Field, Layout } from "./layout";
-import { decodeStatement, splitRows, type Row } from "./rows";
+import { decodeStatement, splitRows, tidyDescription, type Row } from "./rows";
 
 /** The balance, where a file has one, tells two identical fares apart even when they come in different files. */
 export type ReadLine = StatementLine & { balance: number | null };
@@ -114,7 +113,7 @@ function whyUndated(filled: string[], { date, amount, incoming }: Cells): SkipRe
 
 function readEntry(date: Day, cells: Cells, layout: Layout): Outcome {
   const amountYen = layout.spending(cells);
-  const description = [...(layout.describe?.(cells) ?? cells.description)].slice(0, MAX_NOTE_LENGTH).join("");
+  const description = tidyDescription(layout.describe?.(cells) ?? cells.description);
   if (typeof amountYen === "string") return amountYen;
   if (amountYen === null) return "not_a_purchase";
   if (Number.isNaN(amountYen)) return "bad_amount";

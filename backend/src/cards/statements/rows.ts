@@ -1,4 +1,5 @@
 import { Refusal } from "@expense/domain/errors";
+import { MAX_NOTE_LENGTH } from "@expense/domain/limits";
 import { CsvError, parse } from "csv-parse/sync";
 import Encoding from "encoding-japanese";
 
@@ -12,7 +13,7 @@ export function decodeStatement(bytes: Uint8Array): string {
 }
 
 /** One spelling for text, whatever the width and spacing: JIS and Windows even differ on which dash and tilde they mean. */
-export const tidy = (text: string): string =>
+const tidy = (text: string): string =>
   text
     .normalize("NFKC")
     .replace(/[\u200b\ufeff]/g, "")
@@ -20,6 +21,8 @@ export const tidy = (text: string): string =>
     .replaceAll("−", "-")
     .replaceAll("〜", "~")
     .trim();
+
+export const tidyDescription = (text: string): string => [...tidy(text)].slice(0, MAX_NOTE_LENGTH).join("");
 
 /** Every row, blank ones too, or only the first `limit`. */
 export function splitRows(text: string, delimiter: string, limit?: number): Row[] {

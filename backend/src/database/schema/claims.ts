@@ -50,7 +50,7 @@ export const items = pgTable(
     receiptId: uuid()
       .unique()
       .references(() => receipts.id),
-    cardLineId: uuid(),
+    cardLineId: uuid().unique(),
     claimId: uuid().references(() => claims.id),
     categoryId: uuid().references(() => categories.id),
     date: date(),
