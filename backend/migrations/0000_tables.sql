@@ -47,6 +47,58 @@ CREATE TABLE "bank_accounts" (
 	"sealed" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "card_consents" (
+	"state" text PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"source" jsonb NOT NULL,
+	"sealed_verifier" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "card_lines" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"source_id" uuid NOT NULL,
+	"external_id" text NOT NULL,
+	"id_is_stale" boolean DEFAULT false NOT NULL,
+	"date" date NOT NULL,
+	"description" text NOT NULL,
+	"amount_yen" integer NOT NULL,
+	"dismissed" boolean DEFAULT false NOT NULL,
+	"item_id" uuid,
+	CONSTRAINT "card_lines_itemId_unique" UNIQUE("item_id"),
+	CONSTRAINT "card_lines_sourceId_externalId_unique" UNIQUE("source_id","external_id")
+);
+--> statement-breakpoint
+CREATE TABLE "card_revocations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sealed_tokens" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "card_sources" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"issuer" text NOT NULL,
+	"type" text NOT NULL,
+	"label" text NOT NULL,
+	"paid_by" text NOT NULL,
+	"method" text NOT NULL,
+	"state" text NOT NULL,
+	"removed" boolean DEFAULT false NOT NULL,
+	"last_sync_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"provider_ref" text DEFAULT '' NOT NULL,
+	"consent_id" uuid,
+	"sealed_tokens" text,
+	"feed_cursor" text,
+	"sync_problem" text,
+	"busy_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "claims" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -101,7 +153,8 @@ CREATE TABLE "items" (
 	"tax_lines" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"differs_from_receipt" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "items_receiptId_unique" UNIQUE("receipt_id")
+	CONSTRAINT "items_receiptId_unique" UNIQUE("receipt_id"),
+	CONSTRAINT "items_cardLineId_unique" UNIQUE("card_line_id")
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -222,6 +275,14 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_accounts" ADD CONSTRAINT "bank_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_accounts" ADD CONSTRAINT "bank_accounts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_consents" ADD CONSTRAINT "card_consents_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_consents" ADD CONSTRAINT "card_consents_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_lines" ADD CONSTRAINT "card_lines_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_lines" ADD CONSTRAINT "card_lines_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_lines" ADD CONSTRAINT "card_lines_source_id_card_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."card_sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_lines" ADD CONSTRAINT "card_lines_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_sources" ADD CONSTRAINT "card_sources_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_sources" ADD CONSTRAINT "card_sources_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_waiting_for_users_id_fk" FOREIGN KEY ("waiting_for") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -251,6 +312,9 @@ CREATE INDEX "audit_entries_entity_id_index" ON "audit_entries" USING btree ("en
 CREATE INDEX "audit_values_owner_id_index" ON "audit_values" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_user_id_created_at_index" ON "sign_in_codes" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "card_lines_unmatched" ON "card_lines" USING btree ("owner_id","dismissed","date","id") WHERE "card_lines"."item_id" is null;--> statement-breakpoint
+CREATE INDEX "card_lines_stale" ON "card_lines" USING btree ("source_id","date") WHERE "card_lines"."id_is_stale";--> statement-breakpoint
+CREATE INDEX "card_sources_owner_id_index" ON "card_sources" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "claims_owner_id_created_at_id_index" ON "claims" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "claims_owner_id_status_created_at_id_index" ON "claims" USING btree ("owner_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "claims_waiting_for_submitted_at_id_index" ON "claims" USING btree ("waiting_for","submitted_at","id");--> statement-breakpoint
