@@ -15,6 +15,17 @@ program
   .action(async (options) => (await import("./commands/start")).startTrial(options));
 
 program
+  .command("serve")
+  .description("run the production server, with the settings in the environment")
+  .option("--no-jobs", "leave background jobs to `work` processes")
+  .action(async (options) => (await import("./commands/serve")).serve(options));
+
+program
+  .command("work")
+  .description("run background jobs for the production server: reading, mail, exports and erasure")
+  .action(async () => (await import("./commands/serve")).work());
+
+program
   .command("statement <file>")
   .description("print the lines of a card, IC or bank statement as JSON")
   .requiredOption("--issuer <id>", "an id from the catalogue, such as rakuten-card, or other")

@@ -1,21 +1,21 @@
 import type { Context } from "./context";
 import type { Connection } from "./database/connection";
 import { JOBS, ROUTES } from "./features";
-import { buildApp } from "./http/app";
+import { buildApp, type Transport } from "./http/app";
 import { startJobQueue } from "./jobs/queue";
 import { createVault } from "./vault";
 
-export type ServerParts = Omit<Context, "db" | "jobs" | "vault"> & { connection: Connection };
+export type ServerParts = Omit<Context, "db" | "jobs" | "vault"> & { connection: Connection; transport?: Transport };
 
 /** Puts the backend together from its parts. The caller listens, starts the jobs, or both. */
-export async function createServer({ connection, ...parts }: ServerParts) {
+export async function createServer({ connection, transport, ...parts }: ServerParts) {
   const jobs = await startJobQueue(
     connection,
     JOBS.map(({ kind }) => kind),
     parts.log,
   );
   const context: Context = { ...parts, db: connection.db, jobs, vault: createVault(parts.settings.secret) };
-  const app = await buildApp(context, ROUTES);
+  const app = await buildApp(context, ROUTES, transport);
   return {
     context,
     app,

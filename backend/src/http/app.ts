@@ -1,21 +1,41 @@
+import { systemApi } from "@expense/domain/api/system";
 import { Refusal } from "@expense/domain/errors";
 import compress from "@fastify/compress";
 import cookie from "@fastify/cookie";
 import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
-import rateLimit from "@fastify/rate-limit";
-import Fastify from "fastify";
+import Fastify, { type FastifyServerOptions } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 
 import type { Context } from "../context";
 import { serveClients } from "./clients";
 import { sendError } from "./errors";
 import { serveOpenApi } from "./openapi";
+import { limitRequestRate } from "./rate-limit";
 import { registerRoute } from "./register";
 import type { Route } from "./route";
 
-export async function buildApp(context: Context, routes: readonly Route[]) {
-  const app = Fastify({ loggerInstance: context.log, forceCloseConnections: "idle" });
+/** How TLS reaches the server: with its own certificate, or through a proxy that says so. The trial has neither. */
+export type Transport = { certificate?: { cert: Buffer; key: Buffer }; trustedProxies?: string[] };
+
+/** Long enough for the largest file on a weak mobile signal. */
+const REQUEST_TIMEOUT_MS = 10 * 60_000;
+
+export async function buildApp(context: Context, routes: readonly Route[], transport?: Transport) {
+  const options: FastifyServerOptions = {
+    loggerInstance: context.log,
+    forceCloseConnections: "idle",
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: transport?.trustedProxies ?? false,
+    ...(transport?.certificate && { https: transport.certificate }),
+  };
+  const app = Fastify(options);
+  if (transport) {
+    app.addHook("onRequest", async (request) => {
+      if (request.protocol !== "https" && request.routeOptions.url !== systemApi.health.path)
+        throw new Refusal("tls_required");
+    });
+  }
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
@@ -41,7 +61,7 @@ export async function buildApp(context: Context, routes: readonly Route[]) {
       },
     },
   });
-  await app.register(rateLimit, { max: context.settings.requestsPerMinute, timeWindow: "1 minute" });
+  await limitRequestRate(app, context);
   await app.register(cookie);
   await app.register(multipart, { limits: { files: 1, fields: 10, fieldSize: 1024 } });
   await app.register(compress, { encodings: ["gzip"], threshold: 4096, globalDecompression: false });

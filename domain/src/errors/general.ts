@@ -19,6 +19,7 @@ export const GENERAL_ERRORS = {
     ja: "本人確認のため、もう一度ログインしてください。",
     en: "Please sign in again to confirm that it is you.",
   },
+  tls_required: { status: 403, ja: "HTTPSで接続してください。", en: "This server answers only over HTTPS." },
   not_found: {
     status: 404,
     ja: "見つかりませんでした。削除された可能性があります。",

@@ -1,0 +1,18 @@
+import type { Server } from "../server";
+import { CommandError } from "./command-error";
+
+/** Lets requests and jobs in hand finish before the process ends. */
+export function closeOnSignal(server: Server) {
+  let closing: Promise<void> | undefined;
+  // npm passes Ctrl+C on, so it can arrive twice.
+  for (const signal of ["SIGINT", "SIGTERM"])
+    process.on(signal, () => (closing ??= server.close().then(() => process.exit())));
+}
+
+export const listen = (server: Server, address: { host: string; port: number }) =>
+  server.app.listen(address).catch(async (error: NodeJS.ErrnoException) => {
+    await server.close();
+    throw error.syscall
+      ? new CommandError(`Cannot listen on ${address.host}:${address.port} (${error.code}). Set PORT to another port.`)
+      : error;
+  });
