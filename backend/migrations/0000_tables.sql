@@ -214,6 +214,13 @@ CREATE TABLE "users" (
 	CONSTRAINT "only_operators_lack_a_company" CHECK (("users"."role" = 'operator') = ("users"."company_id" is null))
 );
 --> statement-breakpoint
+CREATE TABLE "request_counts" (
+	"minute" integer NOT NULL,
+	"caller" text NOT NULL,
+	"count" integer NOT NULL,
+	CONSTRAINT "request_counts_minute_caller_pk" PRIMARY KEY("minute","caller")
+);
+--> statement-breakpoint
 CREATE TABLE "receipt_images" (
 	"receipt_id" uuid NOT NULL,
 	"version" integer NOT NULL,
