@@ -16,6 +16,7 @@ import { operatorRoutes } from "./operator/routes";
 import { discardJobs } from "./receipts/discard";
 import { readingJobs } from "./receipts/reading";
 import { receiptRoutes } from "./receipts/routes";
+import { userAdminRoutes } from "./users/admin-routes";
 import { userRoutes } from "./users/routes";
 
 export const ROUTES: Route[] = [
@@ -23,6 +24,7 @@ export const ROUTES: Route[] = [
   ...authRoutes,
   ...userRoutes,
   ...bankRoutes,
+  ...userAdminRoutes,
   ...companyRoutes,
   ...homeRoutes,
   ...receiptRoutes,

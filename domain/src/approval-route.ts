@@ -1,24 +1,32 @@
-export type RouteChoices = {
+/** The company's active approvers and admins, longest-serving first. */
+type Deciders = readonly { id: string; role: string }[];
+
+export type Staffing = { defaultApproverId: string | null; deciders: Deciders };
+
+export type RouteChoices = Staffing & {
   ownerId: string;
   ownApproverId: string | null;
-  defaultApproverId: string | null;
   secondApproverId: string | null;
-  /** The company's active approvers and admins, longest-serving first. */
-  deciders: readonly { id: string; isAdmin: boolean }[];
 };
 
 /**
- * Who decides each step. Nobody decides their own claim or two steps of one, so where a named person cannot,
- * the default approver and then an admin stands in. Empty when nobody can approve.
+ * Who takes a step. Nobody decides their own claim or two steps of one, so where the named person is `barred`
+ * or cannot approve, the default approver and then an admin stands in.
  */
-export function approvalRoute(choices: RouteChoices): string[] {
-  const { ownerId, ownApproverId, defaultApproverId, secondApproverId, deciders } = choices;
-  const standIns = [defaultApproverId, ...deciders.filter(({ isAdmin }) => isAdmin).map(({ id }) => id)];
+export function deciderFor(named: string | null, barred: readonly string[], staffing: Staffing): string | undefined {
+  const able = staffing.deciders.filter(({ id }) => !barred.includes(id));
+  const chosen =
+    able.find(({ id }) => id === named) ??
+    able.find(({ id }) => id === staffing.defaultApproverId) ??
+    able.find(({ role }) => role === "admin");
+  return chosen?.id;
+}
+
+/** Who decides each step. Empty when nobody can approve. */
+export function approvalRoute({ ownerId, ownApproverId, secondApproverId, ...staffing }: RouteChoices): string[] {
   const route: string[] = [];
   for (const named of secondApproverId ? [ownApproverId, secondApproverId] : [ownApproverId]) {
-    const chosen = [named, ...standIns].find(
-      (id) => id !== null && id !== ownerId && !route.includes(id) && deciders.some((decider) => decider.id === id),
-    );
+    const chosen = deciderFor(named, [ownerId, ...route], staffing);
     if (chosen) route.push(chosen);
   }
   return route;

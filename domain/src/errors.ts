@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { ADMIN_ERRORS } from "./errors/admin";
 import { CARD_ERRORS } from "./errors/cards";
 import { CLAIM_ERRORS } from "./errors/claims";
 import { FIELD_ERRORS } from "./errors/fields";
@@ -15,6 +16,7 @@ export const ERRORS = {
   ...PRIVACY_ERRORS,
   ...RECEIPT_ERRORS,
   ...CLAIM_ERRORS,
+  ...ADMIN_ERRORS,
   ...CARD_ERRORS,
 };
 export type ErrorCode = keyof typeof ERRORS;

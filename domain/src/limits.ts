@@ -9,6 +9,10 @@ export const MIN_UPLOAD_PIXELS = 3_870_000;
 
 export const MAX_QUEUED_CAPTURES = 100;
 export const MAX_CLAIM_ITEMS = 500;
+export const MAX_CATEGORIES = 1000;
+
+export const MIN_RETENTION_YEARS = 10;
+export const MAX_RETENTION_YEARS = 30;
 
 export const MIN_PURPOSE_WITHOUT_RECEIPT = 10;
 export const MIN_REASON_LENGTH = 5;

@@ -15,6 +15,9 @@ const differing = (before: Fields, after: Fields) =>
     (field) => after[field] !== undefined && !isDeepStrictEqual(before[field] ?? null, after[field]),
   );
 
+export const changesBetween = (before: Fields, after: Fields): FieldChanges =>
+  Object.fromEntries(differing(before, after).map((field) => [field, [before[field] ?? null, after[field]]]));
+
 /**
  * The only way that rows of an audited table are written, so that no change can miss its entry.
  * `unrecorded` columns are bookkeeping or derived, and their values are left out of the entries.
@@ -31,10 +34,8 @@ export function auditedTable<Table extends CompanyTable>(
   const among = (change: Change, rows: Row[]) => within(change, table, inArray(table.id, rows.map(idOf)));
 
   function record(change: Change, row: Row, action: string, before: Fields, after: Fields) {
-    const fields = differing(before, after).filter((field) => !unrecorded.has(field));
-    const changes: FieldChanges = Object.fromEntries(
-      fields.map((field) => [field, [before[field] ?? null, after[field]]]),
-    );
+    const recorded = Object.entries(after).filter(([field]) => !unrecorded.has(field));
+    const changes = changesBetween(before, Object.fromEntries(recorded));
     change.audit({ entity, entityId: idOf(row), action, ownerId: options.ownerOf(row), changes });
   }
 

@@ -1,5 +1,6 @@
 import { tokyoDay, type Day } from "@expense/domain/dates";
 import { Refusal } from "@expense/domain/errors";
+import type { Role } from "@expense/domain/roles";
 
 import type { Employee } from "../actor";
 import type { Context } from "../context";
@@ -29,14 +30,16 @@ export type Change = {
  */
 export async function changeCompany<Result>(
   context: Context,
-  { companyId, actorId }: Pick<Change, "companyId" | "actorId">,
+  { companyId, actorId, role }: Pick<Change, "companyId" | "actorId"> & { role?: Role },
   work: (change: Change) => Promise<Result>,
 ): Promise<Result> {
   const queued = new Set<JobKind>();
   const result = await context.db.transaction(async (tx) => {
     const head = await lockChainHead(tx, companyId);
-    // The actor may have lost access while waiting for the lock.
-    if (actorId && !(await findUser(tx, actorId))?.active) throw new Refusal("unauthenticated");
+    // The actor may have lost access, or their role, while waiting for the lock.
+    const actor = actorId ? await findUser(tx, actorId) : undefined;
+    if (actorId && !actor?.active) throw new Refusal("unauthenticated");
+    if (role && role !== actor?.role) throw new Refusal("forbidden");
 
     const at = context.now().toISOString();
     const events: AuditEvent[] = [];
@@ -61,4 +64,4 @@ export async function changeCompany<Result>(
 }
 
 export const changeAs = <Result>(context: Context, actor: Employee, work: (change: Change) => Promise<Result>) =>
-  changeCompany(context, { companyId: actor.companyId, actorId: actor.id }, work);
+  changeCompany(context, { companyId: actor.companyId, actorId: actor.id, role: actor.role }, work);

@@ -68,3 +68,6 @@ export const deleteSession = (db: Database, id: string) => db.delete(sessions).w
 
 export const deleteSessionsIdleSince = (db: Database, before: string) =>
   db.delete(sessions).where(lt(sessions.refreshedAt, before));
+
+export const deleteSessionsOf = (db: Database, userId: string) =>
+  db.delete(sessions).where(eq(sessions.userId, userId));

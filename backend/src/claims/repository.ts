@@ -1,6 +1,6 @@
 import type { PageQuery } from "@expense/domain/api/endpoint";
 import type { ClaimStatus } from "@expense/domain/claims";
-import { eq, getTableColumns, type SQL } from "drizzle-orm";
+import { eq, getTableColumns, isNotNull, sql, type SQL } from "drizzle-orm";
 
 import { auditedTable } from "../audit/audited-table";
 import type { Database } from "../database/connection";
@@ -46,6 +46,18 @@ export const listWaitingFor = (db: Database, approver: Owner, query: PageQuery) 
         .limit(limit),
     { columns: [claims.submittedAt, claims.id], direction: "asc", keysOf: (claim) => [claim.submittedAt, claim.id] },
   );
+
+/** Submitted claims that wait for this person now or at a later step, oldest first. */
+export const listClaimsAheadOf = (db: Database, scope: Scope, approverId: string) =>
+  selectClaims(
+    db,
+    within(
+      scope,
+      claims,
+      isNotNull(claims.waitingFor),
+      sql`${approverId}::uuid = any(${claims.approverIds}[${claims.step}:])`,
+    ),
+  ).orderBy(claims.submittedAt, claims.id);
 
 export const insertDecision = (db: Database, decision: typeof decisions.$inferInsert) =>
   db.insert(decisions).values(decision);

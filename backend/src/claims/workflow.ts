@@ -107,6 +107,16 @@ async function sendBack(change: Change, claim: ClaimRow, move: ClaimMove, decisi
 export const returnOverclaimed = (change: Change, claim: ClaimRow) =>
   sendBack(change, claim, "returnOverclaimed", { approverId: null, reason: "overclaimed" satisfies ErrorCode });
 
+/** Gives a step that is still to come to somebody else. With nobody to take it, the claim goes back to its owner. */
+export async function reassignStep(change: Change, claim: ClaimRow, fromId: string, toId: string | undefined) {
+  if (!toId)
+    return sendBack(change, claim, "reject", { approverId: null, reason: "approver_left" satisfies ErrorCode });
+  const approverIds = claim.approverIds.map((id) => (id === fromId ? toId : id));
+  const reassigned = await saveClaim(change, claim, "reassigned", { approverIds });
+  if (claim.waitingFor === fromId) await notifyApprover(change, reassigned);
+  return reassigned;
+}
+
 async function approve(change: Change, claim: ClaimRow, decision: Decision) {
   const position = positionAfter(claim, "approve", "claim_not_submitted");
   const items = await listItemsOfClaim(change.tx, change, claim.id);

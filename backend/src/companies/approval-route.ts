@@ -33,6 +33,6 @@ export async function setCompanyRoute(change: Change, approverIds: string[]) {
 export async function routeFor(change: Change, ownerId: string): Promise<string[]> {
   const owner = found(await findUser(change.tx, ownerId));
   const { defaultApproverId, secondApproverId } = await getCompany(change.tx, change);
-  const deciders = (await listDeciders(change.tx, change)).map(({ id, role }) => ({ id, isAdmin: role === "admin" }));
+  const deciders = await listDeciders(change.tx, change);
   return approvalRoute({ ownerId, ownApproverId: owner.approverId, defaultApproverId, secondApproverId, deciders });
 }

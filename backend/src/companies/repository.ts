@@ -1,9 +1,12 @@
 import { eq } from "drizzle-orm";
 
+import { auditedTable } from "../audit/audited-table";
 import type { Database } from "../database/connection";
 import { firstRow, onlyRow } from "../database/rows";
 import { categories, companies } from "../database/schema/people";
 import { within, type Scope } from "../database/scope";
+
+export const categoryRows = auditedTable("category", categories, { ownerOf: () => null });
 
 export const getCompany = (db: Database, { companyId }: { companyId: string }) =>
   onlyRow(db.select().from(companies).where(eq(companies.id, companyId)));

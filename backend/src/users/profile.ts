@@ -1,11 +1,14 @@
-import type { Me } from "@expense/domain/api/me";
+import type { Me, User } from "@expense/domain/api/me";
 
 import type { Database } from "../database/connection";
+import type { UserRow } from "../database/schema/people";
 import { findProfile, updateActiveUser } from "./repository";
+
+export const userView = (user: UserRow): User => ({ ...user, email: user.email ?? "" });
 
 export async function getProfile(db: Database, userId: string): Promise<Me> {
   const { user, company } = await findProfile(db, userId);
-  return { ...user, email: user.email ?? "", company };
+  return { ...userView(user), company };
 }
 
 export async function updateProfile(

@@ -1,13 +1,50 @@
+import type { PageQuery } from "@expense/domain/api/endpoint";
 import { DECIDERS } from "@expense/domain/roles";
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, sql, type SQLWrapper } from "drizzle-orm";
 
+import { auditedTable } from "../audit/audited-table";
 import type { Database } from "../database/connection";
+import { paged } from "../database/paging";
 import { firstRow, onlyRow } from "../database/rows";
 import { companies, users, type UserRow } from "../database/schema/people";
 import { within, type Scope } from "../database/scope";
 
+export const userRows = auditedTable("user", users, { ownerOf: ({ id }) => id, unrecorded: ["authSubject"] });
+
 /** For an id that came from a token or a row, never from a request. */
 export const findUser = (db: Database, id: string) => firstRow(db.select().from(users).where(eq(users.id, id)));
+
+export const findColleague = (db: Database, scope: Scope, id: string) =>
+  firstRow(
+    db
+      .select()
+      .from(users)
+      .where(within(scope, users, eq(users.id, id))),
+  );
+
+export const listApprovedBy = (db: Database, scope: Scope, approverId: string) =>
+  db
+    .select()
+    .from(users)
+    .where(within(scope, users, eq(users.approverId, approverId)));
+
+// Names are typed with or without a space, and in either width.
+const comparable = (text: SQLWrapper | string) => sql`replace(lower(normalize(${text}, nfkc)), ' ', '')`;
+const mentions = (search: string) =>
+  sql`strpos(${comparable(sql`${users.displayName} || ${users.email}`)}, ${comparable(search)}) > 0`;
+
+export const listUsers = (db: Database, scope: Scope, query: PageQuery & { search?: string }) =>
+  paged(
+    query,
+    ({ after, orderBy, limit }) =>
+      db
+        .select()
+        .from(users)
+        .where(within(scope, users, isNotNull(users.email), query.search ? mentions(query.search) : undefined, after))
+        .orderBy(...orderBy)
+        .limit(limit),
+    { columns: [users.email], direction: "asc", keysOf: ({ email }) => [email] },
+  );
 
 export const findUserByEmail = (db: Database, email: string) =>
   firstRow(db.select().from(users).where(eq(users.email, email)));
@@ -30,7 +67,7 @@ export const listPeople = (db: Database, scope: Scope, ids: string[]) =>
 /** Active approvers and admins, longest-serving first. */
 export const listDeciders = (db: Database, scope: Scope) =>
   db
-    .select({ id: users.id, role: users.role })
+    .select({ id: users.id, role: users.role, displayName: users.displayName })
     .from(users)
     .where(within(scope, users, inArray(users.role, DECIDERS), eq(users.active, true)))
     .orderBy(users.createdAt, users.id);

@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 
 import { useBackend } from "../use-backend";
 import { CARDS } from "./cards";
+import { ADMIN_CONSOLE } from "./admin-console";
 import { CORE } from "./core";
 import { PERSONAS, type Expectations } from "./expectation";
 import { PRIVACY } from "./privacy";
@@ -11,6 +12,7 @@ const EXPECTATIONS: Expectations = {
   ...PRIVACY,
   ...CORE,
   ...CARDS,
+  ...ADMIN_CONSOLE,
 };
 
 const backend = useBackend();

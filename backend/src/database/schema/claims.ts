@@ -37,6 +37,9 @@ export const claims = pgTable(
     index().on(claim.ownerId, claim.createdAt, claim.id),
     index().on(claim.ownerId, claim.status, claim.createdAt, claim.id),
     index().on(claim.waitingFor, claim.submittedAt, claim.id),
+    index("claims_waiting")
+      .on(claim.companyId)
+      .where(sql`${claim.waitingFor} is not null`),
   ],
 );
 export type ClaimRow = typeof claims.$inferSelect;

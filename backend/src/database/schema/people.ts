@@ -44,6 +44,8 @@ export const users = pgTable(
   },
   (user) => [
     index().on(user.companyId, user.role),
+    index().on(user.companyId, user.email),
+    index().on(user.approverId),
     check("only_operators_lack_a_company", sql`(${user.role} = 'operator') = (${user.companyId} is null)`),
   ],
 );

@@ -1,0 +1,74 @@
+import type { UserDetail, UserInput, UserPatch } from "@expense/domain/api/users";
+import { found, Refusal } from "@expense/domain/errors";
+import { DECIDERS, hasRole } from "@expense/domain/roles";
+
+import type { Change } from "../audit/change";
+import { deleteCodesOf, deleteSessionsOf } from "../auth/repository";
+import type { Database } from "../database/connection";
+import type { UserRow } from "../database/schema/people";
+import type { Scope } from "../database/scope";
+import { ADDRESS_CHANGED, INVITATION, writeTo } from "./account-mail";
+import { dutiesOf, handOver } from "./handover";
+import { userView } from "./profile";
+import { findColleague, listDeciders, userRows } from "./repository";
+
+const UNIQUE_VIOLATION = "23505";
+
+/** An address is unique across companies, where no company's lock reaches, so the database decides. */
+export const refusingTakenEmail = <Result>(write: PromiseLike<Result>): PromiseLike<Result> =>
+  write.then(undefined, (error: { cause?: { code?: string } }) => {
+    throw error.cause?.code === UNIQUE_VIOLATION ? Refusal.ofField("email", "email_taken") : error;
+  });
+
+const approves = ({ active, role }: UserRow) => active && hasRole(role, DECIDERS);
+
+export async function isLastAdmin(db: Database, scope: Scope, userId: string) {
+  const admins = (await listDeciders(db, scope)).filter(({ role }) => role === "admin");
+  return admins.length === 1 && admins[0]?.id === userId;
+}
+
+async function checkApprover(change: Change, field: string, id: string | null | undefined, personId?: string) {
+  if (!id) return;
+  const deciders = await listDeciders(change.tx, change);
+  if (id === personId || !deciders.some((decider) => decider.id === id)) {
+    throw Refusal.ofField(field, "other_approver_needed");
+  }
+}
+
+/** Otherwise old tokens would work again when the person is reactivated. */
+export async function signOutEverywhere(tx: Database, userId: string) {
+  await deleteSessionsOf(tx, userId);
+  await deleteCodesOf(tx, userId);
+}
+
+export async function showUser(db: Database, scope: { companyId: string }, id: string): Promise<UserDetail> {
+  const user = found(await findColleague(db, scope, id));
+  return { ...userView(user), duties: await dutiesOf(db, scope, id) };
+}
+
+export async function addUser(change: Change, input: UserInput) {
+  await checkApprover(change, "approverId", input.approverId);
+  const user = await refusingTakenEmail(userRows.insert(change, { ...input, createdAt: change.at }));
+  await writeTo(change.context, change.tx, user, INVITATION);
+  return user;
+}
+
+/** Somebody who stops approving, by deactivation or demotion, hands over in the same transaction. */
+export async function changeUser(change: Change, id: string, { successorId = null, ...patch }: UserPatch) {
+  const before = found(await findColleague(change.tx, change, id));
+  if (before.email === null) throw new Refusal("user_erased");
+  await checkApprover(change, "approverId", patch.approverId, id);
+  await checkApprover(change, "successorId", successorId, id);
+  const { active = before.active, role = before.role } = patch;
+  if (!(active && role === "admin") && (await isLastAdmin(change.tx, change, id))) throw new Refusal("last_admin");
+
+  const after = await refusingTakenEmail(userRows.update(change, before, "edited", patch));
+  if (approves(before) && !approves(after)) await handOver(change, id, successorId);
+  if (!after.active) await signOutEverywhere(change.tx, id);
+  if (after.email !== before.email) {
+    // Whoever could read the old address's mail may have signed in with it.
+    await signOutEverywhere(change.tx, id);
+    await writeTo(change.context, change.tx, before, ADDRESS_CHANGED);
+  }
+  return after;
+}
