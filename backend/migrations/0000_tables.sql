@@ -325,6 +325,7 @@ CREATE INDEX "card_sources_owner_id_index" ON "card_sources" USING btree ("owner
 CREATE INDEX "claims_owner_id_created_at_id_index" ON "claims" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "claims_owner_id_status_created_at_id_index" ON "claims" USING btree ("owner_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "claims_waiting_for_submitted_at_id_index" ON "claims" USING btree ("waiting_for","submitted_at","id");--> statement-breakpoint
+CREATE INDEX "claims_waiting" ON "claims" USING btree ("company_id") WHERE "claims"."waiting_for" is not null;--> statement-breakpoint
 CREATE INDEX "decisions_claim_id_index" ON "decisions" USING btree ("claim_id");--> statement-breakpoint
 CREATE INDEX "items_claim_id_index" ON "items" USING btree ("claim_id");--> statement-breakpoint
 CREATE INDEX "items_owner_id_index" ON "items" USING btree ("owner_id");--> statement-breakpoint
@@ -335,6 +336,8 @@ CREATE INDEX "notifications_claim_id_index" ON "notifications" USING btree ("cla
 CREATE INDEX "notifications_receipt_id_index" ON "notifications" USING btree ("receipt_id");--> statement-breakpoint
 CREATE INDEX "categories_company_id_index" ON "categories" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "users_company_id_role_index" ON "users" USING btree ("company_id","role");--> statement-breakpoint
+CREATE INDEX "users_company_id_email_index" ON "users" USING btree ("company_id","email");--> statement-breakpoint
+CREATE INDEX "users_approver_id_index" ON "users" USING btree ("approver_id");--> statement-breakpoint
 CREATE INDEX "receipt_images_company_id_sha256_index" ON "receipt_images" USING btree ("company_id","sha256");--> statement-breakpoint
 CREATE INDEX "receipts_owner_id_captured_at_id_index" ON "receipts" USING btree ("owner_id","captured_at","id");--> statement-breakpoint
 CREATE INDEX "receipts_owner_id_listed_on_captured_at_id_index" ON "receipts" USING btree ("owner_id","listed_on","captured_at","id");--> statement-breakpoint
