@@ -53,4 +53,5 @@ export async function startTrial(options: StartOptions) {
   await server.runJobs();
   await listen(server, { port, host: options.lan ? "0.0.0.0" : "localhost" });
   console.log(greeting(settings, folder));
+  if (options.lan) console.log(`For a phone on this network: EXPO_PUBLIC_API_URL=${settings.publicUrl} npm run phone`);
 }
