@@ -1,3 +1,4 @@
+import type { FastifyBaseLogger } from "fastify";
 import { createHash, randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
 import { mkdir, readdir, readFile, rename, writeFile } from "node:fs/promises";
@@ -18,16 +19,18 @@ async function onServer(statement: string) {
   await client.query(statement).finally(() => client.end());
 }
 
-async function freshPostgres(log) {
+export async function emptyPostgres() {
+  if (!POSTGRES_URL) throw new Error("Set TEST_DATABASE_URL to a PostgreSQL server on which databases may be created.");
   const name = `test_${randomUUID().replaceAll("-", "")}`;
   await onServer(`create database ${name}`);
   const url = Object.assign(new URL(POSTGRES_URL), { pathname: name }).href;
+  return { url, drop: () => onServer(`drop database ${name} with (force)`) };
+}
+
+export async function freshPostgres(log: FastifyBaseLogger) {
+  const { url, drop } = await emptyPostgres();
   const connection = await openPostgres(url, log);
-  return {
-    ...connection,
-    url,
-    close: () => connection.close().then(() => onServer(`drop database ${name} with (force)`)),
-  };
+  return { ...connection, url, close: () => connection.close().then(drop) };
 }
 
 // Making a PGlite database takes seconds, and loading a copy of one much less.
