@@ -68,10 +68,14 @@ const ofSource = (source: SourceRow, ...conditions: SQL[]) =>
 
 export type NewLine = Pick<LineRow, "externalId" | "date" | "description" | "amountYen">;
 
+/** The lines travel as JSON, because building a VALUES list costs more than storing them. */
 export async function insertLines(tx: Database, source: SourceRow, lines: NewLine[]) {
-  const { id: sourceId, companyId, ownerId } = source;
   for (const chunk of inChunks(lines)) {
-    await tx.insert(cardLines).values(chunk.map((line) => ({ ...line, sourceId, companyId, ownerId })));
+    await tx.execute(sql`
+      insert into ${cardLines} (company_id, owner_id, source_id, external_id, date, description, amount_yen)
+      select ${source.companyId}::uuid, ${source.ownerId}::uuid, ${source.id}::uuid, line.*
+      from jsonb_to_recordset(${JSON.stringify(chunk)}::text::jsonb)
+        as line ("externalId" text, date date, description text, "amountYen" integer)`);
   }
 }
 

@@ -16,7 +16,7 @@ export function decodeStatement(bytes: Uint8Array): string {
 const tidy = (text: string): string =>
   text
     .normalize("NFKC")
-    .replace(/[\u200b\ufeff]/g, "")
+    .replace(/[\u200b\ufeff\p{Cs}]/gu, "")
     .replace(/[\s\p{Cc}]+/gu, " ")
     .replaceAll("−", "-")
     .replaceAll("〜", "~")
