@@ -47,6 +47,47 @@ CREATE TABLE "bank_accounts" (
 	"sealed" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "export_claims" (
+	"claim_id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"export_id" uuid NOT NULL,
+	"last_row" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "export_jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"from" date NOT NULL,
+	"to" date NOT NULL,
+	"format" text NOT NULL,
+	"state" text DEFAULT 'queued' NOT NULL,
+	"file_key" text,
+	"sha256" text,
+	"claim_count" integer NOT NULL,
+	"item_count" integer NOT NULL,
+	"total_yen" bigint NOT NULL,
+	"evidence_until" date NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "mail_batches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"barcode" text NOT NULL,
+	"received_at" timestamp (3) with time zone,
+	"count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "mail_batches_barcode_companyId_unique" UNIQUE("barcode","company_id")
+);
+--> statement-breakpoint
+CREATE TABLE "verifications" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"run_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"verdict" jsonb NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"progress_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "card_consents" (
 	"state" text PRIMARY KEY NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -118,7 +159,11 @@ CREATE TABLE "claims" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"submitted_at" timestamp (3) with time zone,
 	"decided_at" timestamp (3) with time zone,
-	"evidence_until" date
+	"evidence_until" date,
+	"exported_at" timestamp (3) with time zone,
+	"planned_pay_on" date,
+	"paid_on" date,
+	"settled_elsewhere" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "decisions" (
@@ -269,6 +314,7 @@ CREATE TABLE "receipts" (
 	"restricted" boolean DEFAULT false NOT NULL,
 	"original_status" text DEFAULT 'none' NOT NULL,
 	"mismatch_note" text,
+	"mismatch_accepted_reason" text,
 	"batch_id" uuid,
 	"box_code" text,
 	"stored_at" date,
@@ -282,6 +328,12 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_accounts" ADD CONSTRAINT "bank_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_accounts" ADD CONSTRAINT "bank_accounts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "export_claims" ADD CONSTRAINT "export_claims_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "export_claims" ADD CONSTRAINT "export_claims_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "export_claims" ADD CONSTRAINT "export_claims_export_id_export_jobs_id_fk" FOREIGN KEY ("export_id") REFERENCES "public"."export_jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "export_jobs" ADD CONSTRAINT "export_jobs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mail_batches" ADD CONSTRAINT "mail_batches_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verifications" ADD CONSTRAINT "verifications_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_consents" ADD CONSTRAINT "card_consents_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_consents" ADD CONSTRAINT "card_consents_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_lines" ADD CONSTRAINT "card_lines_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -319,12 +371,16 @@ CREATE INDEX "audit_entries_entity_id_index" ON "audit_entries" USING btree ("en
 CREATE INDEX "audit_values_owner_id_index" ON "audit_values" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_user_id_created_at_index" ON "sign_in_codes" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "export_claims_export_id_last_row_index" ON "export_claims" USING btree ("export_id","last_row");--> statement-breakpoint
+CREATE INDEX "export_jobs_company_id_created_at_id_index" ON "export_jobs" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "card_lines_unmatched" ON "card_lines" USING btree ("owner_id","dismissed","date","id") WHERE "card_lines"."item_id" is null;--> statement-breakpoint
 CREATE INDEX "card_lines_stale" ON "card_lines" USING btree ("source_id","date") WHERE "card_lines"."id_is_stale";--> statement-breakpoint
 CREATE INDEX "card_sources_owner_id_index" ON "card_sources" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "claims_owner_id_created_at_id_index" ON "claims" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "claims_owner_id_status_created_at_id_index" ON "claims" USING btree ("owner_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "claims_waiting_for_submitted_at_id_index" ON "claims" USING btree ("waiting_for","submitted_at","id");--> statement-breakpoint
+CREATE INDEX "claims_approved" ON "claims" USING btree ("company_id","period_to") WHERE claims.status = 'approved';--> statement-breakpoint
+CREATE INDEX "claims_owed" ON "claims" USING btree ("company_id","owner_id") WHERE claims.status = 'exported' and claims.paid_on is null and claims.reimburse_yen > 0;--> statement-breakpoint
 CREATE INDEX "claims_waiting" ON "claims" USING btree ("company_id") WHERE "claims"."waiting_for" is not null;--> statement-breakpoint
 CREATE INDEX "decisions_claim_id_index" ON "decisions" USING btree ("claim_id");--> statement-breakpoint
 CREATE INDEX "items_claim_id_index" ON "items" USING btree ("claim_id");--> statement-breakpoint
@@ -348,6 +404,11 @@ CREATE INDEX "receipts_unclaimed" ON "receipts" USING btree ("owner_id","listed_
 CREATE INDEX "receipts_operator_queue" ON "receipts" USING btree ("queued_at","id") WHERE receipts.status in ('digitizing', 'correction') and receipts.returned_reason is null;--> statement-breakpoint
 CREATE INDEX "receipts_digitized_at_index" ON "receipts" USING btree ("digitized_at");--> statement-breakpoint
 CREATE INDEX "receipts_by_values" ON "receipts" USING btree ("company_id","listed_on","best_amount_yen");--> statement-breakpoint
+CREATE INDEX "receipts_by_amount" ON "receipts" USING btree ("company_id","best_amount_yen","listed_on","id");--> statement-breakpoint
+CREATE INDEX "receipts_by_payee_characters" ON "receipts" USING gin (string_to_array(payee_key, null));--> statement-breakpoint
+CREATE INDEX "receipts_by_original" ON "receipts" USING btree ("company_id","kind","original_status","created_at","id");--> statement-breakpoint
+CREATE INDEX "receipts_awaiting_paper" ON "receipts" USING btree ("company_id","created_at","id") WHERE receipts.original_status in ('none', 'posted') and receipts.kind = 'paper';--> statement-breakpoint
+CREATE INDEX "receipts_batch_id_index" ON "receipts" USING btree ("batch_id");--> statement-breakpoint
 CREATE INDEX "receipts_company_id_payee_key_digitized_at_index" ON "receipts" USING btree ("company_id","payee_key","digitized_at");--> statement-breakpoint
 CREATE INDEX "receipts_company_id_payee_reg_no_digitized_at_index" ON "receipts" USING btree ("company_id","payee_reg_no","digitized_at");--> statement-breakpoint
 CREATE INDEX "receipts_company_id_payee_phone_digitized_at_index" ON "receipts" USING btree ("company_id","payee_phone","digitized_at");

@@ -26,6 +26,12 @@ program
   .action(async () => (await import("./commands/serve")).work());
 
 program
+  .command("verify")
+  .description("check the audit chain and every stored image and export, and name what was altered or is missing")
+  .option("--company <id>", "only this company")
+  .action(async (options) => (await import("./commands/verify")).verify(options));
+
+program
   .command("statement <file>")
   .description("print the lines of a card, IC or bank statement as JSON")
   .requiredOption("--issuer <id>", "an id from the catalogue, such as rakuten-card, or other")

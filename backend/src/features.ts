@@ -5,6 +5,9 @@ import { cardJobs } from "./cards/jobs";
 import { cardRoutes } from "./cards/routes";
 import { claimRoutes } from "./claims/routes";
 import { companyRoutes } from "./companies/routes";
+import { evidenceRoutes } from "./evidence/routes";
+import { exportRoutes } from "./exports/routes";
+import { exportJobs } from "./exports/service";
 import { homeRoutes } from "./home/routes";
 import { healthRoutes } from "./http/health";
 import type { Route } from "./http/route";
@@ -13,11 +16,16 @@ import type { JobHandler } from "./jobs/handler";
 import { mailJobs } from "./mail/outbox";
 import { notificationRoutes } from "./notifications/routes";
 import { operatorRoutes } from "./operator/routes";
+import { originalRoutes } from "./originals/routes";
+import { paymentRoutes } from "./payments/routes";
 import { discardJobs } from "./receipts/discard";
 import { readingJobs } from "./receipts/reading";
 import { receiptRoutes } from "./receipts/routes";
 import { userAdminRoutes } from "./users/admin-routes";
 import { userRoutes } from "./users/routes";
+import { chainHeadJobs } from "./verify/chain-heads";
+import { verifyRoutes } from "./verify/routes";
+import { verificationJobs } from "./verify/runs";
 
 export const ROUTES: Route[] = [
   ...healthRoutes,
@@ -31,6 +39,11 @@ export const ROUTES: Route[] = [
   ...operatorRoutes,
   ...itemRoutes,
   ...claimRoutes,
+  ...originalRoutes,
+  ...exportRoutes,
+  ...paymentRoutes,
+  ...evidenceRoutes,
+  ...verifyRoutes,
   ...cardRoutes,
   ...notificationRoutes,
 ];
@@ -41,5 +54,8 @@ export const JOBS: JobHandler[] = [
   ...mailJobs,
   ...cardJobs,
   ...readingJobs,
+  ...exportJobs,
+  ...chainHeadJobs,
+  ...verificationJobs,
   ...discardJobs,
 ];

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { ADMIN_ERRORS } from "./errors/admin";
+import { BOOKS_ERRORS } from "./errors/books";
 import { CARD_ERRORS } from "./errors/cards";
 import { CLAIM_ERRORS } from "./errors/claims";
 import { FIELD_ERRORS } from "./errors/fields";
@@ -16,6 +17,7 @@ export const ERRORS = {
   ...PRIVACY_ERRORS,
   ...RECEIPT_ERRORS,
   ...CLAIM_ERRORS,
+  ...BOOKS_ERRORS,
   ...ADMIN_ERRORS,
   ...CARD_ERRORS,
 };

@@ -3,6 +3,7 @@ import type { ErrorCode, Issue } from "./errors";
 import { lengthOf } from "./inputs";
 import { MIN_PURPOSE_WITHOUT_RECEIPT } from "./limits";
 import { sumYen } from "./money";
+import { isMismatched } from "./originals";
 import { scaleTaxLines, singleRateLines, type TaxLine } from "./tax";
 
 export const PAYERS = ["employee", "company"] as const;
@@ -65,7 +66,7 @@ export type ItemWarning = (typeof ITEM_WARNINGS)[number];
 export type WarningFacts = {
   date: Day | null;
   differsFromReceipt: boolean;
-  receipt: { status: string; originalStatus: string; duplicate: unknown } | null;
+  receipt: { status: string; mismatchNote: string | null; duplicate: unknown } | null;
 };
 
 /** What the owner and the approver should know about an item. None of these stops a submission. */
@@ -79,7 +80,7 @@ export function itemWarnings(
     provisional: receipt !== null && receipt.status !== "digitized",
     duplicate: Boolean(receipt?.duplicate),
     differs: differsFromReceipt,
-    mismatch: receipt?.originalStatus === "mismatch",
+    mismatch: receipt !== null && isMismatched(receipt),
   };
   return ITEM_WARNINGS.filter((warning) => applies[warning]);
 }

@@ -9,6 +9,9 @@ export const MIN_UPLOAD_PIXELS = 3_870_000;
 
 export const MAX_QUEUED_CAPTURES = 100;
 export const MAX_CLAIM_ITEMS = 500;
+export const MAX_CLAIMS_A_PAYMENT = 5000;
+export const MAX_DOWNLOAD_RECEIPTS = 5000;
+export const MAX_LABELS = 100;
 export const MAX_CATEGORIES = 1000;
 
 export const MIN_RETENTION_YEARS = 10;

@@ -9,6 +9,8 @@ export const NOTIFICATION_HEADLINES = {
   },
   claim_approved: { ja: "申請が承認されました", en: "Your claim was approved" },
   claim_rejected: { ja: "申請が差し戻されました", en: "Your claim was returned" },
+  claim_paid: { ja: "経費が精算されました", en: "Your claim was paid" },
+  original_mismatch: { ja: "原本が領収書の内容と一致しません", en: "A paper original does not match its receipt" },
   receipt_differs: { ja: "確定した領収書の内容が申請と異なります", en: "A confirmed receipt differs from its claim" },
   receipt_returned: { ja: "領収書の撮り直しが必要です", en: "A receipt needs a new photo" },
   correction_confirmed: { ja: "領収書の修正が反映されました", en: "Your correction was made" },

@@ -1,10 +1,12 @@
 import { isEditable, waitsForOperator } from "@expense/domain/claims";
+import { Refusal } from "@expense/domain/errors";
 import { exceedsReceipt } from "@expense/domain/items";
 import { isDeepStrictEqual } from "node:util";
 
 import type { Change } from "../audit/change";
 import type { ClaimRow } from "../database/schema/claims";
 import type { ReceiptRow } from "../database/schema/receipts";
+import { isInAnExport } from "../exports/repository";
 import { findItemOfReceipt, itemRows, listItemsOfClaim } from "../items/repository";
 import { currentTaxLines } from "../items/view";
 import { adminIds, notify } from "../notifications/notify";
@@ -24,6 +26,7 @@ export async function reconcileClaim(change: Change, before: ReceiptRow, receipt
   if (!loaded?.claim || isEditable(loaded.claim.status)) return;
   const { item, claim } = loaded;
   const exported = claim.status === "exported";
+  if (!exported && (await isInAnExport(change.tx, claim.id))) throw new Refusal("claim_being_exported");
   if (!exported && exceedsReceipt(item.amountYen, receipt.amountYen))
     return void (await returnOverclaimed(change, claim));
 

@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from "@expense/domain/api/endpoint";
 import { Refusal } from "@expense/domain/errors";
+import { MAX_PAGE_SIZE } from "@expense/domain/limits";
 import { asc, desc, sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { z } from "zod";
@@ -60,3 +61,13 @@ export const mapPage = <Row, View>(page: Page<Row>, view: (row: Row) => View): P
 
 /** A list that is short by nature. */
 export const wholePage = <Row>(items: Row[]): Page<Row> => ({ items, nextCursor: null });
+
+/** Walks a whole list, a page at a time. */
+export async function* everyPage<Row>(list: (query: PageQuery) => Promise<Page<Row>>, limit = MAX_PAGE_SIZE) {
+  let cursor: string | undefined;
+  do {
+    const page = await list({ cursor, limit });
+    yield page.items;
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+}

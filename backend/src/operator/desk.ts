@@ -19,17 +19,22 @@ const leaseFor = ({ now }: Context, operator: Operator): Lease => ({
   until: dayjs(now()).add(LEASE_MINUTES, "minute").toISOString(),
 });
 
-async function deskView(context: Context, operator: Operator, loaded: LoadedReceipt): Promise<DeskReceipt> {
-  const { receipt, item } = loaded;
-  await recordViews(context, operator, "receipt", [receipt]);
-  return {
+/** For receipts that the operator may see, all of one company. */
+export async function deskViews(context: Context, operator: Operator, list: LoadedReceipt[]): Promise<DeskReceipt[]> {
+  const receipts = list.map(({ receipt }) => receipt);
+  await recordViews(context, operator, "receipt", receipts);
+  const companyName = receipts[0] ? (await getCompany(context.db, receipts[0])).name : "";
+  return list.map((loaded) => ({
     ...receiptView(loaded),
-    companyName: (await getCompany(context.db, receipt)).name,
-    claimed: item && { date: item.date, amountYen: item.amountYen },
-    queuedAt: receipt.queuedAt,
-    leasedUntil: receipt.leasedUntil,
-  };
+    companyName,
+    claimed: loaded.item && { date: loaded.item.date, amountYen: loaded.item.amountYen },
+    queuedAt: loaded.receipt.queuedAt,
+    leasedUntil: loaded.receipt.leasedUntil,
+  }));
 }
+
+const deskView = async (context: Context, operator: Operator, loaded: LoadedReceipt) =>
+  found((await deskViews(context, operator, [loaded]))[0]);
 
 export const showOnDesk = async (context: Context, operator: Operator, id: string) =>
   deskView(context, operator, await visibleReceipt(context.db, operator, id));

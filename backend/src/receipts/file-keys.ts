@@ -11,3 +11,7 @@ export const imageKey = (receipt: ReceiptPlace, sha256: string) => receiptFolder
 export const thumbnailKey = (key: string) => `${key}.thumbnail.jpg`;
 
 export const previewKey = (key: string, page: number) => `${key}.page-${page}.jpg`;
+
+/** What a stored image is called when it is downloaded. */
+export const imageFileName = (image: { receiptId: string; version: number; mediaType: string }) =>
+  `${image.receiptId}-${image.version}.${image.mediaType.split("/")[1]}`;

@@ -6,7 +6,7 @@ import { readWhole } from "../files/whole-files";
 import type { FileReply } from "../http/route";
 import { viewReceipt } from "./access";
 import { removeUnusedFiles } from "./discard";
-import { previewKey, thumbnailKey } from "./file-keys";
+import { imageFileName, previewKey, thumbnailKey } from "./file-keys";
 import { listImages } from "./repository";
 
 type Which = { id: string; version?: number };
@@ -31,7 +31,7 @@ async function storedBytes({ files, log }: Context, key: string) {
 
 export async function originalFile(context: Context, actor: Actor, which: Which): Promise<FileReply> {
   const { image } = await visibleImage(context, actor, which);
-  const fileName = `${image.receiptId}-${image.version}.${image.mediaType.split("/")[1]}`;
+  const fileName = imageFileName(image);
   return { content: await storedBytes(context, image.key), mediaType: image.mediaType, fileName };
 }
 

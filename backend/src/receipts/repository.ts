@@ -47,7 +47,7 @@ const lastCategoryOfPayee = sql<string | null>`case when ${items.categoryId} is 
   limit 1
 ) end`;
 
-const selectReceipts = (db: Database, condition: SQL | undefined) =>
+export const selectReceipts = (db: Database, condition: SQL | undefined) =>
   db
     .select({
       receipt: receipts,

@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 
 import { useBackend } from "../use-backend";
+import { BOOKS } from "./books";
 import { CARDS } from "./cards";
 import { ADMIN_CONSOLE } from "./admin-console";
 import { CORE } from "./core";
@@ -11,6 +12,7 @@ const EXPECTATIONS: Expectations = {
   // One feature a line.
   ...PRIVACY,
   ...CORE,
+  ...BOOKS,
   ...CARDS,
   ...ADMIN_CONSOLE,
 };

@@ -25,6 +25,11 @@ export const claimSummarySchema = z.object({
   createdAt: instant,
   submittedAt: instant.nullable(),
   decidedAt: instant.nullable(),
+  exportedAt: instant.nullable(),
+  plannedPayOn: day.nullable(),
+  paidOn: day.nullable(),
+  /** `paidOn` is then the day that it was settled some other way, such as with final pay. */
+  settledElsewhere: z.boolean(),
 });
 export type ClaimSummary = z.infer<typeof claimSummarySchema>;
 

@@ -52,6 +52,8 @@ export const receiptSchema = z.object({
   duplicate: z.object({ reason: z.enum(["same_file", "same_values"]), receiptId: z.string().nullable() }).nullable(),
   originalStatus: z.enum(ORIGINAL_STATUSES),
   mismatchNote: z.string().nullable(),
+  /** Why an admin accepted the difference. */
+  mismatchAcceptedReason: z.string().nullable(),
   batchId: z.string().nullable(),
   boxCode: z.string().nullable(),
   storedAt: day.nullable(),

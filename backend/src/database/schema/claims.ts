@@ -8,6 +8,9 @@ import { instant, primaryId } from "../columns";
 import { categories, companyId, userId, users } from "./people";
 import { receipts } from "./receipts";
 
+export const IS_APPROVED = sql`claims.status = 'approved'`;
+export const IS_OWED = sql`claims.status = 'exported' and claims.paid_on is null and claims.reimburse_yen > 0`;
+
 export const claims = pgTable(
   "claims",
   {
@@ -32,11 +35,17 @@ export const claims = pgTable(
     submittedAt: instant(),
     decidedAt: instant(),
     evidenceUntil: date(),
+    exportedAt: instant(),
+    plannedPayOn: date(),
+    paidOn: date(),
+    settledElsewhere: boolean().notNull().default(false),
   },
   (claim) => [
     index().on(claim.ownerId, claim.createdAt, claim.id),
     index().on(claim.ownerId, claim.status, claim.createdAt, claim.id),
     index().on(claim.waitingFor, claim.submittedAt, claim.id),
+    index("claims_approved").on(claim.companyId, claim.periodTo).where(IS_APPROVED),
+    index("claims_owed").on(claim.companyId, claim.ownerId).where(IS_OWED),
     index("claims_waiting")
       .on(claim.companyId)
       .where(sql`${claim.waitingFor} is not null`),

@@ -16,6 +16,10 @@ export const RECEIPT_SETS = {
   unclaimed: sql`receipts.claim_id is null and receipts.status <> 'uploading'`,
 };
 export const IN_OPERATOR_QUEUE = sql`receipts.status in ('digitizing', 'correction') and receipts.returned_reason is null`;
+export const AWAITING_PAPER = sql`receipts.original_status in ('none', 'posted') and receipts.kind = 'paper'`;
+
+/** Indexed, so that any part of a name is found quickly without a text search extension. */
+export const PAYEE_CHARACTERS = sql`string_to_array(payee_key, null)`;
 
 export const receipts = pgTable(
   "receipts",
@@ -65,6 +69,7 @@ export const receipts = pgTable(
 
     originalStatus: text({ enum: ORIGINAL_STATUSES }).notNull().default("none"),
     mismatchNote: text(),
+    mismatchAcceptedReason: text(),
     batchId: uuid(),
     boxCode: text(),
     storedAt: date(),
@@ -80,6 +85,17 @@ export const receipts = pgTable(
     index("receipts_operator_queue").on(receipt.queuedAt, receipt.id).where(IN_OPERATOR_QUEUE),
     index().on(receipt.digitizedAt),
     index("receipts_by_values").on(receipt.companyId, receipt.listedOn, receipt.bestAmountYen),
+    index("receipts_by_amount").on(receipt.companyId, receipt.bestAmountYen, receipt.listedOn, receipt.id),
+    index("receipts_by_payee_characters").using("gin", PAYEE_CHARACTERS),
+    index("receipts_by_original").on(
+      receipt.companyId,
+      receipt.kind,
+      receipt.originalStatus,
+      receipt.createdAt,
+      receipt.id,
+    ),
+    index("receipts_awaiting_paper").on(receipt.companyId, receipt.createdAt, receipt.id).where(AWAITING_PAPER),
+    index().on(receipt.batchId),
     index().on(receipt.companyId, receipt.payeeKey, receipt.digitizedAt),
     index().on(receipt.companyId, receipt.payeeRegNo, receipt.digitizedAt),
     index().on(receipt.companyId, receipt.payeePhone, receipt.digitizedAt),
