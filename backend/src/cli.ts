@@ -25,6 +25,31 @@ program
   .description("run background jobs for the production server: reading, mail, exports and erasure")
   .action(async () => (await import("./commands/serve")).work());
 
+const provider = () => import("./commands/provider");
+
+program
+  .command("create-company")
+  .description("create a company with the usual categories, and invite its first admin")
+  .requiredOption("--name <name>", "the company's name")
+  .requiredOption("--admin-email <email>", "the address that the admin signs in with")
+  .requiredOption("--admin-name <name>", "the admin's name")
+  .action(async (options) => (await provider()).createCompanyCommand(options));
+
+const operators = program.command("operators").description("manage the provider's operators, who serve every company");
+operators
+  .command("list")
+  .description("print every operator")
+  .action(async () => (await provider()).listOperatorsCommand());
+operators
+  .command("add <email>")
+  .description("invite an operator, or bring a deactivated one back")
+  .requiredOption("--name <name>", "the operator's name")
+  .action(async (email, options) => (await provider()).addOperatorCommand(email, options));
+operators
+  .command("deactivate <email>")
+  .description("end an operator's access")
+  .action(async (email) => (await provider()).deactivateOperatorCommand(email));
+
 program
   .command("verify")
   .description("check the audit chain and every stored image and export, and name what was altered or is missing")

@@ -8,6 +8,14 @@ import type { JobQueue } from "./jobs/queue";
 import type { Mailer } from "./mail/mailer";
 import type { Vault } from "./vault";
 
+/** The builds of the phone app that may use this server's passkeys. */
+export type PhoneApps = {
+  /** Team id, a dot, and bundle id. */
+  iosAppId?: string;
+  /** Fingerprints are SHA-256 of the signing certificates, as `AB:CD:…`. */
+  android?: { packageName: string; fingerprints: string[] };
+};
+
 export type Settings = {
   /** Signs tokens and encrypts secrets at rest. */
   secret: string;
@@ -19,6 +27,8 @@ export type Settings = {
   readers: number;
   /** From one network address. Sign-in gets a tenth of it. */
   requestsPerMinute: number;
+  /** Without them, passkeys work in browsers alone. */
+  phoneApps?: PhoneApps;
   /** Without one, sources are linked by statement file alone. */
   cardProvider?: CardProviderSettings;
 };

@@ -18,6 +18,7 @@ import { notificationRoutes } from "./notifications/routes";
 import { operatorRoutes } from "./operator/routes";
 import { originalRoutes } from "./originals/routes";
 import { paymentRoutes } from "./payments/routes";
+import { passkeyRoutes } from "./passkeys/routes";
 import { discardJobs } from "./receipts/discard";
 import { readingJobs } from "./receipts/reading";
 import { receiptRoutes } from "./receipts/routes";
@@ -30,6 +31,7 @@ import { verificationJobs } from "./verify/runs";
 export const ROUTES: Route[] = [
   ...healthRoutes,
   ...authRoutes,
+  ...passkeyRoutes,
   ...userRoutes,
   ...bankRoutes,
   ...userAdminRoutes,

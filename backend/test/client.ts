@@ -30,6 +30,7 @@ export function createClient(url: string, headers: () => Promise<Record<string, 
     return reply.body;
   };
   return {
+    url,
     send,
     get: verb("GET"),
     post: verb("POST"),

@@ -7,6 +7,7 @@ import { CLAIM_ERRORS } from "./errors/claims";
 import { FIELD_ERRORS } from "./errors/fields";
 import { GENERAL_ERRORS } from "./errors/general";
 import { PRIVACY_ERRORS } from "./errors/privacy";
+import { PASSKEY_ERRORS } from "./errors/passkeys";
 import { RECEIPT_ERRORS } from "./errors/receipts";
 import type { Language } from "./language";
 
@@ -19,6 +20,7 @@ export const ERRORS = {
   ...CLAIM_ERRORS,
   ...BOOKS_ERRORS,
   ...ADMIN_ERRORS,
+  ...PASSKEY_ERRORS,
   ...CARD_ERRORS,
 };
 export type ErrorCode = keyof typeof ERRORS;

@@ -13,6 +13,7 @@ export const MAX_CLAIMS_A_PAYMENT = 5000;
 export const MAX_DOWNLOAD_RECEIPTS = 5000;
 export const MAX_LABELS = 100;
 export const MAX_CATEGORIES = 1000;
+export const MAX_PASSKEYS = 20;
 
 export const MIN_RETENTION_YEARS = 10;
 export const MAX_RETENTION_YEARS = 30;

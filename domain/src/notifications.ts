@@ -19,3 +19,12 @@ export const NOTIFICATION_HEADLINES = {
 
 export type NotificationKind = keyof typeof NOTIFICATION_HEADLINES;
 export const NOTIFICATION_KINDS = Object.keys(NOTIFICATION_HEADLINES) as [NotificationKind, ...NotificationKind[]];
+
+export type Subject = { kind: NotificationKind; claimId?: string | null; receiptId?: string | null };
+
+/** The screen that a notification opens, from the inbox, a device alert or a mail. */
+export function screenOf({ kind, claimId, receiptId }: Subject): string {
+  if (receiptId) return `/receipts/${receiptId}`;
+  if (!claimId) return "/";
+  return kind === "claim_waiting" || kind === "claim_ready" ? `/approvals/${claimId}` : `/claims/${claimId}`;
+}

@@ -1,7 +1,9 @@
 import type { NotificationKind } from "@expense/domain/notifications";
 
 import type { Change } from "../audit/change";
-import { listDeciders } from "../users/repository";
+import { writeTo } from "../users/account-mail";
+import { listDeciders, listWantingMail } from "../users/repository";
+import { alertLetter } from "./alert-mail";
 import { insertNotifications } from "./repository";
 
 type About = { claimId?: string | null; receiptId?: string | null };
@@ -14,7 +16,11 @@ export async function notify(change: Change, userIds: string[], kind: Notificati
     companyId: change.companyId,
     createdAt: change.at,
   }));
-  if (rows.length > 0) await insertNotifications(change.tx, rows);
+  if (rows.length === 0) return;
+  await insertNotifications(change.tx, rows);
+  for (const user of await listWantingMail(change.tx, change, userIds)) {
+    await writeTo(change.context, change.tx, user, alertLetter({ kind, ...about }));
+  }
 }
 
 export async function adminIds(change: Change): Promise<string[]> {

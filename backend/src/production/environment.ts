@@ -64,6 +64,21 @@ const environmentSchema = z.object({
       ),
     )
     .optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(
+      /^[A-Z\d]{10}\.[\w.-]+$/,
+      "give the team id, a dot and the bundle id, such as ABCDE12345.com.example.expenses",
+    )
+    .optional(),
+  ANDROID_PACKAGE: z.string().optional(),
+  ANDROID_CERT_FINGERPRINTS: z
+    .string()
+    .transform((list) => list.split(",").map((fingerprint) => fingerprint.trim().toUpperCase()))
+    .pipe(
+      z.array(z.string().regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, "list SHA-256 fingerprints as keytool prints them")),
+    )
+    .optional(),
   HOST: z.string().default("0.0.0.0"),
   PORT: wholeNumber(1, 65_535, 4000),
   READERS: wholeNumber(1, 64, Math.max(1, Math.min(8, availableParallelism() - 1))),
@@ -80,6 +95,8 @@ export function readEnvironment(variables: NodeJS.ProcessEnv, { listens }: { lis
   if (!given.FILES_DIR === !given.S3_BUCKET)
     problems.push("FILES_DIR, S3_BUCKET: set exactly one, to say where receipts are stored");
   if (!given.TLS_CERT_FILE !== !given.TLS_KEY_FILE) problems.push("TLS_CERT_FILE, TLS_KEY_FILE: set both or neither");
+  if (!given.ANDROID_PACKAGE !== !given.ANDROID_CERT_FINGERPRINTS)
+    problems.push("ANDROID_PACKAGE, ANDROID_CERT_FINGERPRINTS: set both or neither");
   if (listens && !given.TLS_CERT_FILE && !given.TRUSTED_PROXIES) {
     problems.push(
       "TLS_CERT_FILE, TRUSTED_PROXIES: give a certificate and its key, or the addresses of the proxy that ends TLS",

@@ -48,6 +48,12 @@ export async function productionParts(env: Environment, log: FastifyBaseLogger):
       publicUrl: env.PUBLIC_URL,
       readers: env.READERS,
       requestsPerMinute: env.REQUESTS_PER_MINUTE,
+      phoneApps: {
+        iosAppId: env.IOS_APP_ID,
+        android: env.ANDROID_PACKAGE
+          ? { packageName: env.ANDROID_PACKAGE, fingerprints: env.ANDROID_CERT_FINGERPRINTS ?? [] }
+          : undefined,
+      },
     },
     connection,
     files,

@@ -7,6 +7,7 @@ import { deleteCodesOf, deleteSessionsOf } from "../auth/repository";
 import type { Database } from "../database/connection";
 import type { UserRow } from "../database/schema/people";
 import type { Scope } from "../database/scope";
+import { deletePasskeysOf } from "../passkeys/repository";
 import { ADDRESS_CHANGED, INVITATION, writeTo } from "./account-mail";
 import { dutiesOf, handOver } from "./handover";
 import { userView } from "./profile";
@@ -35,10 +36,11 @@ async function checkApprover(change: Change, field: string, id: string | null | 
   }
 }
 
-/** Otherwise old tokens would work again when the person is reactivated. */
+/** Otherwise old tokens and passkeys would work again when the person is reactivated. */
 export async function signOutEverywhere(tx: Database, userId: string) {
   await deleteSessionsOf(tx, userId);
   await deleteCodesOf(tx, userId);
+  await deletePasskeysOf(tx, userId);
 }
 
 export async function showUser(db: Database, scope: { companyId: string }, id: string): Promise<UserDetail> {

@@ -1,10 +1,10 @@
-import type { Me, User } from "@expense/domain/api/me";
+import type { Me } from "@expense/domain/api/me";
 
 import type { Database } from "../database/connection";
 import type { UserRow } from "../database/schema/people";
 import { findProfile, updateActiveUser } from "./repository";
 
-export const userView = (user: UserRow): User => ({ ...user, email: user.email ?? "" });
+export const userView = (user: UserRow) => ({ ...user, email: user.email ?? "" });
 
 export async function getProfile(db: Database, userId: string): Promise<Me> {
   const { user, company } = await findProfile(db, userId);
@@ -14,7 +14,7 @@ export async function getProfile(db: Database, userId: string): Promise<Me> {
 export async function updateProfile(
   db: Database,
   userId: string,
-  patch: Partial<Pick<Me, "displayName" | "language">>,
+  patch: Partial<Pick<Me, "displayName" | "language" | "alertsByMail" | "alertsOnDevice">>,
 ) {
   await updateActiveUser(db, userId, patch);
   return getProfile(db, userId);

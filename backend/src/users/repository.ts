@@ -80,3 +80,21 @@ export const updateActiveUser = (db: Database, id: string, patch: Partial<UserRo
     .update(users)
     .set({ id, ...patch })
     .where(and(eq(users.id, id), eq(users.active, true)));
+
+export const listWantingMail = (db: Database, scope: Scope, ids: string[]) =>
+  db
+    .select()
+    .from(users)
+    .where(within(scope, users, inArray(users.id, ids), eq(users.alertsByMail, true)));
+
+export const listOperators = (db: Database) =>
+  db.select().from(users).where(eq(users.role, "operator")).orderBy(users.email);
+
+export const updateOperator = (db: Database, email: string, patch: Partial<UserRow>) =>
+  firstRow(
+    db
+      .update(users)
+      .set(patch)
+      .where(and(eq(users.email, email), eq(users.role, "operator")))
+      .returning(),
+  );

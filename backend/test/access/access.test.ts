@@ -6,6 +6,7 @@ import { CARDS } from "./cards";
 import { ADMIN_CONSOLE } from "./admin-console";
 import { CORE } from "./core";
 import { PERSONAS, type Expectations } from "./expectation";
+import { PASSKEYS } from "./passkeys";
 import { PRIVACY } from "./privacy";
 
 const EXPECTATIONS: Expectations = {
@@ -15,6 +16,7 @@ const EXPECTATIONS: Expectations = {
   ...BOOKS,
   ...CARDS,
   ...ADMIN_CONSOLE,
+  ...PASSKEYS,
 };
 
 const backend = useBackend();

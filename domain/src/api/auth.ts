@@ -3,6 +3,7 @@ import { z } from "zod";
 import { emailInput } from "../inputs";
 import { endpoint } from "./endpoint";
 import { meSchema } from "./me";
+import { assertionSchema, requestOptionsSchema } from "./passkeys";
 
 export const codeInput = z
   .string("required")
@@ -20,17 +21,23 @@ export const authApi = {
   start: endpoint({
     method: "POST",
     path: "/auth/start",
-    summary: "Mail a sign-in code. An unknown address gets the same reply.",
+    summary: "Mail a sign-in code, or give a passkey challenge instead. An unknown address gets the same reply.",
     access: "public",
-    body: z.object({ email: emailInput }),
-    reply: z.object({ expiresInMinutes: z.int() }),
+    body: z.object({ email: emailInput, method: z.enum(["code", "passkey"]).optional() }),
+    reply: z.object({ expiresInMinutes: z.int(), passkey: requestOptionsSchema.optional() }),
   }),
   verify: endpoint({
     method: "POST",
     path: "/auth/verify",
-    summary: "Trade a code for tokens. With `cookie`, the refresh token goes into an HttpOnly cookie.",
+    summary:
+      "Trade a code or a passkey assertion for tokens. With `cookie`, the refresh token goes into an HttpOnly cookie.",
     access: "public",
-    body: z.object({ email: emailInput, code: codeInput, cookie: z.boolean().optional() }),
+    body: z.object({
+      email: emailInput,
+      code: codeInput.optional(),
+      passkey: assertionSchema.optional(),
+      cookie: z.boolean().optional(),
+    }),
     reply: sessionSchema,
   }),
   refresh: endpoint({

@@ -19,7 +19,11 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
+/** The inbox gets every notification. These say what else announces one. */
+const alertPreferences = { alertsByMail: z.boolean(), alertsOnDevice: z.boolean() };
+
 export const meSchema = userSchema.extend({
+  ...alertPreferences,
   /** `mailbox` says where paper originals are posted. */
   company: z.object({ name: z.string(), mailbox: z.string() }).nullable(),
 });
@@ -44,9 +48,9 @@ export const meApi = {
   update: endpoint({
     method: "PATCH",
     path: "/me",
-    summary: "Change the caller's name or language",
+    summary: "Change the caller's name, language or alerts",
     access: ROLES,
-    body: z.strictObject({ displayName: nameInput, language: z.enum(LANGUAGES) }).partial(),
+    body: z.strictObject({ displayName: nameInput, language: z.enum(LANGUAGES), ...alertPreferences }).partial(),
     reply: meSchema,
   }),
   home: endpoint({ method: "GET", path: "/home", summary: "The counts on Home", access: EMPLOYEES, reply: homeSchema }),

@@ -22,6 +22,11 @@ export const ADMIN_ERRORS = {
     ja: "データを削除したユーザーは変更できません。",
     en: "A person whose data was erased cannot be changed.",
   },
+  operator_unknown: {
+    status: 404,
+    ja: "このメールアドレスのオペレーターはいません。",
+    en: "No operator has this e-mail address.",
+  },
   other_approver_needed: {
     status: 400,
     ja: "本人以外の、有効な承認者または管理者を選んでください。",

@@ -38,6 +38,8 @@ export const users = pgTable(
     approverId: uuid().references((): AnyPgColumn => users.id),
     active: boolean().notNull().default(true),
     language: text({ enum: LANGUAGES }).notNull().default("ja"),
+    alertsByMail: boolean().notNull().default(true),
+    alertsOnDevice: boolean().notNull().default(true),
     /** From then on the row is nameless, and nobody may edit or reactivate it. */
     erasedAt: instant(),
     createdAt: instant().notNull(),

@@ -1,0 +1,57 @@
+// What only the provider may do. Each command prints JSON.
+import { errorMessage, Refusal } from "@expense/domain/errors";
+import { emailInput, nameInput } from "@expense/domain/inputs";
+import type { z } from "zod";
+
+import { createCompany } from "../companies/create";
+import type { Context } from "../context";
+import type { UserRow } from "../database/schema/people";
+import { INVITATION, writeTo } from "../users/account-mail";
+import { refusingTakenEmail } from "../users/administration";
+import { addOperator, deactivateOperator } from "../users/operators";
+import { listOperators } from "../users/repository";
+import { CommandError } from "./command-error";
+import { withServer } from "./with-server";
+
+function read(label: string, schema: z.ZodType<string, string>, typed: string) {
+  const { data, error } = schema.safeParse(typed);
+  if (error) throw new CommandError(`${label}: ${errorMessage(error.issues[0]?.message ?? "", "en")}`);
+  return data;
+}
+
+async function print(work: (context: Context) => PromiseLike<unknown>) {
+  const result = await withServer(async (context) => work(context)).catch((error: unknown) => {
+    throw error instanceof Refusal ? new CommandError(error.message) : error;
+  });
+  console.log(JSON.stringify(result));
+}
+
+const printable = ({ id, email, displayName, active }: UserRow) => ({ id, email, displayName, active });
+
+export function createCompanyCommand(options: { name: string; adminEmail: string; adminName: string }) {
+  const name = read("--name", nameInput, options.name);
+  const firstAdmin = {
+    email: read("--admin-email", emailInput, options.adminEmail),
+    displayName: read("--admin-name", nameInput, options.adminName),
+  };
+  return print((context) =>
+    context.db.transaction(async (tx) => {
+      const details = { name, createdAt: context.now().toISOString() };
+      const { company, admin } = await refusingTakenEmail(createCompany(tx, details, firstAdmin));
+      await writeTo(context, tx, admin, INVITATION);
+      return { id: company.id, name, admin: printable(admin) };
+    }),
+  );
+}
+
+export function addOperatorCommand(email: string, options: { name: string }) {
+  const person = { email: read("email", emailInput, email), displayName: read("--name", nameInput, options.name) };
+  return print(async (context) => printable(await addOperator(context, person)));
+}
+
+export function deactivateOperatorCommand(typed: string) {
+  const email = read("email", emailInput, typed);
+  return print(async (context) => printable(await deactivateOperator(context, email)));
+}
+
+export const listOperatorsCommand = () => print(async ({ db }) => (await listOperators(db)).map(printable));
