@@ -57,6 +57,11 @@ program
   .action(async (options) => (await import("./commands/verify")).verify(options));
 
 program
+  .command("read <files...>")
+  .description("print the date, total, payee and tax of each receipt as a line of JSON")
+  .action(async (files) => (await import("./commands/read")).readFiles(files));
+
+program
   .command("statement <file>")
   .description("print the lines of a card, IC or bank statement as JSON")
   .requiredOption("--issuer <id>", "an id from the catalogue, such as rakuten-card, or other")

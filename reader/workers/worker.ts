@@ -21,9 +21,7 @@ const tasks: ReceiptTasks = {
     return { ...facts, bytes, thumbnail: await drawThumbnail(bytes) };
   },
   preview: drawPreview,
-  async read() {
-    throw new Error("This build has no receipt reader.");
-  },
+  read: async (bytes) => (await import("../ocr/read-receipt")).readReceipt(bytes),
 };
 
 export default function runTask({ name, args }: TaskCall<TaskName>): unknown {
