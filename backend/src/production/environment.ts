@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import { CommandError } from "../commands/command-error";
 import { isLoopback } from "../loopback";
+import { cardProviderVariables, missingProviderVariables } from "./card-provider";
 
 const MIN_SECRET_LENGTH = 32;
 
@@ -79,6 +80,7 @@ const environmentSchema = z.object({
       z.array(z.string().regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, "list SHA-256 fingerprints as keytool prints them")),
     )
     .optional(),
+  ...cardProviderVariables.partial().shape,
   HOST: z.string().default("0.0.0.0"),
   PORT: wholeNumber(1, 65_535, 4000),
   READERS: wholeNumber(1, 64, Math.max(1, Math.min(8, availableParallelism() - 1))),
@@ -102,6 +104,7 @@ export function readEnvironment(variables: NodeJS.ProcessEnv, { listens }: { lis
       "TLS_CERT_FILE, TRUSTED_PROXIES: give a certificate and its key, or the addresses of the proxy that ends TLS",
     );
   }
+  for (const name of missingProviderVariables(given)) problems.push(`${name}: a card-data provider needs this too`);
   if (!data || problems.length > 0) throw new CommandError(["These settings need fixing:", ...problems].join("\n  "));
   return data;
 }

@@ -10,6 +10,7 @@ import type { FileStore } from "../files/store";
 import { createSmtpMailer } from "../mail/smtp-mailer";
 import type { ServerParts } from "../server";
 import { createVault } from "../vault";
+import { cardProviderOf } from "./card-provider";
 import type { Environment } from "./environment";
 
 const KEY_CHECK_FOLDER = "key-check/";
@@ -54,6 +55,7 @@ export async function productionParts(env: Environment, log: FastifyBaseLogger):
           ? { packageName: env.ANDROID_PACKAGE, fingerprints: env.ANDROID_CERT_FINGERPRINTS ?? [] }
           : undefined,
       },
+      cardProvider: cardProviderOf(env),
     },
     connection,
     files,
