@@ -4,6 +4,7 @@ import { describe, expect, test } from "vitest";
 
 import { auditEntries, auditValues } from "../src/database/schema/audit";
 import { users } from "../src/database/schema/people";
+import { addOperator, deactivateOperator } from "../src/users/operators";
 import { addItem, approve, draftClaim, eventually, inboxOf, submittedClaim } from "./steps";
 import { useBackend } from "./use-backend";
 
@@ -108,6 +109,21 @@ describe("people", () => {
     for (const patch of [{ active: true }, { email: newcomer().email }, { displayName: "田中" }]) {
       expect(await refusedEdit(company, company.colleague, patch)).toBe("409 user_erased");
     }
+  });
+
+  test("the provider brings an operator back, but cannot touch a company's people", async () => {
+    const company = await backend.addCompany();
+    const { operator, colleague } = company;
+    await deactivateOperator(backend.context, operator.email);
+    const returned = await addOperator(backend.context, { email: operator.email, displayName: "上田 光" });
+    expect(returned).toMatchObject({ id: operator.id, active: true });
+    expect(await operator.refusal("GET", "/me")).toBe("401 unauthenticated");
+
+    await expect(deactivateOperator(backend.context, colleague.email)).rejects.toThrow("No operator");
+    await edit(company, colleague, { active: false });
+    await expect(addOperator(backend.context, { email: colleague.email, displayName: "田中" })).rejects.toThrow(
+      "already has",
+    );
   });
 
   test("changes are audited, with names and addresses only in the person's own values", async () => {
