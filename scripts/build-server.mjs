@@ -9,7 +9,11 @@ const { dependencies } = JSON.parse(readFileSync(new URL("../package.json", impo
 export default async function buildServer() {
   await build({
     absWorkingDir: root,
-    entryPoints: { cli: "backend/src/cli.ts", worker: "reader/workers/worker.ts" },
+    entryPoints: {
+      cli: "backend/src/cli.ts",
+      worker: "reader/workers/worker.ts",
+      "statement-worker": "backend/src/cards/statements/worker.ts",
+    },
     outdir: "dist/server",
     bundle: true,
     splitting: true,

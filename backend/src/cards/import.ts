@@ -2,39 +2,27 @@ import type { StatementReport } from "@expense/domain/api/cards";
 import { SKIP_REASONS, UNREADABLE_REASONS, type SkipReason } from "@expense/domain/cards/statement";
 import { tokyoDay } from "@expense/domain/dates";
 import { found, Refusal } from "@expense/domain/errors";
-import { createHash } from "node:crypto";
 
 import type { Context } from "../context";
 import type { SourceRow } from "../database/schema/cards";
 import type { Owner } from "../database/scope";
-import { insertLines, listExternalIds, type NewLine } from "./line-repository";
+import { insertLines, listExternalIds } from "./line-repository";
 import { findSource, lockSource, updateSource } from "./source-repository";
-import { readStatement, type ReadLine } from "./statements/read-statement";
+import { readInBackground } from "./statements/in-background";
 
 const ROWS_REPORTED = 200;
 
-function takingFiles(source: SourceRow | undefined) {
-  if (found(source).method !== "file") throw new Refusal("source_takes_no_files");
-  if (found(source).state === "unlinked") throw new Refusal("source_unlinked");
-  return found(source);
-}
-
-/** Files carry no ids. Counting occurrences keeps two identical fares apart, and finds both again in the next file. */
-function identified(lines: ReadLine[]): NewLine[] {
-  const seen = new Map<string, number>();
-  return lines.map(({ balance, ...line }) => {
-    const values = JSON.stringify([line.date, line.description, line.amountYen, balance]);
-    const occurrence = (seen.get(values) ?? 0) + 1;
-    seen.set(values, occurrence);
-    return { ...line, externalId: createHash("sha256").update(`${values}${occurrence}`).digest("base64url") };
-  });
+function takingFiles(source: SourceRow) {
+  if (source.method !== "file") throw new Refusal("source_takes_no_files");
+  if (source.state === "unlinked") throw new Refusal("source_unlinked");
+  return source;
 }
 
 /** The file itself is never stored: its preamble holds names and account numbers. */
 async function readUpload({ db, now }: Context, owner: Owner, sourceId: string, upload: () => Promise<Buffer>) {
-  const source = takingFiles(await findSource(db, owner, sourceId));
-  const { lines, skipped } = readStatement(await upload(), { issuer: source.issuer, today: tokyoDay(now()) });
-  return { source, lines: identified(lines), skipped };
+  const source = takingFiles(found(await findSource(db, owner, sourceId)));
+  const bytes = await upload();
+  return { source, ...(await readInBackground({ bytes, issuer: source.issuer, today: tokyoDay(now()) })) };
 }
 
 const rankOf = ({ reason }: { reason: SkipReason }) => SKIP_REASONS.indexOf(reason);
@@ -59,7 +47,7 @@ export async function previewStatement(context: Context, owner: Owner, id: strin
 export async function importStatement(context: Context, owner: Owner, id: string, upload: () => Promise<Buffer>) {
   const statement = await readUpload(context, owner, id, upload);
   return context.db.transaction(async (tx) => {
-    const source = takingFiles(await lockSource(tx, owner, id));
+    const source = takingFiles(found(await lockSource(tx, owner, id)));
     const known = await listExternalIds(tx, source);
     await insertLines(
       tx,

@@ -1,6 +1,8 @@
 import type { Day } from "../dates";
 
 export const MAX_STATEMENT_BYTES = 10 * 1024 * 1024;
+/** More than a real statement of that size has, so only a file of empty rows meets it. */
+export const MAX_STATEMENT_ROWS = 500_000;
 
 /** Spending is positive and a refund negative, whatever sign the issuer uses. */
 export type StatementLine = { date: Day; description: string; amountYen: number };

@@ -1,5 +1,5 @@
 import { MAX_SOURCES } from "../cards/sources";
-import { MAX_STATEMENT_BYTES } from "../cards/statement";
+import { MAX_STATEMENT_BYTES, MAX_STATEMENT_ROWS } from "../cards/statement";
 import type { ErrorCodes } from "./error-code";
 
 const MEGABYTES = MAX_STATEMENT_BYTES / 1024 / 1024;
@@ -14,6 +14,11 @@ export const CARD_ERRORS = {
     status: 413,
     ja: `明細ファイルが${MEGABYTES}MBを超えています。期間を分けてダウンロードしてください。`,
     en: `The statement is larger than ${MEGABYTES} MB. Download a shorter period.`,
+  },
+  statement_too_many_rows: {
+    status: 413,
+    ja: `明細ファイルが${MAX_STATEMENT_ROWS / 10_000}万行を超えています。空の行を削除してください。`,
+    en: `The statement has more than ${MAX_STATEMENT_ROWS.toLocaleString("en-US")} rows. Delete the empty ones.`,
   },
   statement_not_csv: {
     status: 415,

@@ -1,4 +1,4 @@
-import { MAX_STATEMENT_BYTES } from "@expense/domain/cards/statement";
+import { MAX_STATEMENT_BYTES, MAX_STATEMENT_ROWS } from "@expense/domain/cards/statement";
 import { Refusal } from "@expense/domain/errors";
 import { parse } from "csv-parse/sync";
 import { stringify } from "csv-stringify/sync";
@@ -181,6 +181,7 @@ describe("a plain file", () => {
     ["statement_not_csv", Buffer.from("504b030414000600080000002100", "hex")],
     ["statement_not_csv", "%PDF-1.7"],
     ["statement_too_large", Buffer.alloc(MAX_STATEMENT_BYTES + 1)],
+    ["statement_too_many_rows", "\n".repeat(MAX_STATEMENT_ROWS)],
     ["file_empty", ""],
   ])("is refused as %s", (code, file) => {
     for (const issuer of ["other", "smbc-card"]) expect(() => read(file, issuer)).toThrow(new Refusal(code));

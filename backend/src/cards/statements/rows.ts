@@ -1,3 +1,4 @@
+import { MAX_STATEMENT_ROWS } from "@expense/domain/cards/statement";
 import { Refusal } from "@expense/domain/errors";
 import { MAX_NOTE_LENGTH } from "@expense/domain/limits";
 import { CsvError, parse } from "csv-parse/sync";
@@ -5,10 +6,14 @@ import Encoding from "encoding-japanese";
 
 export type Row = { line: number; cells: string[] };
 
+const LINE_BREAK = /\r\n|\r|\n/;
+
 export function decodeStatement(bytes: Uint8Array): string {
   const from = Encoding.detect(bytes, ["UTF16", "UTF8", "SJIS"]);
   const text = from && Encoding.convert(bytes, { to: "UNICODE", from, type: "string" });
   if (text === false || text.includes("\0") || text.startsWith("%PDF")) throw new Refusal("statement_not_csv");
+  if (text.split(LINE_BREAK, MAX_STATEMENT_ROWS + 1).length > MAX_STATEMENT_ROWS)
+    throw new Refusal("statement_too_many_rows");
   return text;
 }
 
@@ -29,7 +34,7 @@ export function splitRows(text: string, delimiter: string, limit?: number): Row[
   let next = 1;
   return parseRecords(text, delimiter, limit).map((record) => {
     const line = next;
-    next += record.join().split(/\r\n|\r|\n/).length;
+    next += record.join().split(LINE_BREAK).length;
     return { line, cells: record.map(tidy) };
   });
 }
