@@ -81,11 +81,9 @@ CREATE TABLE "mail_batches" (
 --> statement-breakpoint
 CREATE TABLE "verifications" (
 	"company_id" uuid PRIMARY KEY NOT NULL,
-	"run_id" uuid NOT NULL,
 	"state" text NOT NULL,
 	"verdict" jsonb NOT NULL,
-	"started_at" timestamp (3) with time zone NOT NULL,
-	"progress_at" timestamp (3) with time zone NOT NULL
+	"started_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "card_consents" (

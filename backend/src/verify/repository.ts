@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, lte, sql } from "drizzle-orm";
+import { eq, gt, inArray, lte, sql } from "drizzle-orm";
 
 import type { Database } from "../database/connection";
 import { firstRow, onlyRow } from "../database/rows";
@@ -56,11 +56,5 @@ export async function wasRemovedLater(db: Database, { entry }: Link) {
 export const findVerification = (db: Database, scope: Scope) =>
   firstRow(db.select().from(verifications).where(within(scope, verifications)));
 
-export const replaceVerification = (db: Database, run: VerificationRow) =>
+export const saveVerification = (db: Database, run: VerificationRow) =>
   db.insert(verifications).values(run).onConflictDoUpdate({ target: verifications.companyId, set: run });
-
-export const updateVerification = (db: Database, run: VerificationRow, patch: Partial<VerificationRow>) =>
-  db
-    .update(verifications)
-    .set(patch)
-    .where(and(eq(verifications.companyId, run.companyId), eq(verifications.runId, run.runId)));

@@ -6,9 +6,11 @@ import { findVerification } from "./repository";
 import { startVerification, verificationView } from "./runs";
 
 export const verifyRoutes = [
-  route(evidenceApi.verify, (context, { actor }) => changeAs(context, actor, startVerification)),
-  route(evidenceApi.verification, async ({ db, now }, { actor }) => {
+  route(evidenceApi.verify, async (context, { actor }) =>
+    verificationView(await changeAs(context, actor, startVerification)),
+  ),
+  route(evidenceApi.verification, async ({ db }, { actor }) => {
     const run = await findVerification(db, actor);
-    return run ? verificationView(run, now()) : null;
+    return run ? verificationView(run) : null;
   }),
 ];

@@ -61,10 +61,8 @@ export const exportClaims = pgTable(
 /** Each company's latest run of Verify. */
 export const verifications = pgTable("verifications", {
   companyId: companyId().primaryKey(),
-  runId: uuid().notNull(),
   state: text({ enum: VERIFICATION_STATES }).notNull(),
   verdict: jsonb().$type<Verdict>().notNull(),
   startedAt: instant().notNull(),
-  progressAt: instant().notNull(),
 });
 export type VerificationRow = typeof verifications.$inferSelect;
