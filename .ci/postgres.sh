@@ -25,6 +25,10 @@ start_postgres() {
   PATH=$(postgres_bin):$PATH
 }
 
+crash_and_restart_postgres() {
+  as_database_owner "$(postgres_bin)/pg_ctl" restart --silent --mode=immediate --pgdata="$postgres_data" --log="$postgres_data/log"
+}
+
 stop_postgres() {
   if [ -n "${postgres_data:-}" ]; then
     as_database_owner "$(postgres_bin)/pg_ctl" stop --silent --mode=immediate --pgdata="$postgres_data" || true

@@ -3,6 +3,8 @@ import { CommandError } from "./command-error";
 
 /** Lets requests and jobs in hand finish before the process ends. */
 export function closeOnSignal(server: Server) {
+  // pg-boss does not await its record of a job's end, which fails while the database is away. The job is then run again.
+  process.on("unhandledRejection", (err) => server.context.log.error({ err }, "unhandled rejection"));
   let closing: Promise<void> | undefined;
   // npm passes Ctrl+C on, so it can arrive twice.
   for (const signal of ["SIGINT", "SIGTERM"])

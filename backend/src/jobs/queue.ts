@@ -8,7 +8,7 @@ import { describeError } from "../log";
 /** A kind of background work. Payloads hold ids only, and handlers must be safe to run twice. */
 export type JobKind<Payload extends object = object> = {
   name: string;
-  /** After this long a job is taken to have died with its process, and is run again. */
+  /** After this long a job is taken to hang, and is run again. One whose process died is run again much sooner. */
   timeoutSeconds: number;
   /** When to run unasked, in Japan time. */
   cron?: string;
@@ -28,12 +28,19 @@ const sqlOn = (tx: Database): PgBoss.Db => ({
   },
 });
 
+const HEARTBEAT_SECONDS = 10;
+const SILENCE_SECONDS = 45;
+
+// pg-boss retries a job once started_on + expire_in has passed, and has no heartbeat. This keeps that moment just ahead.
+const PUT_OFF_EXPIRY = `update pgboss.job set started_on = now() - expire_in + interval '${SILENCE_SECONDS} seconds'
+  where name = $1 and id = $2 and state = 'active'`;
+
 export type JobQueue = Awaited<ReturnType<typeof startJobQueue>>;
 
 export async function startJobQueue(connection: Connection, kinds: readonly JobKind[], log: FastifyBaseLogger) {
   const boss = new PgBoss({
     db: connection,
-    maintenanceIntervalSeconds: 30,
+    maintenanceIntervalSeconds: 15,
     pollingIntervalSeconds: 1,
     deleteAfterDays: 1,
   });
@@ -47,6 +54,16 @@ export async function startJobQueue(connection: Connection, kinds: readonly JobK
   const workerIds = new Map<string, string[]>();
   const wake = ({ name }: JobKind) => workerIds.get(name)?.forEach((id) => boss.notifyWorker(id));
 
+  async function withHeartbeat({ name, id }: PgBoss.Job, work: () => Promise<void>) {
+    const beat = () =>
+      connection
+        .executeSql(PUT_OFF_EXPIRY, [name, id])
+        .catch((err: unknown) => log.warn({ err }, "missed a job's heartbeat"));
+    await beat();
+    const timer = setInterval(beat, HEARTBEAT_SECONDS * 1000).unref();
+    await work().finally(() => clearInterval(timer));
+  }
+
   return {
     /** The job exists if and only if `tx` commits. */
     async send<Payload extends object>(tx: Database, kind: JobKind<Payload>, payload: NoInfer<Payload>) {
@@ -57,7 +74,7 @@ export async function startJobQueue(connection: Connection, kinds: readonly JobK
     async work(kind: JobKind, concurrency: number, handle: (payload: object) => Promise<void>) {
       const run = async (jobs: PgBoss.Job[]) => {
         try {
-          for (const job of jobs) await handle(job.data);
+          for (const job of jobs) await withHeartbeat(job, () => handle(job.data));
         } catch (err) {
           log.error({ err, job: kind.name }, "job failed");
           // pg-boss stores what is thrown.
