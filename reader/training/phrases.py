@@ -2,7 +2,7 @@
 
 import string
 import unicodedata
-from collections import Counter
+from collections import Counter, defaultdict
 from functools import cache
 from random import choice, choices, randint, random
 
@@ -55,7 +55,15 @@ def word(*parts):
     return choice(dictionary(choice(parts))[0])
 
 
+@cache
+def loanwords():
+    nouns = (noun for part in ("Noun", "Noun.org", "Noun.proper") for noun in dictionary(part)[0])
+    return [noun for noun in nouns if len(noun) <= 9 and all("ァ" <= c <= "ー" for c in noun)]
+
+
 def katakana():
+    if random() < 0.7:
+        return choice(loanwords()) + maybe(maybe(choice("・- "), 0.4) + choice(loanwords()), 0.2)
     return choice(dictionary(choice(["Noun", "Noun.org", "Noun.proper"]))[1])[:8]
 
 
@@ -86,7 +94,8 @@ def date():
     start = choice([year] * 7 + [year % 100, f"'{year % 100}", f"令和{maybe(' ')}{era_year}", f"R{era_year}", "平成30"])
     marks = choice(["年月日"] * 4 + [("年 ", "月 ", "日"), (" 年 ", " 月 ", " 日")] + [(m, m, "") for m in "///..-"])
     weekday = choice(["(#)", "(#)", " (#)", " #曜日"]).replace("#", choice("月火水木金土日"))
-    time = choice([" {}:{:02}", " {:02}:{:02}", "{:02}:{:02}", " {}時{:02}分"]).format(randint(0, 23), randint(0, 59))
+    time = choice([" {}:{:02}", " {:02}:{:02}", "{:02}:{:02}", " {}時{:02}分", " {}:{:02}:{:02}", " {}時{}分{}秒"])
+    time = time.format(randint(0, 23), randint(0, 59), randint(0, 59))
     return f"{start}{marks[0]}{month}{marks[1]}{day}{marks[2]}{maybe(weekday)}{maybe(time, 0.4)}"
 
 
@@ -110,8 +119,9 @@ def latin():
 
 
 def shop():
-    name = choice([word("Noun.org"), word("Noun.org"), word("Noun.name", "Noun.place", "Noun"), katakana(), hiragana()])
+    name = choice([word("Noun.org"), word("Noun.org"), word("Noun.name", "Noun.place", "Noun"), katakana(), katakana(), hiragana()])
     name += maybe(choice(words.TRADES))
+    name = choice(words.CHAINS) if random() < 0.1 else name
     form = choice(words.COMPANY_FORMS)
     branch = word("Noun.place") + choice(words.BRANCHES)
     return choice([name, name, name, form + gap() + name, name + gap() + form, name + gap() + branch, branch])
@@ -127,14 +137,40 @@ def contact():
     return choice([
         choice(["TEL", "TEL ", "電話", "電話:", "Tel.", "FAX ", ""]) + phone, street, f"〒{digits(3)}-{digits(4)}",
         choice(words.NUMBER_LABELS) + choice(["", " ", ":"]) + digits(randint(1, 7)),
+        choice("**X") * randint(2, 10) + maybe("-") + digits(4),
         f"www.{latin().lower().replace(' ', '')}.jp/", f"${randint(1, 300)}.{digits(2)}",
-        f"{randint(1, 12)}{choice(['点', '個', '名', 'コ', ' x', '×'])}{maybe(gap() + amount())}",
+        f"{randint(1, 12)}{choice(['点', '個', '枚', '名', 'コ', ' x', '×'])}{maybe(gap() + amount())}",
     ])  # fmt: skip
 
 
 def item():
     name = choice([katakana(), word("Noun", "Noun.verbal", "Noun.proper") + word("Noun", "Postp", "Verb")])
     return maybe(choice("*※◎"), 0.1) + name + maybe(f" {randint(1, 500)}{choice(['g', 'ml', 'L', 'P'])}", 0.15)
+
+
+@cache
+def words_by_character():
+    known, found = set(characters()), defaultdict(list)
+    for part in ("Noun", "Noun.verbal", "Noun.name", "Noun.place"):
+        for entry in dictionary(part)[0]:
+            if len(entry) <= 3 and known.issuperset(entry):
+                for character in entry:
+                    found[character].append(entry)
+    return list(found.values())
+
+
+def uncommon_words():
+    """Every character is as likely as any other, so that a rare one is not read as its common look-alike."""
+    return "".join(choice(choice(words_by_character())) for _ in range(randint(2, 3)))
+
+
+def confusable_kana():
+    return "".join(choices(choice(words.CONFUSABLE_KANA), k=randint(3, 7)))
+
+
+def bracketed():
+    opening, closing = choice(["【】", "<>", "[]", "()", "「」", "**"])
+    return opening + choice(words.NOTICES + words.PAYMENTS)[:8] + closing
 
 
 def any_characters():
@@ -144,18 +180,25 @@ def any_characters():
 KINDS = {
     lambda: spaced(choice(words.TOTALS)) + maybe(gap() + amount(), 0.3): 8,
     lambda: spaced(choice(words.PAYMENTS)) + maybe(gap() + amount(), 0.2): 5,
-    lambda: spaced(choice(words.NOTICES)): 6,
+    lambda: spaced(choice(words.NOTICES)) + maybe(choice("。。、!"), 0.15): 5,
     lambda: maybe(choice(words.DATE_LABELS) + gap(), 0.15) + date(): 8,
     lambda: half_width(katakana() + maybe(" " + katakana(), 0.3)): 4,
     lambda: choice(choice(words.TOTALS + words.PAYMENTS + words.NOTICES[:6] + ["年月日円¥", digits(4)])): 4,
     lambda: "".join(choices(string.printable[:94], k=randint(3, 9))): 1,
-    amount: 12, registration: 3, tax_row: 6, shop: 24, latin: 5, contact: 5, item: 7, any_characters: 7,
+    amount: 12, registration: 3, tax_row: 6, shop: 22, latin: 5, contact: 5, item: 5,
+    uncommon_words: 16, any_characters: 10, confusable_kana: 3, bracketed: 2,
 }  # fmt: skip
 
 
-def phrase():
+# What a style of print is mostly used for.
+FAVOURED_KINDS = {"hand": [amount, amount, date], "logo": [latin, shop, katakana]}
+
+
+def phrase(style):
     """A line as it is printed; label_of gives its reading."""
     (kind,) = choices(list(KINDS), list(KINDS.values()))
+    if style in FAVOURED_KINDS and random() < 0.6:
+        kind = choice(FAVOURED_KINDS[style])
     text = kind().strip()
     if random() < 0.08:
         return half_width(text) if not any("ぁ" <= c <= "ん" for c in text) else text

@@ -7,9 +7,10 @@ import numpy as np
 
 from fonts import CELL_HEIGHT, EM, STYLES, glyph
 from network import LINE_HEIGHT
+from pen import WAYS, written
 from phrases import FULL_WIDTH, label_of, phrase
 
-STYLE_SHARES = {"thermal": 58, "typeset": 16, "logo": 14, "hand": 12}
+STYLE_SHARES = {"thermal": 58, "typeset": 13, "logo": 16, "hand": 13}
 FALLBACK_FACE = ("ipag.ttf", None)
 MARGIN = 24
 
@@ -47,10 +48,12 @@ def set_line(text, style):
     # Forms print their units and leave the figures to be written or stamped in.
     if style == "hand" and any(map(str.isdigit, text)) and random() < 0.6 and latin != japanese:
         japanese = choice(STYLES["typeset"][0])
+    pen_thickness = randint(3, 8) if style == "hand" and random() < 0.6 else None
     cells = []
     for character in text:
         is_latin = character <= "¥"
-        ink = cell(latin if is_latin else japanese, character)
+        by_pen = pen_thickness and character in WAYS
+        ink = written(character, pen_thickness) if by_pen else cell(latin if is_latin else japanese, character)
         if ink is None:
             return None
         if is_latin and digit_stretch > 1:
@@ -64,6 +67,8 @@ def printed(ink, style):
     """Stroke weight, the gaps of a dot printer, dead heating elements and fading."""
     if style != "logo" and random() < 0.25:
         ink = cv2.dilate(ink, np.ones(choice([(1, 2), (2, 2), (1, 3)]), np.uint8))
+    if style == "logo" and random() < 0.08:
+        ink = cv2.dilate(ink, np.ones((3, 3), np.uint8)) - ink
     ink = ink.astype(np.float32) / 255
     if style == "hand":
         rows, columns = np.indices(ink.shape, np.float32)
@@ -97,12 +102,15 @@ def framed(ink, style, step_count):
             page[rows, MARGIN:-MARGIN] = np.roll(ink[-12:] if direction < 0 else ink[:12], randint(0, width), 1)
         elif random() < (0.3 if style == "hand" else 0.06):
             page[near - direction * 3 :][: randint(1, 2)] = uniform(0.4, 1)
+    if style == "hand" and random() < 0.2:
+        page[:: choice([1, 3]), randint(0, 20) :: randint(20, 70)] = uniform(0.2, 0.6)
     looseness = uniform(0.04, 0.27)
     top, bottom = (height * (looseness + uniform(-0.07, 0.07)) for _ in range(2))
     left, right = uniform(0, 14), uniform(0, 14)
     stretch = uniform(0.8, 1.2)
     if style in ("thermal", "logo"):
-        stretch *= choice([1] * 7 + [0.55, 0.7, 1.4] + ([2, 2] if width < 200 else []) + ([2, 3] if width < 80 else []))
+        widened = [factor for factor in (1.4, 2, 2, 2, 3) if width * factor < 450]
+        stretch *= choice([1] * 9 + [0.55, 0.7] + widened)
     box_width, box_height = width + left + right, height + top + bottom
     slant = uniform(-0.3, 0.1) if style in ("hand", "logo") and random() < 0.4 else uniform(-0.06, 0.06)
     tilt = uniform(-1, 1) * min(0.04, (1 + 2 * looseness * height) / box_width)
@@ -120,11 +128,11 @@ def ticket_pattern(shape):
     return (np.sin(rows * uniform(0.4, 2) + columns * uniform(-1, 1) + wave) > 0.3).astype(np.float32)
 
 
-def photographed(ink):
+def photographed(ink, has_kanji):
     paper = uniform(150, 255) * (1 - np.random.rand(3) * choice([0.03, 0.1, 0.25]))
     colour = paper * uniform(0, choice([0.3, 0.45, 0.7]))
     if random() < 0.1:
-        colour[choice([0, 2])] = paper.min() * uniform(0.5, 0.9)
+        colour[choice([0, 2])] = paper.min() * uniform(0.5 if has_kanji else 0.35, 0.9)
     if random() < 0.05:
         paper, colour = colour, paper
     image = np.full((*ink.shape, 3), paper, np.float32)
@@ -134,10 +142,10 @@ def photographed(ink):
     if random() < 0.4:
         image *= 1 - uniform(0.1, 0.5) * smooth_noise(ink.shape, uniform(20, 200), 40)[..., None]
     if random() < 0.35:
-        scale = uniform(0.45, 0.9)
+        scale = uniform(0.5 if has_kanji else 0.35, 0.9)
         image = cv2.resize(resized(image, ink.shape[1] * scale, LINE_HEIGHT * scale), ink.shape[::-1])
     elif random() < 0.45:
-        image = cv2.GaussianBlur(image, (0, 0), uniform(0.3, 1.2), sigmaY=uniform(0.3, 1.1))
+        image = cv2.GaussianBlur(image, (0, 0), uniform(0.3, 1.1), sigmaY=uniform(0.3, 1))
     if random() < 0.2:
         image += (image - cv2.GaussianBlur(image, (0, 0), 1.5)) * uniform(0.3, 1.5)
     image += np.float32(np.random.randn(*ink.shape, 1)) * uniform(0, 0.07) * float(np.abs(paper - colour).mean())
@@ -150,12 +158,13 @@ def photographed(ink):
     return cv2.normalize(image, None, 0, 255, cv2.NORM_MINMAX) if random() < 0.7 else image
 
 
-def labelled_lines(classes, widest=400):
+def labelled_lines(classes, widest=480):
     """Endless (image, label, style), with labels that hold only the given classes."""
     while True:
-        text, (style,) = phrase(), choices(list(STYLE_SHARES), list(STYLE_SHARES.values()))
+        (style,) = choices(list(STYLE_SHARES), list(STYLE_SHARES.values()))
+        text = phrase(style)
         label = label_of(text)
         ink = set_line(text, style) if label and all(character in classes for character in label) else None
         line = None if ink is None else framed(printed(ink, style), style, len(label))
         if line is not None and line.shape[1] <= widest:
-            yield photographed(line), label, style
+            yield photographed(line, max(label) >= "一"), label, style

@@ -13,7 +13,7 @@ TAX_ROWS = """#%対象 #%対象額 #%対象計 (#%対象 (税率#%対象 税率#
 消費税等#% 内消費税(#%) 内税#% 外税#% 外# 内# #%外税 #%内税 #%税額 #%タイショウ 外税#%タイショウ 軽減税率#%対象 標準税率#%
 小計(税抜#%) 消費税率#% (#%課税対象 適用税率#% (内消費税等 内消費税 うち消費税 消費税 消費税額等 内税額 外税額 税合計 非課税""".split()
 
-NOTICES = """領収書 領収書 領収証 領収証 レシート 利用明細 ご利用明細書 請求書 納品書 売上票 お客様控え クレジットカード売上票 お買上票
+NOTICES = """領収書 領収書 領収証 領収証 レシート 利用明細 ご利用明細書 請求書 納品書 売上票 お客様控え 取扱日 取引内容 クレジットカード売上票 お買上票
 適格簡易請求書 適格請求書 再発行 様 上様 御中 宛名 但し お品代として ご飲食代として 上記正に領収いたしました 上記の金額を領収しました
 ありがとうございました 毎度ありがとうございます またのご来店をお待ちしております ご利用ありがとうございます いらっしゃいませ
 ※印は軽減税率対象商品です *は軽減税率8%適用商品 「軽」は軽減税率対象です ★印は軽減税率(8%)対象 お買上明細は上記のとおりです
@@ -36,3 +36,14 @@ BRANCHES = "店 店 店 駅前店 駅店 本店 支店 東口店 西口店 南�
 LATIN_WORDS = """Coffee Cafe Hotel Store Market Mart Shop Restaurant Bar Kitchen Dining Bakery Books Drug Parking Taxi
 Station Express Inn Resort Tokyo Osaka Kyoto Japan Receipt Invoice Thank you Welcome Card Point Member Date Paid
 The and of City Plaza Family Daily Fresh Quality Burger Pizza Wine Zone View Group Co.,Ltd. Inc. Since USD Qty""".split()
+
+CONFUSABLE_KANA = ["ハバパヒビピフブプヘベペホボポーッ", "はばぱひびぴふぶぷへべぺほぼぽっ", "シツソンジヅゾッャュョヤユヨァィェォ"]
+
+CHAINS = """セブン-イレブン ファミリーマート FamilyMart ローソン LAWSON ミニストップ デイリーヤマザキ セイコーマート NewDays
+イオン AEON イトーヨーカドー 西友 SEIYU ライフ マルエツ サミット ダイエー 成城石井 業務スーパー まいばすけっと オーケー ドン・キホーテ
+ダイソー DAISO Seria キャンドゥ 無印良品 ユニクロ UNIQLO ニトリ カインズ コーナン ロフト ハンズ ヨドバシカメラ ビックカメラ ヤマダデンキ
+マツモトキヨシ ウエルシア ツルハドラッグ スギ薬局 サンドラッグ ココカラファイン 紀伊國屋書店 TSUTAYA BOOKOFF 髙島屋 三越 伊勢丹 大丸
+マクドナルド McDonald's モスバーガー ケンタッキー STARBUCKS DOUTOR ドトールコーヒー TULLY'S コメダ珈琲店 サンマルクカフェ PRONTO
+吉野家 すき家 松屋 なか卯 やよい軒 大戸屋 ガスト サイゼリヤ デニーズ ロイヤルホスト スシロー くら寿司 はま寿司 丸亀製麺 日高屋 鳥貴族
+ENEOS apollostation 出光 コスモ石油 タイムズ Times 三井のリパーク NEXCO 東横INN アパホテル ルートイン ドーミーイン 日本郵便
+ヤマト運輸 佐川急便 東京メトロ 東日本旅客鉄道 東海旅客鉄道 西日本旅客鉄道 九州旅客鉄道 日本交通 全日本空輸 日本航空""".split()
