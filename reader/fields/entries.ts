@@ -17,11 +17,20 @@ export type Entry = PrintedAmount & {
 
 type Labelled = PrintedAmount & { label: string; cells: Cell[] };
 
+/** The words before an amount, less those of another column on the same line. */
+function labelIn(before: string): string {
+  const columns = before.split("\t").map(asWords).filter(Boolean);
+  const [whole, nearest = ""] = [columns.join(""), columns.at(-1)];
+  const others = whole.slice(0, whole.length - nearest.length);
+  const isOtherColumn = others.length >= 4 && !/[%(]|対象/.test(others);
+  return isOtherColumn && ["charge", "total", "grandTotal", "due"].includes(roleOf(nearest, true)) ? nearest : whole;
+}
+
 function labelAmounts(row: Row): Labelled[] {
   const labelled: Labelled[] = [];
   let from = 0;
   for (const amount of printedAmounts(row.text)) {
-    let label = asWords(row.text.slice(from, amount.start));
+    let label = labelIn(row.text.slice(from, amount.start));
     const previous = labelled.at(-1);
     // In 「合計 3 ¥1,860」 the 3 is a count, and the label belongs to the amount after it.
     if (previous && !previous.marked && previous.value < 100 && !/[税計額]/.test(label)) {
@@ -69,7 +78,9 @@ export function readEntries(rows: readonly Row[]): Entry[] {
       const borrowed = standsAlone && roleOf(amount.label, true) === "unlabelled";
       const label = (borrowed && borrowedLabel(amount, row, bareRows)) || amount.label;
       const isSentence = !amount.marked && isLegend(row.words);
-      const role = isSentence ? "unrelated" : roleOf(label, amount.marked);
+      const named = isSentence ? "unrelated" : roleOf(label, amount.marked);
+      const saysTaxIncluded = label.length <= 3 && /^\(?(?:消費)?税等?込/.test(asWords(row.text.slice(amount.end)));
+      const role = saysTaxIncluded && (named === "item" || named === "unlabelled") ? "charge" : named;
       const previous = entries.at(-1);
       // 「(内消費税等 ¥36)」 under 「8%対象」 is the tax at that rate.
       const follows = role === "tax" && previous?.role === "taxable" && row.index - previous.row.index <= 1;

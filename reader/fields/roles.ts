@@ -47,7 +47,7 @@ const ROLE_BY_LABEL: readonly [RegExp, Role][] = [
   [/支払|決済|取扱|取引金?額|請求|利用金?額|精算金?額|amount/, "due"],
   [TOTAL, "total"],
   [PAYMENT_METHODS, "method"],
-  [/金額|料金|運賃|代金|税込|^[^一-鿿ぁ-ヶ]*[金計合][^一-鿿ぁ-ヶ]*$|fare|計[):]?$/, "charge"],
+  [/金額|料金|運賃|代金|税込|^[^一-鿿ぁ-ヶ]*[金計合][^一-鿿ぁ-ヶ]*$|fare|[計額][):]?$/, "charge"],
   [/\d%/, "taxable"],
 ];
 

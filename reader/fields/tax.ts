@@ -95,8 +95,17 @@ function fromSums(bill: Bill): Verdict | undefined {
   return ofSplit([lineFor(bill, rate, total)], isProven ? PROVEN : fits ? 3 : 1.5);
 }
 
+/** Some tills show the rate only by a mark on each item, which a footnote explains. */
+function mostItemsAreMarked({ rows, entries }: Bill): boolean {
+  const legend = rows.find(({ words }) => isLegend(words) && words.includes("軽減"));
+  const mark = /^[[「(]?(.)/.exec(legend?.words ?? "")?.[1];
+  const items = withRole(entries, "item").filter(({ marked }) => marked).length;
+  const marked = rows.filter((row) => row !== legend && mark && row.words.includes(mark)).length;
+  return marked > 0 && marked >= items / 2;
+}
+
 function fromWords(bill: Bill): Verdict | undefined {
-  const { rows, entries, total, rates, taxes } = bill;
+  const { rows, total, rates, taxes } = bill;
   const single = (rate: number) => ({ rates: [rate], lines: total ? [lineFor(bill, rate, total)] : [], score: 1 });
   const unused = rates.filter((rate) => atRate(bill, rate).some(({ value }) => value === 0));
   const named = rates.filter(
@@ -109,10 +118,7 @@ function fromWords(bill: Bill): Verdict | undefined {
   if (rates.length > 1 && mentionsReduced && taxes.some((tax) => tax > lowest + 1 && tax < highest - 1)) {
     return { rates, score: 1 };
   }
-  const items = withRole(entries, "item").filter(({ marked }) => marked);
-  if (mentionsReduced && items.length && items.every(({ row }) => /[※*軽★☆◆]|^t/.test(row.words))) {
-    return single(REDUCED_RATE);
-  }
+  if (mostItemsAreMarked(bill)) return single(REDUCED_RATE);
   // Fares, parking, tolls, fuel and lodging never have the reduced rate, so "tax included" says enough.
   const saysTaxed = rows.some(({ words }) => /消費税|税込|税率/.test(words));
   const isService = rows.some(({ words }) => SERVICE.test(words));

@@ -1,3 +1,5 @@
+const HANDWRITTEN: Record<string, string> = { Y: "4", y: "4", S: "5", Z: "2", b: "6", q: "9", "/": "1" };
+
 /** One width for every character, one yen sign, one hyphen, and digits where a letter plainly stands for one. */
 export function tidy(printed: string): string {
   return printed
@@ -13,6 +15,11 @@ export function tidy(printed: string): string {
     .replace(/(?<=\d)[、。'](?= ?\d{3}(?!\d))/g, ",")
     .replace(/(?<=[\d¥][,.]?)[Oo〇]+(?![A-Za-z])/g, (letters) => "0".repeat(letters.length))
     .replace(/(?<=[\d¥][,./]?)[Il|](?=[\d,年月日])|(?<=[年月¥] ?)[Il|](?=[\d,月日])/g, "1")
+    .replace(/(?<=\d,\d?)D(?=\d)|(?<=\d,\d\d)D/g, "0")
+    .replace(
+      /(?<=(?:^|[R和年月\d]) ?)[YySZbq](?= ?[年月日])|(?<=¥[\d,]+)[YySZbq/](?=[\d,-])/g,
+      (letter) => HANDWRITTEN[letter]!,
+    )
     .replace(/(?<![A-Za-z])[Y半羊](?= ?\d[\d,. ]*[-)]?$)/, "¥")
     .trim();
 }
@@ -27,12 +34,14 @@ const MISREAD_WORDS: readonly [RegExp, string][] = [
   [/金[勺匀]|[钓鈎鉤釘]|(?<=^お)[約的]/g, "釣"],
   [/予頁|[预]|(?<=^お)[頂項領](?=か?り)/g, "預"],
   [/王見/g, "現"],
-  [/[领頒]/g, "領"],
+  [/[领頒]|[額頷](?=[収收])/g, "領"],
   [/[收]/g, "収"],
   [/[额]|客頁/g, "額"],
   [/[稅]/g, "税"],
   [/[對对]/g, "対"],
   [/[费]/g, "費"],
+  [/印紙税|税務署/g, "印紙"],
+  [/登[緑绿錄录]/g, "登録"],
 ];
 
 /** Text as it is compared with the words of a receipt. */

@@ -1,4 +1,5 @@
 import { mainDirection, turnBetween } from "../fields/numbers";
+import { joinFragments } from "./join-fragments";
 import { loadModels, runModel } from "./models";
 import { sample, stretchContrast, type Plane } from "./plane";
 import { aspectOf, pointIn, type Region } from "./region";
@@ -8,6 +9,7 @@ const MIN_MEAN_PROBABILITY = 0.5;
 /** The detector marks a line's core, shrunk by its area over its perimeter times about this much. */
 const CORE_GROWTH = 1.6;
 const MOST_REGIONS = 600;
+const MOST_PIXELS = 1_300_000;
 
 /** The pixels of one line's core, in the units of the plane, measured from the middle of the view. */
 type Blob = { xs: number[]; ys: number[] };
@@ -77,12 +79,12 @@ function fitRegion({ xs, ys }: Blob, axis: ReturnType<typeof axisOf>, angle: num
 }
 
 /** The direction of most of the text. Which end is its start is not known yet. */
-export const directionOf = (axes: readonly { angle: number; elongation: number }[]): number =>
+const directionOf = (axes: readonly { angle: number; elongation: number }[]): number =>
   mainDirection(axes.map(({ angle, elongation }) => ({ angle: 2 * angle, weight: Math.min(elongation - 1, 15) }))) / 2;
 
 /** Finds the lines of text within `view`, looking at it through about this many pixels. */
 export async function detectText(plane: Plane, view: Region, pixels: number) {
-  const zoom = Math.sqrt(pixels / (view.width * view.height));
+  const zoom = Math.sqrt(Math.min(pixels, MOST_PIXELS) / (view.width * view.height));
   const side = (length: number) => Math.min(4096, Math.max(32, Math.round((length * zoom) / 32) * 32));
   const [width, height] = [side(view.width), side(view.height)];
   const { detector } = await loadModels();
@@ -99,5 +101,7 @@ export async function detectText(plane: Plane, view: Region, pixels: number) {
     const region = fitRegion(blob, axis, angle, pixel);
     return { ...region, ...pointIn(view, region.x, region.y), angle: view.angle + angle };
   });
-  return { regions: regions.filter((region) => aspectOf(region) > 0.3), direction: view.angle + direction, zoom };
+  const isUpright = (region: Region) => Math.abs(region.angle - view.angle - direction) < 0.6;
+  const lines = regions.filter((region) => isUpright(region) && aspectOf(region) > 0.3);
+  return { regions: joinFragments(lines, view.angle + direction), direction: view.angle + direction, zoom };
 }

@@ -1,7 +1,104 @@
-import type { Picture } from "./plane";
-import { readRegions, scan } from "./scan";
+import type { Day } from "@expense/domain/dates";
+import { hasValidCheckDigit } from "@expense/domain/registration-number";
 
-export async function readPicture({ grey }: Picture) {
-  const { read, unread } = await scan(grey);
-  return [...read, ...(await readRegions(grey, unread))];
+import { findFields, type Findings } from "../fields/index";
+import { REGISTRATION_LABEL } from "../fields/registration";
+import { asWords, tidy } from "../fields/text";
+import type { Finding, TextLine } from "../fields/text-line";
+import type { Picture } from "./plane";
+import { warningsFor } from "./quality";
+import { readRows } from "./read-rows";
+import type { ReadLine } from "./recognise";
+import { readRegions, scan } from "./scan";
+import { otherReadings, reread, rescan } from "./second-look";
+
+const MOST_REREADS = 10;
+/** A total with this score is borne out by the receipt's own sums, however faint its digits. */
+const PROVEN_TOTAL = 9;
+
+const digitCount = ({ text }: TextLine) => text.replace(/\D/g, "").length;
+
+function doubtfulLines(lines: readonly ReadLine[], { amountYen, date, payee, taxRates }: Findings): ReadLine[] {
+  const faint = (pattern: RegExp) =>
+    lines.filter(
+      ({ text, confidence, digitConfidence }) => pattern.test(text) && Math.min(confidence, digitConfidence) < 0.9,
+    );
+  const chosen: TextLine[] = [
+    ...(amountYen && (!amountYen.sure || amountYen.score < PROVEN_TOTAL) ? amountYen.lines : []),
+    ...(date?.lines ?? []).filter(({ digitConfidence = 0 }) => !date?.sure || digitConfidence < 0.995),
+    ...(payee && !payee.sure ? payee.lines : []),
+    ...(date?.sure ? [] : faint(/[年月]|\d[/.-].*\d[/.-]/)),
+    ...(amountYen?.sure ? [] : faint(/[¥円計]/)),
+    ...(taxRates?.sure ? [] : faint(/[%税対]/)),
+  ].slice(0, MOST_REREADS);
+  return lines.filter((line) => chosen.includes(line));
+}
+
+/** The check digit says which reading of a registration number is the right one. */
+async function rereadRegistration(picture: Picture, line: ReadLine): Promise<ReadLine> {
+  const isValid = ({ text }: ReadLine) => hasValidCheckDigit(`T${tidy(text).replace(/\D/g, "").slice(-13)}`);
+  return [line, ...(await otherReadings(picture, line))].find(isValid) ?? line;
+}
+
+async function rereadDoubtful(picture: Picture, lines: readonly ReadLine[], findings: Findings) {
+  const doubtful = doubtfulLines(lines, findings);
+  const mayBeRegistration = (line: ReadLine) =>
+    !findings.payeeRegNo?.sure && digitCount(line) >= 11 && digitCount(line) <= 15 && /T|登録|事業者/.test(line.text);
+  const better: ReadLine[] = [];
+  for (const line of lines) {
+    if (mayBeRegistration(line)) better.push(await rereadRegistration(picture, line));
+    else better.push(doubtful.includes(line) ? await reread(picture, line) : line);
+  }
+  return better;
+}
+
+const isSettled = (lines: readonly ReadLine[], { amountYen, date, payeeRegNo, warnings }: Findings) =>
+  (amountYen?.sure || warnings.includes("foreign_currency")) &&
+  date?.sure &&
+  (payeeRegNo?.sure || !lines.some(({ text }) => REGISTRATION_LABEL.test(asWords(text))));
+
+/** The better supported of two looks. When they disagree, only one that is far ahead stays sure. */
+function betterOf<Value>(first: Finding<Value> | null, second: Finding<Value> | null): Finding<Value> | null {
+  if (!first || !second) return first ?? second;
+  const [best, other] = first.score >= second.score ? [first, second] : [second, first];
+  const agree = JSON.stringify(best.value) === JSON.stringify(other.value);
+  return { ...best, sure: best.sure && (agree || best.score - other.score >= 2) };
+}
+
+function combine(first: Findings, second: Findings): Findings {
+  const amountYen = betterOf(first.amountYen, second.amountYen);
+  // Tax lines must sum to the total that is kept.
+  const taxesOf = (look: Findings) => (look.amountYen?.value === amountYen?.value ? look.taxRates : null);
+  const isForeign = [first, second].some(({ warnings }) => warnings.includes("foreign_currency"));
+  return {
+    date: betterOf(first.date, second.date),
+    amountYen: isForeign ? null : amountYen,
+    payee: betterOf(first.payee, second.payee),
+    taxRates: isForeign ? null : betterOf(taxesOf(first), taxesOf(second)),
+    payeeRegNo: betterOf(first.payeeRegNo, second.payeeRegNo),
+    payeePhone: first.payeePhone ?? second.payeePhone,
+    warnings: isForeign ? ["foreign_currency"] : first.warnings.filter((warning) => second.warnings.includes(warning)),
+  };
+}
+
+/** Reads once, cheaply, and then looks again only as far as the fields are in doubt. */
+export async function readPicture(picture: Picture, today: Day): Promise<{ lines: ReadLine[]; findings: Findings }> {
+  const { layout, probed } = await scan(picture.grey);
+  const { lines: firstLines, skipped } = await readRows(picture.grey, layout.regions, probed);
+  let lines = firstLines;
+  let findings = findFields(lines, today);
+  if (skipped.length && !(isSettled(lines, findings) && findings.taxRates?.sure)) {
+    lines = [...lines, ...(await readRegions(picture.grey, skipped))];
+    findings = findFields(lines, today);
+  }
+  lines = await rereadDoubtful(picture, lines, findings);
+  findings = findFields(lines, today);
+
+  if (lines.length && !isSettled(lines, findings)) {
+    const rescanned = await rescan(picture, layout, lines);
+    const second = findFields(rescanned, today);
+    findings = combine(findings, second);
+    lines = rescanned;
+  }
+  return { lines, findings: { ...findings, warnings: warningsFor(picture, lines, findings) } };
 }

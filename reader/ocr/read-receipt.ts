@@ -42,7 +42,7 @@ async function readPdf(bytes: Uint8Array, today: Day): Promise<Proposal> {
       let page = await refusingDamage(async () => readTextLayer(await pdf.getPage(number)));
       if (page.lines.length < 3) {
         const picture = await decodePicture(await drawPdfPage(pdf, number));
-        page = { ...picture.grey, lines: await readPicture(picture) };
+        page = { ...picture.grey, lines: (await readPicture(picture, today)).lines };
       }
       pages.push({
         width: page.width,
@@ -62,6 +62,6 @@ export async function readReceipt(bytes: Uint8Array, today: Day = tokyoDay(new D
   const { mediaType } = await inspectDocument(bytes);
   if (mediaType === "application/pdf") return readPdf(bytes, today);
   const picture = await decodePicture(await openPage(bytes, 1));
-  const lines = await readPicture(picture);
-  return proposalOf(findFields(lines, today), lines, [picture.grey]);
+  const { lines, findings } = await readPicture(picture, today);
+  return proposalOf(findings, lines, [picture.grey]);
 }

@@ -32,3 +32,26 @@ export function regionAround(points: readonly Point[], angle: number, margin = 0
 export const upsideDown = (region: Region): Region => ({ ...region, angle: region.angle + Math.PI, bow: -region.bow });
 
 export const aspectOf = ({ width, height }: Region): number => width / height;
+
+/** Where a point lies from the region's centre, along and across it. */
+export function offsetIn({ x, y, angle }: Region, point: Point) {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  return { along: (point.x - x) * cos + (point.y - y) * sin, across: (point.y - y) * cos - (point.x - x) * sin };
+}
+
+/** The area that two regions of about the same direction have in common. */
+export function sharedArea(a: Region, b: Region): number {
+  const { along, across } = offsetIn(a, b);
+  const overlap = (first: number, second: number, offset: number) =>
+    Math.max(0, Math.min(first, second, (first + second) / 2 - Math.abs(offset)));
+  return overlap(a.width, b.width, along) * overlap(a.height, b.height, across);
+}
+
+export const wholeOf = ({ width, height }: { width: number; height: number }): Region => ({
+  x: width / 2,
+  y: height / 2,
+  width,
+  height,
+  angle: 0,
+  bow: 0,
+});

@@ -1,0 +1,44 @@
+import type { Entry } from "../entries";
+import { linesOf, type Cell, type Row } from "../layout";
+import { median } from "../numbers";
+import { printedDates } from "../printed-dates";
+import { asWords, skeleton } from "../text";
+import { confidenceOf } from "../text-line";
+import { isAddress, isAddressee, isBoilerplate, isCompany, nameIn, withoutCompanyForm } from "./wording";
+
+/** Text that could name a business. `size` is its height over the receipt's usual. */
+export type Name = { text: string; shape: string; row: Row; cells: Cell[]; confidence: number; size: number };
+
+/** A row's cells in runs without a wide gap. Spaced-out letters stay together. */
+function phrasesOf(row: Row): Cell[][] {
+  const phrases: Cell[][] = [];
+  for (const cell of row.cells) {
+    const last = phrases.at(-1)?.at(-1);
+    const reach = last && Math.min(last.text.length, cell.text.length) <= 2 ? 2.5 : 1;
+    const isAlike = last && Math.max(last.height, cell.height) < 1.6 * Math.min(last.height, cell.height);
+    if (isAlike && cell.left - last.right < reach * cell.height) phrases.at(-1)!.push(cell);
+    else phrases.push([cell]);
+  }
+  return phrases;
+}
+
+const standsBeforeHonorific = (cells: readonly Cell[], row: Row) =>
+  row.cells.some(({ text, left }) => /^(?:様|御中|殿)$/.test(text) && left > cells[0]!.left);
+
+export function possibleNames(rows: readonly Row[], entries: readonly Entry[]): Name[] {
+  const usualHeight = median(rows.map(({ height }) => height));
+  const priced = new Set(entries.filter(({ marked }) => marked).map(({ row }) => row));
+  return rows.flatMap((row) =>
+    phrasesOf(row).flatMap((cells) => {
+      const printed = cells.map(({ text }) => text).join(" ");
+      const text = nameIn(printed);
+      const shape = skeleton(withoutCompanyForm(text));
+      const size = Math.max(...cells.map(({ height }) => height)) / usualHeight;
+      const isBuyer = isAddressee(asWords(printed)) || standsBeforeHonorific(cells, row);
+      const isCode = shape.length < 2 * text.replace(/\D/g, "").length && !(size > 1.8 && row.index < 2);
+      if (!shape || text.length > 32 || isBuyer || isCode || isBoilerplate(asWords(text))) return [];
+      if (printedDates(text).length || ((isAddress(text) || priced.has(row)) && !isCompany(text))) return [];
+      return [{ text, shape, row, cells, size, confidence: confidenceOf(linesOf(cells)) }];
+    }),
+  );
+}
