@@ -200,6 +200,46 @@ CREATE TABLE "items" (
 	CONSTRAINT "items_cardLineId_unique" UNIQUE("card_line_id")
 );
 --> statement-breakpoint
+CREATE TABLE "deletion_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"state" text DEFAULT 'open' NOT NULL,
+	"filed_by_admin" boolean DEFAULT false NOT NULL,
+	"refusal_reason" text,
+	"overdue_notified" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"started_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	"sealed_contact" text,
+	"outcome" jsonb,
+	"review_on" date
+);
+--> statement-breakpoint
+CREATE TABLE "kept_exports" (
+	"user_id" uuid NOT NULL,
+	"export_id" uuid NOT NULL,
+	CONSTRAINT "kept_exports_user_id_export_id_pk" PRIMARY KEY("user_id","export_id")
+);
+--> statement-breakpoint
+CREATE TABLE "legal_holds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"receipt_id" uuid,
+	"reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "paper_disposals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"box_code" text,
+	"batch_id" uuid,
+	"date" date NOT NULL,
+	"amount_yen" integer
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -213,7 +253,7 @@ CREATE TABLE "notifications" (
 --> statement-breakpoint
 CREATE TABLE "outbox" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"user_id" uuid NOT NULL,
+	"user_id" uuid,
 	"sealed" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
@@ -365,6 +405,15 @@ ALTER TABLE "items" ADD CONSTRAINT "items_owner_id_users_id_fk" FOREIGN KEY ("ow
 ALTER TABLE "items" ADD CONSTRAINT "items_receipt_id_receipts_id_fk" FOREIGN KEY ("receipt_id") REFERENCES "public"."receipts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kept_exports" ADD CONSTRAINT "kept_exports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kept_exports" ADD CONSTRAINT "kept_exports_export_id_export_jobs_id_fk" FOREIGN KEY ("export_id") REFERENCES "public"."export_jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "legal_holds" ADD CONSTRAINT "legal_holds_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "legal_holds" ADD CONSTRAINT "legal_holds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "legal_holds" ADD CONSTRAINT "legal_holds_receipt_id_receipts_id_fk" FOREIGN KEY ("receipt_id") REFERENCES "public"."receipts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "paper_disposals" ADD CONSTRAINT "paper_disposals_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "paper_disposals" ADD CONSTRAINT "paper_disposals_batch_id_mail_batches_id_fk" FOREIGN KEY ("batch_id") REFERENCES "public"."mail_batches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -381,7 +430,7 @@ ALTER TABLE "receipt_images" ADD CONSTRAINT "receipt_images_company_id_companies
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_entries_entity_id_index" ON "audit_entries" USING btree ("entity_id");--> statement-breakpoint
-CREATE INDEX "audit_values_owner_id_index" ON "audit_values" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "audit_values_owner_id_entry_id_index" ON "audit_values" USING btree ("owner_id","entry_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_user_id_created_at_index" ON "sign_in_codes" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "export_claims_export_id_last_row_index" ON "export_claims" USING btree ("export_id","last_row");--> statement-breakpoint
@@ -397,8 +446,17 @@ CREATE INDEX "claims_owed" ON "claims" USING btree ("company_id","owner_id") WHE
 CREATE INDEX "claims_waiting" ON "claims" USING btree ("company_id") WHERE "claims"."waiting_for" is not null;--> statement-breakpoint
 CREATE INDEX "decisions_claim_id_index" ON "decisions" USING btree ("claim_id");--> statement-breakpoint
 CREATE INDEX "items_claim_id_index" ON "items" USING btree ("claim_id");--> statement-breakpoint
-CREATE INDEX "items_owner_id_index" ON "items" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "items_owner_id_id_index" ON "items" USING btree ("owner_id","id");--> statement-breakpoint
 CREATE INDEX "items_unclaimed" ON "items" USING btree ("owner_id","date") WHERE "items"."claim_id" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "deletion_requests_one_open" ON "deletion_requests" USING btree ("user_id") WHERE "deletion_requests"."state" = 'open';--> statement-breakpoint
+CREATE INDEX "deletion_requests_user_id_created_at_index" ON "deletion_requests" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "deletion_requests_company_id_created_at_id_index" ON "deletion_requests" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "deletion_requests_review_on_index" ON "deletion_requests" USING btree ("review_on");--> statement-breakpoint
+CREATE INDEX "legal_holds_user_id_receipt_id_index" ON "legal_holds" USING btree ("user_id","receipt_id");--> statement-breakpoint
+CREATE INDEX "legal_holds_receipt_id_index" ON "legal_holds" USING btree ("receipt_id");--> statement-breakpoint
+CREATE INDEX "legal_holds_company_id_created_at_id_index" ON "legal_holds" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "paper_disposals_company_id_date_id_index" ON "paper_disposals" USING btree ("company_id","date","id");--> statement-breakpoint
+CREATE INDEX "paper_disposals_date_id_index" ON "paper_disposals" USING btree ("date","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_claim_id_index" ON "notifications" USING btree ("claim_id");--> statement-breakpoint

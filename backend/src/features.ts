@@ -5,6 +5,8 @@ import { cardJobs } from "./cards/jobs";
 import { cardRoutes } from "./cards/routes";
 import { claimRoutes } from "./claims/routes";
 import { companyRoutes } from "./companies/routes";
+import { deletionJobs } from "./deletion/jobs";
+import { deletionRoutes } from "./deletion/routes";
 import { evidenceRoutes } from "./evidence/routes";
 import { exportRoutes } from "./exports/routes";
 import { exportJobs } from "./exports/service";
@@ -47,6 +49,7 @@ export const ROUTES: Route[] = [
   ...evidenceRoutes,
   ...verifyRoutes,
   ...cardRoutes,
+  ...deletionRoutes,
   ...notificationRoutes,
 ];
 
@@ -59,5 +62,6 @@ export const JOBS: JobHandler[] = [
   ...exportJobs,
   ...chainHeadJobs,
   ...verificationJobs,
+  ...deletionJobs,
   ...discardJobs,
 ];

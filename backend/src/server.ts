@@ -1,5 +1,6 @@
 import type { Context } from "./context";
 import type { Connection } from "./database/connection";
+import { applyLedger } from "./deletion/restore";
 import { JOBS, ROUTES } from "./features";
 import { buildApp, type Transport } from "./http/app";
 import { startJobQueue } from "./jobs/queue";
@@ -15,6 +16,7 @@ export async function createServer({ connection, transport, ...parts }: ServerPa
     parts.log,
   );
   const context: Context = { ...parts, db: connection.db, jobs, vault: createVault(parts.settings.secret) };
+  await applyLedger(context);
   const app = await buildApp(context, ROUTES, transport);
   return {
     context,

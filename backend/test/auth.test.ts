@@ -118,6 +118,8 @@ describe("sessions", () => {
     const refreshed = await backend.signedOut.send("POST", "/auth/refresh", undefined, {
       cookie: cookie.split(";")[0],
     });
-    expect([signedIn, refreshed].map(({ body }) => Object.keys(body))).toEqual(Array(2).fill(["accessToken", "user"]));
+    expect([signedIn, refreshed].map(({ body }) => Object.keys(body))).toEqual(
+      Array(2).fill(["accessToken", "watchToken", "user"]),
+    );
   });
 });

@@ -15,6 +15,8 @@ export const NOTIFICATION_HEADLINES = {
   receipt_returned: { ja: "領収書の撮り直しが必要です", en: "A receipt needs a new photo" },
   correction_confirmed: { ja: "領収書の修正が反映されました", en: "Your correction was made" },
   correction_declined: { ja: "領収書の修正依頼は見送られました", en: "Your correction request was declined" },
+  deletion_requested: { ja: "データ削除の依頼が届きました", en: "Somebody has asked for their data to be deleted" },
+  deletion_overdue: { ja: "データ削除の依頼が対応期限を過ぎています", en: "A deletion request is overdue" },
 } as const satisfies Record<string, Wording>;
 
 export type NotificationKind = keyof typeof NOTIFICATION_HEADLINES;
@@ -24,6 +26,7 @@ export type Subject = { kind: NotificationKind; claimId?: string | null; receipt
 
 /** The screen that a notification opens, from the inbox, a device alert or a mail. */
 export function screenOf({ kind, claimId, receiptId }: Subject): string {
+  if (kind === "deletion_requested" || kind === "deletion_overdue") return "/admin/deletions";
   if (receiptId) return `/receipts/${receiptId}`;
   if (!claimId) return "/";
   return kind === "claim_waiting" || kind === "claim_ready" ? `/approvals/${claimId}` : `/claims/${claimId}`;

@@ -5,7 +5,7 @@ import { route } from "../http/route";
 import { offerPasskey, signInWithPasskey } from "../passkeys/sign-in";
 import { sendCode, signInWithCode } from "./codes";
 import { clearRefreshCookie, deliverSession, refreshCookie } from "./cookie";
-import { closeSession, refreshSession } from "./sessions";
+import { checkWatchToken, closeSession, refreshSession } from "./sessions";
 
 export const authRoutes = [
   route(authApi.start, (context, { body }) =>
@@ -20,6 +20,7 @@ export const authRoutes = [
     const session = await refreshSession(context, body.refreshToken ?? refreshCookie(reply));
     return deliverSession(context, reply, session, body.refreshToken === undefined);
   }),
+  route(authApi.watch, (context, { body }) => checkWatchToken(context, body.watchToken)),
   route(authApi.signOut, async (context, { body, reply }) => {
     await closeSession(context, body.refreshToken ?? refreshCookie(reply));
     if (body.refreshToken === undefined) clearRefreshCookie(reply);

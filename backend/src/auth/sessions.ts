@@ -3,7 +3,9 @@ import dayjs from "dayjs";
 
 import type { Actor } from "../actor";
 import type { Context } from "../context";
+import { readLedgerEntry } from "../deletion/ledger";
 import { getProfile } from "../users/profile";
+import { findUser } from "../users/repository";
 import { deleteSession, findLiveSession, insertSession, rotateSession } from "./repository";
 import { readToken, signToken, type TokenClaims } from "./tokens";
 
@@ -14,6 +16,7 @@ export const idleCutoff = ({ now }: Context) => dayjs(now()).subtract(SESSION_ID
 const issue = async (context: Context, claims: TokenClaims) => ({
   accessToken: await signToken(context, "access", claims),
   refreshToken: await signToken(context, "refresh", claims),
+  watchToken: await signToken(context, "watch", claims),
   user: await getProfile(context.db, claims.userId),
 });
 export type IssuedSession = Awaited<ReturnType<typeof issue>>;
@@ -23,9 +26,22 @@ export async function openSession(context: Context, userId: string) {
   return issue(context, { userId, sessionId: session.id, generation: session.generation });
 }
 
+/** The row knows first, and the ledger knows even when the database was restored from before the person joined. */
+async function refuseIfErased({ db, files }: Context, userId: string) {
+  const user = await findUser(db, userId);
+  if (user ? user.erasedAt : await readLedgerEntry(files, userId)) throw new Refusal("account_erased");
+}
+
+export async function checkWatchToken(context: Context, watchToken: string) {
+  const claims = await readToken(context, "watch", watchToken);
+  if (!claims) throw new Refusal("session_ended");
+  await refuseIfErased(context, claims.userId);
+}
+
 export async function refreshSession(context: Context, refreshToken: string | undefined) {
   const claims = await readToken(context, "refresh", refreshToken);
   const live = claims && (await findLiveSession(context.db, claims.sessionId));
+  if (claims && !live) await refuseIfErased(context, claims.userId);
   if (!claims || !live) throw new Refusal("session_ended");
 
   // A token works until its successor is used, so a lost reply costs nothing. An older one can only be a copy.

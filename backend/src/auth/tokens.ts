@@ -5,7 +5,7 @@ import type { Context } from "../context";
 const ACCESS_TOKEN_SECONDS = 15 * 60;
 
 export type TokenClaims = { userId: string; sessionId: string; generation: number };
-type TokenUse = "access" | "refresh";
+type TokenUse = "access" | "refresh" | "watch";
 
 /** A refresh token has no expiry of its own: its session does, so that a long-idle device can still be recognised. */
 export function signToken({ vault, now }: Context, use: TokenUse, claims: TokenClaims): Promise<string> {

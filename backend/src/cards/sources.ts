@@ -9,6 +9,7 @@ import type { Settings } from "../context";
 import { wholePage } from "../database/paging";
 import type { SourceRow } from "../database/schema/cards";
 import type { Owner } from "../database/scope";
+import { SOURCE_STUB } from "../deletion/policy/evidence";
 import { deleteConsentsOf } from "./consent/repository";
 import { revokeLater } from "./consent/revocation";
 import { deleteUnmatchedLines, hasLines } from "./line-repository";
@@ -104,6 +105,6 @@ export const removeSource = async (change: Change, owner: Owner, id: string) =>
 export async function eraseCardData(change: Change, owner: Owner) {
   await deleteConsentsOf(change.tx, owner);
   for (const source of await lockSources(change.tx, owner)) {
-    await remove(change, source, { label: "", issuer: "other", providerRef: "", lastSyncAt: null });
+    await remove(change, source, SOURCE_STUB);
   }
 }

@@ -27,7 +27,9 @@ export async function reconcileClaim(change: Change, before: ReceiptRow, receipt
   const { item, claim } = loaded;
   const exported = claim.status === "exported";
   if (!exported && (await isInAnExport(change.tx, claim.id))) throw new Refusal("claim_being_exported");
-  if (!exported && exceedsReceipt(item.amountYen, receipt.amountYen))
+  // Money that has been paid cannot be sent back, and an erased owner could not resubmit.
+  const returnable = !exported && claim.paidOn === null && !claim.restricted;
+  if (returnable && exceedsReceipt(item.amountYen, receipt.amountYen))
     return void (await returnOverclaimed(change, claim));
 
   const settled = ({ date, amountYen, taxLines }: ReceiptRow) => ({ date, amountYen, taxLines });

@@ -9,7 +9,7 @@ const SEND_MAIL: JobKind<{ mailId: string }> = { name: "send-mail", timeoutSecon
 const SWEEP_OUTBOX: JobKind = { name: "sweep-outbox", timeoutSeconds: 120, cron: "*/10 * * * *" };
 
 /** Sends once `tx` commits, and keeps trying until `expiresAt`. The message waits encrypted. */
-export async function queueMail(context: Context, tx: Database, userId: string, mail: Mail, expiresAt: Date) {
+export async function queueMail(context: Context, tx: Database, userId: string | null, mail: Mail, expiresAt: Date) {
   const { id } = await insertMail(tx, {
     userId,
     sealed: await context.vault.seal(mail),
@@ -21,7 +21,8 @@ export async function queueMail(context: Context, tx: Database, userId: string, 
 export const mailJobs = [
   handleJob(SEND_MAIL, async ({ db, mailer, vault, now }, { mailId }) => {
     const queued = await findMail(db, mailId);
-    if (queued && new Date(queued.expiresAt) > now()) await mailer.send(await vault.unseal<Mail>(queued.sealed));
+    if (queued && new Date(queued.expiresAt) > now())
+      await mailer.send(await vault.unseal<Mail>(queued.sealed), queued.userId);
     await deleteMail(db, mailId);
   }),
   handleJob(SWEEP_OUTBOX, async ({ db, now }) => void (await deleteExpiredMail(db, now().toISOString()))),

@@ -2,14 +2,15 @@ import type { NotificationKind } from "@expense/domain/notifications";
 
 import type { Change } from "../audit/change";
 import { writeTo } from "../users/account-mail";
-import { listDeciders, listWantingMail } from "../users/repository";
+import { listAddressees, listDeciders } from "../users/repository";
 import { alertLetter } from "./alert-mail";
 import { insertNotifications } from "./repository";
 
 type About = { claimId?: string | null; receiptId?: string | null };
 
 export async function notify(change: Change, userIds: string[], kind: NotificationKind, about: About) {
-  const rows = [...new Set(userIds)].map((userId) => ({
+  const people = await listAddressees(change.tx, change, userIds);
+  const rows = people.map(({ id: userId }) => ({
     ...about,
     userId,
     kind,
@@ -18,7 +19,7 @@ export async function notify(change: Change, userIds: string[], kind: Notificati
   }));
   if (rows.length === 0) return;
   await insertNotifications(change.tx, rows);
-  for (const user of await listWantingMail(change.tx, change, userIds)) {
+  for (const user of people.filter(({ alertsByMail }) => alertsByMail)) {
     await writeTo(change.context, change.tx, user, alertLetter({ kind, ...about }));
   }
 }

@@ -6,6 +6,7 @@ import type { Change } from "../audit/change";
 import { eraseAuditValues } from "../audit/repository";
 import type { Context } from "../context";
 import { EVERY_COMPANY } from "../database/scope";
+import { isHeld } from "../deletion/holds-repository";
 import { removeItem } from "../items/service";
 import { handleJob } from "../jobs/handler";
 import type { JobKind } from "../jobs/queue";
@@ -28,6 +29,7 @@ export async function removeUnusedFiles({ db, files }: Context, receipt: Receipt
 export async function discardReceipt(change: Change, owner: Employee, id: string) {
   const { receipt, item } = await ownReceipt(change.tx, owner, id);
   if (!isDiscardable(receipt)) throw new Refusal("receipt_is_evidence");
+  if (await isHeld(change.tx, receipt)) throw new Refusal("receipt_held");
   if (item) {
     await eraseAuditValues(change.tx, change, "item", [item.id]);
     await removeItem(change, owner, item.id);

@@ -12,7 +12,17 @@ import { ownedBy, within, type Owner, type Scope } from "../database/scope";
 
 export const receiptRows = auditedTable("receipt", receipts, {
   ownerOf: ({ ownerId }) => ownerId,
-  unrecorded: ["proposal", "accepted", "listedOn", "bestAmountYen", "payeeKey", "queuedAt", "leasedBy", "leasedUntil"],
+  unrecorded: [
+    "proposal",
+    "accepted",
+    "payeePhone",
+    "listedOn",
+    "bestAmountYen",
+    "payeeKey",
+    "queuedAt",
+    "leasedBy",
+    "leasedUntil",
+  ],
 });
 
 const twin = sql<Receipt["duplicate"]>`(

@@ -28,7 +28,7 @@ export async function isLastAdmin(db: Database, scope: Scope, userId: string) {
   return admins.length === 1 && admins[0]?.id === userId;
 }
 
-async function checkApprover(change: Change, field: string, id: string | null | undefined, personId?: string) {
+export async function checkApprover(change: Change, field: string, id: string | null | undefined, personId?: string) {
   if (!id) return;
   const deciders = await listDeciders(change.tx, change);
   if (id === personId || !deciders.some((decider) => decider.id === id)) {

@@ -1,6 +1,6 @@
 import type { PageQuery } from "@expense/domain/api/endpoint";
 import { DECIDERS } from "@expense/domain/roles";
-import { and, eq, inArray, isNotNull, sql, type SQLWrapper } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, isNull, sql, type SQLWrapper } from "drizzle-orm";
 
 import { auditedTable } from "../audit/audited-table";
 import type { Database } from "../database/connection";
@@ -81,11 +81,12 @@ export const updateActiveUser = (db: Database, id: string, patch: Partial<UserRo
     .set({ id, ...patch })
     .where(and(eq(users.id, id), eq(users.active, true)));
 
-export const listWantingMail = (db: Database, scope: Scope, ids: string[]) =>
+/** Kept evidence still changes, but its erased owner gets no new inbox. */
+export const listAddressees = (db: Database, scope: Scope, ids: string[]) =>
   db
     .select()
     .from(users)
-    .where(within(scope, users, inArray(users.id, ids), eq(users.alertsByMail, true)));
+    .where(within(scope, users, inArray(users.id, ids), isNull(users.erasedAt)));
 
 export const listOperators = (db: Database) =>
   db.select().from(users).where(eq(users.role, "operator")).orderBy(users.email);

@@ -51,7 +51,7 @@ test.each(Object.entries(EXPECTATIONS))("%s", async (route, expectation) => {
   const got = {};
 
   // Refusals share one arrangement. That it still succeeds afterwards shows that they changed nothing.
-  let request = await arrange(company, people[allowed[0]]);
+  let request = await arrange(company, people[allowed[0]], backend);
   got.signedOut = (await send(backend.signedOut, request)).status;
   for (const persona of PERSONAS.filter((one) => !allowed.includes(one))) {
     wanted[persona] = roles.includes(persona) ? (refused[persona] ?? 404) : 403;
@@ -60,7 +60,7 @@ test.each(Object.entries(EXPECTATIONS))("%s", async (route, expectation) => {
 
   const ownIds = [company.id, company.applicant.id];
   for (const [index, persona] of allowed.entries()) {
-    if (index > 0 && method !== "GET") request = await arrange(company, people[persona]);
+    if (index > 0 && method !== "GET") request = await arrange(company, people[persona], backend);
     const { status, bytes } = await send(people[persona], request);
     wanted[persona] = "success";
     got[persona] = status < 300 ? "success" : `${status} ${bytes}`;

@@ -1,4 +1,4 @@
-import type { Company } from "../backend";
+import type { Backend, Company } from "../backend";
 
 /** `applicant` owns what is arranged, and `approver` is on its route. The `other…` people work at another company. */
 export const PERSONAS = [
@@ -30,7 +30,7 @@ export type Expectation =
       allowed?: readonly Persona[];
       refused?: Partial<Record<Persona, number>>;
       /** Sets up a request that would succeed. `caller` is about to send it. */
-      arrange?: (company: Company, caller: Company["applicant"]) => Promise<Request> | Request;
+      arrange?: (company: Company, caller: Company["applicant"], backend: Backend) => Promise<Request> | Request;
     };
 
 /** Keyed by method and OpenAPI path. */

@@ -4,7 +4,7 @@ import { readBankDetails } from "../../src/bank/service";
 import { bankAccounts } from "../../src/database/schema/bank";
 import { createClient } from "../client";
 import { useBackend } from "../use-backend";
-import { BANK_DETAILS } from "./people";
+import { BANK_DETAILS } from "./steps";
 
 const backend = useBackend();
 const PATH = "/me/bank-details";

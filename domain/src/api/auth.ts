@@ -12,7 +12,13 @@ export const codeInput = z
   .regex(/^\d{6}$/, "code_invalid");
 
 /** `refreshToken` is left out when the session lives in the HttpOnly cookie. */
-export const sessionSchema = z.object({ accessToken: z.string(), refreshToken: z.string().optional(), user: meSchema });
+export const sessionSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string().optional(),
+  /** Opens nothing. A device keeps it with what it holds for the person, to learn of their erasure after signing out. */
+  watchToken: z.string(),
+  user: meSchema,
+});
 export type Session = z.infer<typeof sessionSchema>;
 
 const refreshTokenBody = z.object({ refreshToken: z.string().max(2000).optional() });
@@ -47,6 +53,13 @@ export const authApi = {
     access: "public",
     body: refreshTokenBody,
     reply: sessionSchema,
+  }),
+  watch: endpoint({
+    method: "POST",
+    path: "/auth/watch",
+    summary: "410 when the person to whom this watch token was issued has been erased",
+    access: "public",
+    body: z.object({ watchToken: z.string().max(2000) }),
   }),
   signOut: endpoint({
     method: "POST",

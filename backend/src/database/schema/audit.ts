@@ -43,5 +43,5 @@ export const auditValues = pgTable(
     /** JSON, kept as the exact text that was digested. */
     change: text().notNull(),
   },
-  (values) => [index().on(values.ownerId)],
+  (values) => [index().on(values.ownerId, values.entryId)],
 );

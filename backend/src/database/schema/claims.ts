@@ -83,7 +83,7 @@ export const items = pgTable(
   },
   (item) => [
     index().on(item.claimId),
-    index().on(item.ownerId),
+    index().on(item.ownerId, item.id),
     index("items_unclaimed")
       .on(item.ownerId, item.date)
       .where(sql`${item.claimId} is null`),

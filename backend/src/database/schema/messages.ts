@@ -4,7 +4,7 @@ import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { instant, primaryId } from "../columns";
 import { claims } from "./claims";
-import { companyId, userId } from "./people";
+import { companyId, userId, users } from "./people";
 import { receipts } from "./receipts";
 
 /** Only ids: the words are made when the inbox is read, so no name or title is copied here. */
@@ -32,7 +32,8 @@ export const notifications = pgTable(
 
 export const outbox = pgTable("outbox", {
   id: primaryId(),
-  userId: userId(),
+  /** Null on the last mail to an erased person. */
+  userId: uuid().references(() => users.id),
   /** The encrypted message, address included. */
   sealed: text().notNull(),
   expiresAt: instant().notNull(),
