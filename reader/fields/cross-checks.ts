@@ -27,7 +27,9 @@ export function crossChecks(entries: readonly Entry[]) {
   const parts = amounts("taxable", "exempt", "subtotal");
   const discounts = amounts("discount");
   const subtotals = amounts("subtotal");
-  const nets = [...parts, ...pairSums(parts), ...amounts("total", "charge")];
+  const holdsPrintedTax = (gross: number) =>
+    taxes.some((tax) => CHARGED_RATES.some((rate) => isTaxWithin(tax, gross, rate)));
+  const nets = [...parts, ...pairSums(parts), ...amounts("total", "charge").filter((value) => !holdsPrintedTax(value))];
   const discounted = subtotals.flatMap((subtotal) => discounts.map((discount) => subtotal - discount));
   const isLikelyTax = (tax: number, net: number) => tax > net * 0.04 - 1 && tax < net * 0.1 + 2;
 
@@ -45,11 +47,12 @@ export function crossChecks(entries: readonly Entry[]) {
       pairSums(amounts("taxable", "exempt")).includes(total) ||
       discounted.includes(total) ||
       (prices.length > 1 && itemSum === total),
-    holdsPrintedTax: (total: number) =>
-      taxes.some((tax) => CHARGED_RATES.some((rate) => isTaxWithin(tax, total, rate))),
+    holdsPrintedTax,
+    hasTax: taxes.length > 0,
+    hasVoucher: amounts("voucher").length > 0,
     /** True when `larger` is `value` with its tax added. */
     isBeforeTax: (value: number, larger: number) =>
-      taxSums.includes(larger - value) && isLikelyTax(larger - value, value),
+      !holdsPrintedTax(value) && taxSums.includes(larger - value) && isLikelyTax(larger - value, value),
     /** True when points, a voucher or another means of payment covered the difference. */
     isRemainderOf: (value: number, larger: number) => amounts("voucher", "method").includes(larger - value),
   };

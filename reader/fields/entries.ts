@@ -19,7 +19,10 @@ type Labelled = PrintedAmount & { label: string; cells: Cell[] };
 
 /** The words before an amount, less those of another column on the same line. */
 function labelIn(before: string): string {
-  const columns = before.split("\t").map(asWords).filter(Boolean);
+  const columns = before
+    .split(/\t| (?=金 ?$)/)
+    .map(asWords)
+    .filter(Boolean);
   const [whole, nearest = ""] = [columns.join(""), columns.at(-1)];
   const others = whole.slice(0, whole.length - nearest.length);
   const isOtherColumn = others.length >= 4 && !/[%(]|対象/.test(others);

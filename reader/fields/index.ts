@@ -3,7 +3,7 @@ import { READING_FIELDS, type Proposal, type ReadingWarning } from "@expense/dom
 
 import { findDate } from "./date";
 import { isInForeignCurrency, looksLikeReceipt } from "./document-kind";
-import { readEntries } from "./entries";
+import { readEntries, withRole } from "./entries";
 import { arrangeRows } from "./layout";
 import { findPayee } from "./payee/find-payee";
 import { findPhone } from "./phone";
@@ -37,6 +37,7 @@ export function findFields(lines: readonly TextLine[], today: Day): Findings {
   if (!looksLikeReceipt(rows, entries, date !== null)) return { ...NOTHING, warnings: ["not_receipt"] };
 
   const amountYen = isForeign ? null : findTotal(rows, entries);
+  const endsAmongItems = !amountYen && withRole(entries, "item", "subtotal").filter(({ marked }) => marked).length > 1;
   const payeeRegNo = findRegistrationNumber(rows);
   return {
     date,
@@ -45,7 +46,7 @@ export function findFields(lines: readonly TextLine[], today: Day): Findings {
     taxRates: isForeign ? null : findTaxes(rows, entries, amountYen?.value ?? null, date?.value ?? today),
     payeeRegNo,
     payeePhone: findPhone(rows),
-    warnings: isForeign ? ["foreign_currency"] : [],
+    warnings: isForeign ? ["foreign_currency"] : endsAmongItems ? ["cut_off"] : [],
   };
 }
 

@@ -24,7 +24,7 @@ export type Role =
   | "unlabelled";
 
 const PAYMENT_METHODS =
-  /クレ[ジシ]|カード|現金|電子マネ|交通系|デビット|コード決済|信用|売掛|掛売|プリペイド|プリカ|チケット|タッチ|ペイ|(?:suica|pasmo|icoca|toica|manaca|kitaca|sugoca|nimoca|pitapa|nanaco|waon|edy|quicpay|visa|master|jcb|amex|credit|card)|pay|^(?:id|ic|qr|etc)(?![a-z])|d払い/;
+  /クレ[ジシ]|^\W*カード|現金|電子マネ|交通系|デビット|コード決済|信用|売掛|掛売|プリペイド|プリカ|^チケット$|タッチ決済|ペイ(?:$|メント)|(?:suica|pasmo|icoca|toica|manaca|kitaca|sugoca|nimoca|pitapa|nanaco|waon|edy|quicpay|visa|master|jcb|amex|credit|card)|pay|^(?:id|ic|qr|etc)(?![a-z])|d払い/;
 
 const TOTAL = /合計|買い?上げ?(?:計|額|金額|高)|会計|現計|信計|売上計|総額|total|ゴウケイ|ごうけい/;
 
@@ -37,6 +37,7 @@ const ROLE_BY_LABEL: readonly [RegExp, Role][] = [
   [/預|あずかり|アズカリ|投入|入金|お受取|受取金|tender|^cash$/, "tendered"],
   [/(?:値引|割引)(?!き?後)|クーポン|discount/, "discount"],
   [/非課税|不課税|対象外|課税外|入湯税|宿泊税|軽油.{0,2}税|利用税/, "exempt"],
+  [/^(?:総?合計|お会計|領収)(?:金?額)?[(<[](?!.*(?:抜|別|対象)).*[)>\]]:?$/, "total"],
   [/ガソリン税|揮発油税|石油.*税/, "unrelated"],
   [/対象.*(?:消費税|税額)[等額]?[):]*$/, "tax"],
   [/対象|対[^a-z]?$|タイショウ|課税|税売|税.*売上|税抜|抜き|本体|税別/, "taxable"],

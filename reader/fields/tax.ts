@@ -18,7 +18,8 @@ const SERVICE = /乗車|運賃|タクシ|駐車|通行料|宿泊|旅客鉄道|�
 const atRate = ({ entries }: Bill, rate: number) =>
   entries.filter((entry) => entry.rate === rate && !["unrelated", "discount", "voucher"].includes(entry.role));
 
-function lineFor({ taxes }: Bill, rate: number, grossYen: number): TaxLine {
+function lineFor(bill: Bill, rate: number, grossYen: number): TaxLine {
+  const taxes = [...valuesOf(withRole(atRate(bill, rate), "tax")), ...bill.taxes];
   const taxYen = taxes.find((tax) => isTaxWithin(tax, grossYen, rate)) ?? includedTax(grossYen, rate);
   return { rate, grossYen, taxYen };
 }

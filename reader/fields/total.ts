@@ -1,4 +1,5 @@
 import { crossChecks, type CrossChecks } from "./cross-checks";
+import { TICKET } from "./document-kind";
 import { withRole, type Entry } from "./entries";
 import { linesOf, type Row } from "./layout";
 import { distinct, ranked } from "./numbers";
@@ -18,7 +19,7 @@ const WEIGHT_BY_ROLE: Partial<Record<Role, number>> = {
   item: 0,
 };
 const NAMES_THE_TOTAL = 2.5;
-const FORMAL_RECEIPT = /領収|受領|receipt|乗車券|特急券|入場券|利用証明|利用明細/;
+const FORMAL_RECEIPT = /領収|受領|receipt|利用証明|利用明細|上記|^但|様$/;
 
 /** One way to read a printed amount. `doubt` is above zero when it is not what the recogniser saw. */
 type Reading = { value: number; entry: Entry; weight: number; doubt: number };
@@ -28,12 +29,12 @@ function weightOf(entry: Entry, isFormal: boolean): number | undefined {
   if (weight === undefined || entry.negative) return undefined;
   // A bare digit after a label is more often a count or a speck than a sum.
   if (!entry.marked && entry.value < 10) return undefined;
-  if (!isFormal || !["unlabelled", "item", "charge"].includes(entry.role)) return weight;
+  if (!isFormal || !["unlabelled", "item", "charge", "due"].includes(entry.role)) return weight;
   // A formal receipt has no 合計: its sum stands alone, large or closed with a dash.
   const alone = entry.role !== "item" || entry.label.length <= 1 || entry.label.endsWith("様");
-  if (entry.closed && alone) return entry.marked || entry.large ? 4.5 : 3;
+  if (entry.closed && alone) return entry.marked || entry.large ? Math.max(4.5, weight + 1.5) : Math.max(3, weight);
   if (entry.marked && alone) return Math.max(weight, entry.large ? 3.5 : 1);
-  return weight;
+  return alone && entry.large && entry.value >= 100 ? Math.max(weight, NAMES_THE_TOTAL) : weight;
 }
 
 function readingsOf(entry: Entry, isFormal: boolean): Reading[] {
@@ -68,24 +69,35 @@ function assess(value: number, readings: readonly Reading[], checks: CrossChecks
       checks.isBeforeTax(value, other.value) ||
       (other.weight > best.weight && other.value > value && checks.isRemainderOf(value, other.value)),
   );
+  const missesChange = checks.paid.length > 0 && !proofs[0] && !checks.hasVoucher;
+  const missesTax = checks.hasTax && !proofs.some(Boolean);
   const legibility = digitConfidenceOf(linesOf(best.entry.cells));
   const score =
     best.score +
     Math.min(echoes, 3) * 1.1 +
     proofs.reduce((total, proof) => total + proof) +
-    (best.entry.marked ? 0.5 : 0) -
+    (best.entry.marked ? 0.5 : 0) +
+    (named.every((other) => other.value <= value) ? 0.4 : 0) -
     (isOutranked ? 4 : 0) -
+    (missesChange ? 1 : 0) -
     2 * (1 - legibility);
   // Tax alone cannot tell a total from one a few yen away.
   const exactProofs = proofs.slice(0, 3).filter(Boolean).length + echoes;
-  return { ...best, score, legibility, exactProofs, holdsTax: Boolean(proofs[3]) };
+  return {
+    ...best,
+    score,
+    legibility,
+    exactProofs,
+    holdsTax: Boolean(proofs[3]),
+    isContradicted: missesChange || missesTax,
+  };
 }
 
 type Candidate = ReturnType<typeof assess>;
 
 const isSure = (best: Candidate, rival: Candidate | undefined) => {
   const lead = best.score - (rival?.score ?? 0);
-  if (best.doubt || lead < 2.5) return false;
+  if (best.doubt || lead < 2.5 || (best.isContradicted && best.exactProofs < 2)) return false;
   if (best.weight < NAMES_THE_TOTAL) return best.exactProofs >= 2 && best.holdsTax;
   if (best.exactProofs > 0) return best.weight >= 4.5 || best.holdsTax || best.exactProofs > 1;
   if (best.holdsTax) return best.legibility >= 0.9;
@@ -95,7 +107,8 @@ const isSure = (best: Candidate, rival: Candidate | undefined) => {
 /** The tax-inclusive total. It is always a printed amount, or tendered less change beside an unreadable 合計. */
 export function findTotal(rows: readonly Row[], entries: readonly Entry[]): Finding<number> | null {
   const checks = crossChecks(entries);
-  const isFormal = rows.some(({ words }) => FORMAL_RECEIPT.test(words) || /上記|但し?|様$/.test(words));
+  const isFormal = rows.some(({ words }) => FORMAL_RECEIPT.test(words) || TICKET.test(words));
+  const isTicket = rows.some(({ words }) => TICKET.test(words));
   const readings = entries.flatMap((entry) => readingsOf(entry, isFormal));
   const totalRow = rows.find(({ words }) => ["total", "grandTotal"].includes(roleOf(words, false)));
   const reachesPayment = Boolean(totalRow) || withRole(entries, "tendered", "change", "method", "due").length > 0;
@@ -109,7 +122,8 @@ export function findTotal(rows: readonly Row[], entries: readonly Entry[]): Find
     if (weight >= NAMES_THE_TOTAL || checks.paid.includes(value) || checks.isNetPlusTax(value)) return true;
     if (reachesPayment) return holdsTax || exactProofs > 0 || (entry.large && entry.role !== "tendered");
     if (entry.role === "subtotal") return false;
-    return holdsTax || (entry.role === "unlabelled" && markedValues.length <= 1 && (entry.marked || entry.large));
+    const isPrice = entry.role === "unlabelled" || isTicket;
+    return holdsTax || (isPrice && markedValues.length <= 1 && (entry.marked || entry.large));
   };
 
   const [best, rival] = ranked(

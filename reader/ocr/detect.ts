@@ -1,4 +1,5 @@
 import { mainDirection, turnBetween } from "../fields/numbers";
+import { components } from "./components";
 import { joinFragments } from "./join-fragments";
 import { loadModels, runModel } from "./models";
 import { sample, stretchContrast, type Plane } from "./plane";
@@ -15,31 +16,14 @@ const MOST_PIXELS = 1_300_000;
 type Blob = { xs: number[]; ys: number[] };
 
 function findBlobs(probabilities: Float32Array, width: number, height: number, view: Region): Blob[] {
-  const blobs: Blob[] = [];
-  for (let start = 0; start < probabilities.length; start++) {
-    if (probabilities[start]! <= TEXT_PROBABILITY) continue;
-    const members: number[] = [];
-    let total = 0;
-    const claim = (at: number) => {
-      if (!(probabilities[at]! > TEXT_PROBABILITY)) return;
-      total += probabilities[at]!;
-      probabilities[at] = 0;
-      members.push(at);
-    };
-    claim(start);
-    for (const at of members) {
-      if (at % width > 0) claim(at - 1);
-      if (at % width < width - 1) claim(at + 1);
-      claim(at - width);
-      claim(at + width);
-    }
-    if (members.length < 10 || total / members.length < MIN_MEAN_PROBABILITY) continue;
-    blobs.push({
+  const isText = (members: number[]) =>
+    members.length >= 10 && meanOf(members.length, (index) => probabilities[members[index]!]!) >= MIN_MEAN_PROBABILITY;
+  return components(probabilities, width, TEXT_PROBABILITY)
+    .filter(isText)
+    .map((members) => ({
       xs: members.map((at) => (((at % width) + 0.5) / width - 0.5) * view.width),
       ys: members.map((at) => ((Math.floor(at / width) + 0.5) / height - 0.5) * view.height),
-    });
-  }
-  return blobs;
+    }));
 }
 
 const meanOf = (count: number, valueAt: (index: number) => number) => {

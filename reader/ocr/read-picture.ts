@@ -95,7 +95,7 @@ export async function readPicture(picture: Picture, today: Day): Promise<{ lines
   findings = findFields(lines, today);
 
   if (lines.length && !isSettled(lines, findings)) {
-    const rescanned = await rescan(picture, layout, lines);
+    const rescanned = await rescan(picture, layout, lines, !findings.amountYen?.sure);
     const second = findFields(rescanned, today);
     findings = combine(findings, second);
     lines = rescanned;

@@ -1,5 +1,7 @@
 import { tokyoDay, type Day } from "@expense/domain/dates";
 import { READING_FIELDS, type Box, type Proposal } from "@expense/domain/reading";
+import type { PDFDocumentProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
+import type { Sharp } from "sharp";
 
 import { refusingDamage } from "../documents/damage";
 import { inspectDocument } from "../documents/inspect-document";
@@ -34,34 +36,45 @@ function proposalOf(findings: Findings, firstPage: readonly TextLine[], pages: r
   };
 }
 
-async function readPdf(bytes: Uint8Array, today: Day): Promise<Proposal> {
-  const pdf = await openPdf(bytes);
-  try {
-    const pages: (Size & { lines: TextLine[] })[] = [];
-    for (let number = 1; number <= pdf.numPages; number++) {
-      let page = await refusingDamage(async () => readTextLayer(await pdf.getPage(number)));
-      if (page.lines.length < 3) {
-        const picture = await decodePicture(await drawPdfPage(pdf, number));
-        page = { ...picture.grey, lines: (await readPicture(picture, today)).lines };
-      }
-      pages.push({
-        width: page.width,
-        height: page.height,
-        lines: page.lines.map((line) => ({ ...line, page: number })),
-      });
-    }
-    const lines = pages.flatMap((page) => page.lines);
-    return proposalOf(findFields(lines, today), pages[0]!.lines, pages);
-  } finally {
-    await pdf.destroy();
+type Page = Size & { lines: TextLine[] };
+
+function proposalOfPages(pages: readonly Page[], today: Day): Proposal {
+  const lines = pages.flatMap((page, index) => page.lines.map((line) => ({ ...line, page: index + 1 })));
+  return proposalOf(findFields(lines, today), pages[0]!.lines, pages);
+}
+
+async function readImage(image: Sharp, today: Day) {
+  const picture = await decodePicture(image);
+  const { lines, findings } = await readPicture(picture, today);
+  const page = { width: picture.grey.width, height: picture.grey.height, lines };
+  return { page, proposal: proposalOf(findings, lines, [page]) };
+}
+
+/** Fonts without a table of their characters leave a text layer of nonsense, and scanners leave only a header. */
+const hasUsableText = ({ lines }: Page) =>
+  lines.length >= 8 && lines.some(({ text }) => /[ぁ-ヶ]{2}|[月円額計]|total/i.test(text));
+
+async function readPdf(pdf: PDFDocumentProxy, today: Day): Promise<Proposal> {
+  const pages: Page[] = [];
+  for (let number = 1; number <= pdf.numPages; number++) {
+    pages.push(await refusingDamage(async () => readTextLayer(await pdf.getPage(number))));
   }
+  const fromText = proposalOfPages(pages, today);
+  const isAnswered = fromText.amountYen !== null || fromText.warnings.includes("foreign_currency");
+  for (const [index, page] of pages.entries()) {
+    if (isAnswered ? page.lines.length > 0 : hasUsableText(page) && pages.length > 1) continue;
+    const drawn = await readImage(await drawPdfPage(pdf, index + 1), today);
+    if (pages.length === 1)
+      return drawn.proposal.amountYen !== null || !hasUsableText(page) ? drawn.proposal : fromText;
+    pages[index] = drawn.page;
+  }
+  return proposalOfPages(pages, today);
 }
 
 /** Reads a JPEG, PNG, WebP, HEIC or PDF receipt. A file that cannot be opened is a `Refusal`. */
 export async function readReceipt(bytes: Uint8Array, today: Day = tokyoDay(new Date())): Promise<Proposal> {
   const { mediaType } = await inspectDocument(bytes);
-  if (mediaType === "application/pdf") return readPdf(bytes, today);
-  const picture = await decodePicture(await openPage(bytes, 1));
-  const { lines, findings } = await readPicture(picture, today);
-  return proposalOf(findings, lines, [picture.grey]);
+  if (mediaType !== "application/pdf") return (await readImage(await openPage(bytes, 1), today)).proposal;
+  const pdf = await openPdf(bytes);
+  return readPdf(pdf, today).finally(() => pdf.destroy());
 }

@@ -2,9 +2,10 @@ import { ranked, sum } from "../fields/numbers";
 import { editsToFind, tidy, withoutSpaces } from "../fields/text";
 import { detectText } from "./detect";
 import { ERASING_LINE_HEIGHT, eraseRules } from "./erase-rules";
+import { findWrittenSum, thicken } from "./handwritten-sum";
 import type { Picture } from "./plane";
 import { recognise, type ReadLine } from "./recognise";
-import { cornersOfRegion, pointIn, sharedArea, wholeOf, type Region } from "./region";
+import { cornersOfRegion, offsetIn, pointIn, sharedArea, wholeOf, type Region } from "./region";
 import { lineHeightOf, textArea, type Layout } from "./scan";
 
 const MOST_ERASED_PIXELS = 2_000_000;
@@ -45,38 +46,85 @@ export const reread = async (picture: Picture, line: ReadLine): Promise<ReadLine
 
 const areaOf = ({ width, height }: Region) => width * height;
 
-const covers = (a: Region, b: Region) => sharedArea(a, b) > 0.55 * areaOf(b);
+const covers = (a: Region, b: Region, share: number) => sharedArea(a, b) > share * areaOf(b);
 
-/** Detects the text again on a cleaned copy of the page. Lines that were already clear are kept, not read again. */
-export async function rescan(picture: Picture, layout: Layout, known: readonly ReadLine[]): Promise<ReadLine[]> {
+const overlap = ({ region: a }: ReadLine, { region: b }: ReadLine) => covers(a, b, 0.5) || covers(b, a, 0.5);
+
+const MOST_LINES_OF_A_FORM = 30;
+
+/** The text area, upright and cleaned, with the way from its pixels to the picture's and back. */
+function cleanCopy(picture: Picture, layout: Layout) {
   const view = textArea(layout);
-  const wanted = ERASING_LINE_HEIGHT / lineHeightOf(layout.regions);
-  const zoom = Math.min(wanted, Math.sqrt(MOST_ERASED_PIXELS / areaOf(view)));
-  const cleaned = eraseRules(picture.grey, view, zoom);
-  const pixels = areaOf(view) * (wanted * (LINE_HEIGHT_TO_DETECT / ERASING_LINE_HEIGHT)) ** 2;
-  const { regions } = await detectText(cleaned, wholeOf(cleaned), Math.max(pixels, 200_000));
-
-  const lines: ReadLine[] = [];
-  for (const found of regions.filter(({ angle }) => Math.abs(angle) < 0.6)) {
+  const lineHeight = lineHeightOf(layout.regions);
+  const zoom = Math.min(ERASING_LINE_HEIGHT / lineHeight, Math.sqrt(MOST_ERASED_PIXELS / areaOf(view)));
+  const plane = eraseRules(picture.grey, view, zoom, layout.regions.length <= MOST_LINES_OF_A_FORM);
+  const read = async (found: Region, source = plane): Promise<ReadLine> => {
     const region = {
-      ...pointIn(view, (found.x - cleaned.width / 2) / zoom, (found.y - cleaned.height / 2) / zoom),
+      ...pointIn(view, (found.x - plane.width / 2) / zoom, (found.y - plane.height / 2) / zoom),
       width: found.width / zoom,
       height: found.height / zoom,
       angle: view.angle + found.angle,
       bow: found.bow / zoom,
     };
-    const same = known.find((line) => covers(line.region, region) && covers(region, line.region));
-    if (same && Math.min(same.confidence, same.digitConfidence) >= CLEAR) {
-      lines.push(same);
+    return { ...(await recognise(source, found)), region, corners: cornersOfRegion(region) };
+  };
+  const place = (region: Region): Region => {
+    const { along, across } = offsetIn(view, region);
+    const [x, y] = [plane.width / 2 + along * zoom, plane.height / 2 + across * zoom];
+    return { x, y, width: region.width * zoom, height: region.height * zoom, angle: region.angle - view.angle, bow: 0 };
+  };
+  return { plane, lineHeight: lineHeight * zoom, read, place };
+}
+
+type CleanCopy = ReturnType<typeof cleanCopy>;
+
+async function detectAgain(picture: Picture, copy: CleanCopy, known: readonly ReadLine[]): Promise<ReadLine[]> {
+  const whole = wholeOf(copy.plane);
+  const pixels = Math.max(200_000, areaOf(whole) * (LINE_HEIGHT_TO_DETECT / copy.lineHeight) ** 2);
+  const { regions } = await detectText(copy.plane, whole, pixels);
+  const placed = known.map((line) => ({ line, region: copy.place(line.region) }));
+
+  const lines: ReadLine[] = [];
+  for (const found of regions.filter(({ angle }) => Math.abs(angle) < 0.6)) {
+    const same = placed.find(({ region }) => covers(region, found, 0.6) && covers(found, region, 0.6));
+    const isLonger = same && found.width > same.region.width + 0.7 * found.height;
+    if (same && !isLonger && Math.min(same.line.confidence, same.line.digitConfidence) >= CLEAR) {
+      lines.push(same.line);
       continue;
     }
-    const fromCleaned = { ...(await recognise(cleaned, found)), region, corners: cornersOfRegion(region) };
-    const hasDigits = /\d/.test(fromCleaned.text);
-    const others = same ? [same] : hasDigits ? [await recognise(picture.grey, region)] : [];
-    lines.push(consensus([fromCleaned, ...others]));
+    const line = await copy.read(found);
+    const others =
+      same && !isLonger ? [same.line] : /\d/.test(line.text) ? [await recognise(picture.grey, line.region)] : [];
+    lines.push(consensus([line, ...others]));
   }
-  const lost = known.filter(
-    ({ region }) => !lines.some((line) => covers(line.region, region) || covers(region, line.region)),
+  return [...lines, ...known.filter((line) => !lines.some((other) => overlap(line, other)))];
+}
+
+async function readWrittenSum(picture: Picture, copy: CleanCopy, lines: readonly ReadLine[]): Promise<ReadLine | null> {
+  const thick = thicken(copy.plane);
+  const placed = lines.map((line) => ({ ...line, region: copy.place(line.region) }));
+  const region = findWrittenSum(thick, placed, copy.lineHeight);
+  if (!region) return null;
+  const readings: ReadLine[] = [];
+  for (const height of [0.85, 1, 1.25].map((share) => share * region.height)) {
+    const line = await copy.read({ ...region, height });
+    readings.push(line, await copy.read({ ...region, height }, thick), await recognise(picture.grey, line.region));
+  }
+  const sums = readings.filter(
+    (line) => digitsOf(line).length >= 3 && digitsOf(line).length >= plainText(line).length - 4,
   );
-  return [...lines, ...lost];
+  return sums.length >= 3 ? consensus(sums) : null;
+}
+
+/** Detects the text again on a cleaned copy of the page. Lines that were already clear are kept, not read again. */
+export async function rescan(picture: Picture, layout: Layout, known: readonly ReadLine[], lacksTotal: boolean) {
+  const copy = cleanCopy(picture, layout);
+  const lines = await detectAgain(picture, copy, known);
+  const written =
+    lacksTotal && lines.length <= MOST_LINES_OF_A_FORM ? await readWrittenSum(picture, copy, lines) : null;
+  if (!written) return lines;
+  const isBetter = (line: ReadLine) =>
+    line.confidence > written.confidence && digitsOf(line).length >= digitsOf(written).length;
+  const rivals = lines.filter((line) => overlap(line, written));
+  return rivals.some(isBetter) ? lines : [...lines.filter((line) => !rivals.includes(line)), written];
 }

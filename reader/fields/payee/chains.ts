@@ -42,12 +42,15 @@ export const CHAINS: readonly string[][] = Object.values(BY_TRADE).flatMap((trad
 
 /** Where the name is only a logo, the chain's own goods, address on the web or set phrases still tell it. */
 export const NAME_BY_HALLMARK: readonly [RegExp, string][] = [
-  [/セブンプレミアム|セブンカフェ|^7プレミアム|sej\.co|お買上明細は上記のとおり/, "セブン-イレブン"],
+  [/セブンプレミアム|セブンカフェ|^7プレミアム|sej\.co|買上明細は上記/, "セブン-イレブン"],
   [/ファミマ|ファミチキ|ファミペイ|family\.co\.jp/, "FamilyMart"],
   [/からあげクン|マチカフェ|lawson\.(?:co\.)?jp|ローソンアプリ/, "LAWSON"],
   [/starbucks\.co/, "STARBUCKS"],
   [/mcdonalds\.co|マックフライ/, "マクドナルド"],
 ];
+
+/** A railway's slip may name it only within the small print. */
+export const RAILWAY_COMPANY = /(?:[東西]日本|東海|北海道|九州|四国)旅客/;
 
 /** Carriers print their name small, over a security pattern. Their registration numbers are public, and read better. */
 export const NAME_BY_REGISTRATION: Readonly<Record<string, string>> = {

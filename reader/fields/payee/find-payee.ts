@@ -6,7 +6,7 @@ import { printedDates } from "../printed-dates";
 import { REGISTRATION_LABEL } from "../registration";
 import { editsToFind } from "../text";
 import type { Finding } from "../text-line";
-import { NAME_BY_HALLMARK, NAME_BY_REGISTRATION } from "./chains";
+import { NAME_BY_HALLMARK, NAME_BY_REGISTRATION, RAILWAY_COMPANY } from "./chains";
 import { matchChain } from "./match-chain";
 import { possibleNames, type Name } from "./names";
 import { isAddress, isBareBranch, isBranch, isCompany, TRADE, withoutCompanyForm } from "./wording";
@@ -26,6 +26,8 @@ const isRepeatedIn = (name: Name, other: Name) =>
 const isJustAbove = (above: Name, below: Name) =>
   below.row.index === above.row.index + 1 &&
   below.row.y - above.row.y < 1.3 * Math.max(above.row.height, below.row.height);
+
+const isClearLogo = ({ size, confidence, shape }: Name) => size > 1.25 && confidence > 0.93 && shape.length > 3;
 
 function chainOf(name: Name, names: readonly Name[]) {
   const below = names.find((other) => name.row.index < 3 && isJustAbove(name, other));
@@ -51,18 +53,22 @@ function scoreNames(rows: readonly Row[], entries: readonly Entry[]) {
     const chain = isItem ? null : chainOf(name, names);
     const isRepeated = names.some((other) => isRepeatedIn(name, other));
     const repeatsLogo = names.some((other) => other.size > 1.2 && other.row.index < 4 && isRepeatedIn(other, name));
+    // Under another shop's logo, a chain's name with 店 is the store that the shop stands in.
+    const isHost =
+      isBranch(text) &&
+      names.some((other) => isClearLogo(other) && other.row.index < row.index && !isRepeatedIn(other, name));
     const chanceOfMisreading = 1 - confidence ** Math.min(Math.max(shape.length, 3), 8);
     const score =
       (inHead ? 3 - Math.min(rank, 4) * 0.5 : 0) +
       (inHead || byContact ? Math.max(0, Math.min(size, 2) - 1) * 1.5 : 0) +
       (byContact ? (contactStep < 0 ? 0.7 : 1.3) : 0) +
-      (isCompany(text) ? 4.5 : TRADE.test(text) ? 1 : 0) +
-      (chain ? (inHead ? 7 : 3.5) : 0) +
+      (isCompany(text) ? 5.5 - 2.5 * chanceOfMisreading : TRADE.test(text) ? 1 : 0) +
+      (chain ? (isHost ? 1 : inHead ? 7 : 3.5) : 0) +
       (isRepeated || repeatsLogo ? 2 : 0) +
       (chain || !isBranch(text) ? 0 : isBareBranch(text) && !repeatsLogo ? -2.5 : 1) +
       (isItem ? -2 : 0) +
       (shape.length === 1 || /^(?:[a-z0-9]{2}|\d+)$/.test(shape) ? -2.5 : 0) -
-      (chain ? 1 : 4) * chanceOfMisreading -
+      (chain && !isHost ? 1 : 4) * chanceOfMisreading -
       2 * (1 - confidence);
     return { ...name, score, chain, isRepeated };
   });
@@ -81,7 +87,7 @@ function wholeName(best: Scored, names: readonly Scored[]): Name[] {
   }
   if (isBranch(best.text)) return [best];
   const clear = others.filter(({ confidence, text }) => confidence > 0.85 && !isCompany(text));
-  const above = clear.find((other) => isJustAbove(other, best) && other.size > 1.15);
+  const above = clear.find((other) => isJustAbove(other, best) && (other.size > 1.15 || best.shape.length <= 2));
   const below = clear.find((other) => other.row.index === best.row.index + 1);
   const continues = below && (isBranch(below.text) || (isJustAbove(best, below) && below.size > 1.15));
   if (above && Math.min(above.shape.length, best.shape.length * 4) <= 12) return [above, best];
@@ -97,6 +103,10 @@ export function findPayee(rows: readonly Row[], entries: readonly Entry[], regNo
   if (known && !(best?.chain && (best.chain.exact || best.chain.name === known))) {
     return { value: known, lines: [], score: 9, sure: Boolean(registered) };
   }
+  const railway = rows.map(({ words }) => RAILWAY_COMPANY.exec(words)?.[0]).find(Boolean);
+  if (railway && !(best && (best.chain || best.score > 6))) {
+    return { value: `${railway}鉄道株式会社`, lines: [], score: 6, sure: false };
+  }
   if (!best || best.score < -0.5) return null;
 
   const parts = wholeName(best, names);
@@ -105,7 +115,7 @@ export function findPayee(rows: readonly Row[], entries: readonly Entry[], regNo
     chain?.exact &&
     confidence >= 0.95 &&
     text.includes(withoutCompanyForm(chain.name)) &&
-    text.length - chain.name.length <= LONGEST_BRANCH;
+    (text.length - chain.name.length <= LONGEST_BRANCH || !isBranch(text));
   return {
     value: !chain || isCleanChain ? parts.map((part) => part.text).join(" ") : chain.name,
     lines: parts.flatMap(({ cells }) => linesOf(cells)),

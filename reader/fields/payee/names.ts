@@ -22,22 +22,36 @@ function phrasesOf(row: Row): Cell[][] {
   return phrases;
 }
 
-const standsBeforeHonorific = (cells: readonly Cell[], row: Row) =>
-  row.cells.some(({ text, left }) => /^(?:様|御中|殿)$/.test(text) && left > cells[0]!.left);
+/** Handwriting strays from the line of its 様, and a buyer's company stands above the person's name. */
+function isAddressedTo([first]: readonly Cell[], row: Row, rows: readonly Row[]): boolean {
+  const nearby = rows.slice(Math.max(0, row.index - 1), row.index + 2).flatMap(({ cells }) => cells);
+  return nearby.some(({ text, left, y, height }) => {
+    if (/^(?:様|御中|殿)$/.test(text))
+      return left > first!.left && Math.abs(y - first!.y) < 0.9 * Math.max(height, first!.height);
+    const isBelow = y > first!.y && Math.abs(left - first!.left) < 2 * height;
+    return (
+      isBelow && isCompany(first!.text) && isAddressee(asWords(text)) && !isCompany(text) && !/\d|^上様/.test(text)
+    );
+  });
+}
 
 export function possibleNames(rows: readonly Row[], entries: readonly Entry[]): Name[] {
   const usualHeight = median(rows.map(({ height }) => height));
-  const priced = new Set(entries.filter(({ marked }) => marked).map(({ row }) => row));
+  const prices = entries.filter(({ marked, value }) => marked || value >= 100);
   return rows.flatMap((row) =>
     phrasesOf(row).flatMap((cells) => {
       const printed = cells.map(({ text }) => text).join(" ");
       const text = nameIn(printed);
       const shape = skeleton(withoutCompanyForm(text));
       const size = Math.max(...cells.map(({ height }) => height)) / usualHeight;
-      const isBuyer = isAddressee(asWords(printed)) || standsBeforeHonorific(cells, row);
+      const isBuyer = isAddressee(asWords(printed)) || isAddressedTo(cells, row, rows);
       const isCode = shape.length < 2 * text.replace(/\D/g, "").length && !(size > 1.8 && row.index < 2);
+      const isPriced = prices.some(
+        (price) =>
+          price.row === row && (price.marked || /\t[\d,]+$/.test(row.text)) && price.cells[0]!.left >= cells[0]!.left,
+      );
       if (!shape || text.length > 32 || isBuyer || isCode || isBoilerplate(asWords(text))) return [];
-      if (printedDates(text).length || ((isAddress(text) || priced.has(row)) && !isCompany(text))) return [];
+      if (printedDates(text).length || ((isAddress(text) || isPriced) && !isCompany(text))) return [];
       return [{ text, shape, row, cells, size, confidence: confidenceOf(linesOf(cells)) }];
     }),
   );
