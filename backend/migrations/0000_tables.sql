@@ -475,6 +475,7 @@ CREATE INDEX "receipts_unposted" ON "receipts" USING btree ("owner_id","listed_o
 CREATE INDEX "receipts_unclaimed" ON "receipts" USING btree ("owner_id","listed_on","captured_at","id") WHERE receipts.claim_id is null and receipts.status <> 'uploading';--> statement-breakpoint
 CREATE INDEX "receipts_operator_queue" ON "receipts" USING btree ("queued_at","id") WHERE receipts.status in ('digitizing', 'correction') and receipts.returned_reason is null;--> statement-breakpoint
 CREATE INDEX "receipts_digitized_at_index" ON "receipts" USING btree ("digitized_at");--> statement-breakpoint
+CREATE INDEX "receipts_by_day" ON "receipts" USING btree ("company_id","listed_on","id");--> statement-breakpoint
 CREATE INDEX "receipts_by_values" ON "receipts" USING btree ("company_id","listed_on","best_amount_yen");--> statement-breakpoint
 CREATE INDEX "receipts_by_amount" ON "receipts" USING btree ("company_id","best_amount_yen","listed_on","id");--> statement-breakpoint
 CREATE INDEX "receipts_by_payee_characters" ON "receipts" USING gin (string_to_array(payee_key, null));--> statement-breakpoint

@@ -11,6 +11,7 @@ program
   .description("run the trial: an embedded database, invented accounts and a fixed sign-in code")
   .addOption(new Option("--port <port>", "where to listen").env("PORT").default("4000"))
   .addOption(new Option("--data-dir <folder>", "where the trial keeps its data").env("DATA_DIR").default("data"))
+  .option("--sample-data", "fill the first company with a month of invented receipts and claims")
   .option("--lan", "let a phone on this network in, with a random sign-in code")
   .action(async (options) => (await import("./commands/start")).startTrial(options));
 
@@ -49,6 +50,16 @@ operators
   .command("deactivate <email>")
   .description("end an operator's access")
   .action(async (email) => (await provider()).deactivateOperatorCommand(email));
+
+program
+  .command("backup <folder>")
+  .description("copy the production database and files to a new folder, while the server runs")
+  .action(async (folder) => (await import("./commands/backup")).backUp(folder));
+
+program
+  .command("restore <folder>")
+  .description("load a backup into an empty database, erase again whoever was erased since, and verify")
+  .action(async (folder) => (await import("./commands/backup")).restore(folder));
 
 program
   .command("verify")

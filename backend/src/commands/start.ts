@@ -51,6 +51,7 @@ export async function startTrial(options: StartOptions) {
   closeOnSignal(server);
   await addStandInProvider(server);
   await server.runJobs();
+  if (options.sampleData) await (await import("../trial/sample-data")).addSampleData(server.context, console.log);
   await listen(server, { port, host: options.lan ? "0.0.0.0" : "localhost" });
   console.log(greeting(settings, folder));
   if (options.lan) console.log(`For a phone on this network: EXPO_PUBLIC_API_URL=${settings.publicUrl} npm run phone`);

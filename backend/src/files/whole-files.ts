@@ -10,3 +10,21 @@ export async function readWhole(files: FileStore, key: string): Promise<Buffer |
 export async function removeFolder(files: FileStore, folder: string) {
   for await (const key of files.list(folder)) await files.remove(key);
 }
+
+export async function copyFile(from: FileStore, to: FileStore, key: string, newKey = key) {
+  const content = await from.open(key);
+  if (content) await to.put(newKey, content);
+}
+
+/** Copies what `to` lacks, and gives the number of files copied. */
+export async function copyMissing(from: FileStore, to: FileStore, wanted: (key: string) => boolean = () => true) {
+  const present = new Set<string>();
+  for await (const key of to.list("")) present.add(key);
+  let copied = 0;
+  for await (const key of from.list("")) {
+    if (present.has(key) || !wanted(key)) continue;
+    await copyFile(from, to, key);
+    copied += 1;
+  }
+  return copied;
+}

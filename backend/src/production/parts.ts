@@ -20,15 +20,20 @@ export const productionFiles = (env: Environment, log: FastifyBaseLogger): FileS
     ? createS3Store({ bucket: env.S3_BUCKET, region: env.S3_REGION, endpoint: env.S3_ENDPOINT }, log)
     : createFolderStore(resolve(env.FILES_DIR ?? ""), log);
 
-/** With another key, bank details and card tokens would silently become unreadable. Also proves that the store takes writes. */
-export async function checkSecretKey(files: FileStore, secret: string) {
-  const marker = KEY_CHECK_FOLDER + createVault(secret).digest("key check");
+const keyMarker = (secret: string) => KEY_CHECK_FOLDER + createVault(secret).digest("key check");
+
+/** With another key, bank details and card tokens would silently become unreadable. */
+export async function refuseOtherKey(files: FileStore, secret: string) {
+  for await (const key of files.list(KEY_CHECK_FOLDER)) {
+    if (key.startsWith(keyMarker(secret))) continue;
+    throw new CommandError("SECRET_KEY: this data was stored with another key. Set the key that was used before.");
+  }
+}
+
+async function checkStore(files: FileStore, secret: string) {
   try {
-    for await (const key of files.list(KEY_CHECK_FOLDER)) {
-      if (key.startsWith(marker)) continue;
-      throw new CommandError("SECRET_KEY: this data was stored with another key. Set the key that was used before.");
-    }
-    await files.put(marker, Buffer.from("The name of this file shows which secret key the data needs.\n"));
+    await refuseOtherKey(files, secret);
+    await files.put(keyMarker(secret), Buffer.from("The name of this file shows which secret key the data needs.\n"));
   } catch (error) {
     if (error instanceof CommandError) throw error;
     throw new CommandError(
@@ -39,7 +44,7 @@ export async function checkSecretKey(files: FileStore, secret: string) {
 
 export async function productionParts(env: Environment, log: FastifyBaseLogger): Promise<ServerParts> {
   const files = productionFiles(env, log);
-  await checkSecretKey(files, env.SECRET_KEY);
+  await checkStore(files, env.SECRET_KEY);
   const connection = await openPostgres(env.DATABASE_URL, log).catch((error: NodeJS.ErrnoException) => {
     throw new CommandError(`DATABASE_URL: the database cannot be opened (${error.message || error.code}).`);
   });

@@ -15,3 +15,5 @@ export const previewKey = (key: string, page: number) => `${key}.page-${page}.jp
 /** What a stored image is called when it is downloaded. */
 export const imageFileName = (image: { receiptId: string; version: number; mediaType: string }) =>
   `${image.receiptId}-${image.version}.${image.mediaType.split("/")[1]}`;
+
+export const isPreviewKey = (key: string) => /\.page-\d+\.jpg$/.test(key);

@@ -1,6 +1,7 @@
 import type { ChainHead } from "../audit/chain";
 import type { Context } from "../context";
 import type { FileStore } from "../files/store";
+import { copyFile } from "../files/whole-files";
 import { handleJob } from "../jobs/handler";
 import { listChainHeads } from "./repository";
 
@@ -24,6 +25,25 @@ export async function storedHeads(files: FileStore, companyId: string) {
     if (hash) heads.set(Number(sequence), [...(heads.get(Number(sequence)) ?? []), hash]);
   }
   return heads;
+}
+
+/** After a restore, heads past the backup's end belong to a chain that is gone. They are kept, apart, as the record of that. */
+export async function setAsideLaterHeads({ db, files, now }: Pick<Context, "db" | "files" | "now">) {
+  const rewound = [];
+  const aside = headFolder(`before-restore-${now().getTime()}`);
+  for (const { companyId, sequence: restored } of await listChainHeads(db)) {
+    let reached = restored;
+    for (const [sequence, hashes] of await storedHeads(files, companyId)) {
+      if (sequence <= restored) continue;
+      reached = Math.max(reached, sequence);
+      for (const key of hashes.map((hash) => headKey({ companyId, sequence, hash }))) {
+        await copyFile(files, files, key, aside + key);
+        await files.remove(key);
+      }
+    }
+    if (reached > restored) rewound.push({ companyId, restored, reached });
+  }
+  return rewound;
 }
 
 export const chainHeadJobs = [

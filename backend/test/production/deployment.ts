@@ -46,7 +46,9 @@ export async function startMailServer() {
 export type Variables = Record<string, string | undefined>;
 
 export function runCommand(args: string[], env: Variables) {
-  const child = spawn(process.execPath, [packagePath("dist/server/cli.js"), ...args], { env: { PATH: process.env.PATH, ...env } });
+  const child = spawn(process.execPath, [packagePath("dist/server/cli.js"), ...args], {
+    env: { PATH: process.env.PATH, ...env },
+  });
   const command = {
     output: "",
     child,
@@ -56,7 +58,8 @@ export function runCommand(args: string[], env: Variables) {
       return command.ended;
     },
   };
-  for (const stream of [child.stdout, child.stderr]) stream.setEncoding("utf8").on("data", (text: string) => (command.output += text));
+  for (const stream of [child.stdout, child.stderr])
+    stream.setEncoding("utf8").on("data", (text: string) => (command.output += text));
   return command;
 }
 
@@ -103,10 +106,19 @@ export async function createDeployment(databaseUrl: string, overrides: Variables
     const signedOut = createClient(url, async () => THROUGH_PROXY);
     const seen = mailServer.mails.length;
     await signedOut.post("/auth/start", { email });
-    const code = await eventually(() => mailServer.mails.slice(seen).flatMap(({ to, text }) => (to === email && /\d{6}/.exec(text)) || [])[0]);
+    const code = await eventually(
+      () => mailServer.mails.slice(seen).flatMap(({ to, text }) => (to === email && /\d{6}/.exec(text)) || [])[0],
+    );
     const { accessToken, refreshToken, user } = await signedOut.post("/auth/verify", { email, code });
     const headers = { ...THROUGH_PROXY, authorization: `Bearer ${accessToken}` };
-    return { ...createClient(url, async () => headers), id: user.id as string, companyId: user.companyId as string, email, headers, refreshToken };
+    return {
+      ...createClient(url, async () => headers),
+      id: user.id as string,
+      companyId: user.companyId as string,
+      email,
+      headers,
+      refreshToken,
+    };
   }
 
   return {

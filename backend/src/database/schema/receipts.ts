@@ -84,6 +84,7 @@ export const receipts = pgTable(
     ),
     index("receipts_operator_queue").on(receipt.queuedAt, receipt.id).where(IN_OPERATOR_QUEUE),
     index().on(receipt.digitizedAt),
+    index("receipts_by_day").on(receipt.companyId, receipt.listedOn, receipt.id),
     index("receipts_by_values").on(receipt.companyId, receipt.listedOn, receipt.bestAmountYen),
     index("receipts_by_amount").on(receipt.companyId, receipt.bestAmountYen, receipt.listedOn, receipt.id),
     index("receipts_by_payee_characters").using("gin", PAYEE_CHARACTERS),
