@@ -1,0 +1,62 @@
+import { ScrollView, View } from "react-native";
+
+import { classes } from "@expense/common/theme/theme";
+
+import { Icon, type Glyph } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+export type Option<Value> = { value: Value; label: string; icon?: Glyph };
+
+type Props<Value> = {
+  /** Names the group for a screen reader. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  disabled?: boolean;
+  /** One line that scrolls sideways, as above a list. Otherwise they wrap. */
+  scroll?: boolean;
+};
+
+/** One of a few, in one tap. */
+export function Chips<Value>({ label, options, value, onChange, disabled, scroll }: Props<Value>) {
+  const chips = (
+    <View role="radiogroup" aria-label={label} className={classes("flex-row gap-x-2", scroll ? "px-4" : "flex-wrap")}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            disabled={disabled}
+            onPress={() => onChange(option.value)}
+            className="max-w-full justify-center py-1"
+          >
+            <View
+              className={classes(
+                "min-h-9 flex-row items-center gap-1.5 rounded-xl border px-3",
+                chosen ? "border-primary bg-primary" : "border-outline-variant",
+              )}
+            >
+              {option.icon && <Icon icon={option.icon} size={16} color={chosen ? "onPrimary" : "primary"} />}
+              <Text
+                variant="label"
+                className={classes("shrink", chosen ? "text-on-primary" : "text-on-surface-variant")}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+  if (!scroll) return chips;
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0">
+      {chips}
+    </ScrollView>
+  );
+}

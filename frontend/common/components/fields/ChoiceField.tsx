@@ -1,0 +1,33 @@
+import type { FieldValues } from "react-hook-form";
+
+import { Chips, type Option } from "@expense/common/components/Chips";
+import { Text } from "@expense/common/components/Text";
+
+import { Outline, useField, WithNotes, type FieldProps } from "./field";
+import { Select } from "./Select";
+
+type Props<Values extends FieldValues, Parsed> = FieldProps<Values, Parsed> & {
+  options: readonly Option<string | number | null>[];
+  /** Shows every option as a chip, in place of a list that opens. */
+  chips?: boolean;
+};
+
+export function ChoiceField<Values extends FieldValues, Parsed>(props: Props<Values, Parsed>) {
+  const { label, hint, options, disabled, chips } = props;
+  const { field, error } = useField(props);
+  const choice = { label, options, disabled, value: field.value as string | number | null, onChange: field.onChange };
+  return (
+    <WithNotes error={error} hint={hint}>
+      {chips ? (
+        <>
+          <Text variant="caption">{label}</Text>
+          <Chips {...choice} />
+        </>
+      ) : (
+        <Outline label={label} invalid={!!error}>
+          <Select {...choice} />
+        </Outline>
+      )}
+    </WithNotes>
+  );
+}

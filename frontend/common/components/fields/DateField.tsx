@@ -1,0 +1,18 @@
+import type { Day } from "@expense/domain/dates";
+import type { FieldValues } from "react-hook-form";
+
+import { DayPicker } from "./DayPicker";
+import { Outline, useField, WithNotes, type FieldProps } from "./field";
+
+/** Holds `YYYY-MM-DD`, or "" for none. */
+export function DateField<Values extends FieldValues, Parsed>(props: FieldProps<Values, Parsed> & { max?: Day }) {
+  const { label, hint, max, disabled } = props;
+  const { field, error } = useField(props);
+  return (
+    <WithNotes error={error} hint={hint}>
+      <Outline label={label} invalid={!!error}>
+        <DayPicker label={label} value={field.value ?? ""} max={max} disabled={disabled} onChange={field.onChange} />
+      </Outline>
+    </WithNotes>
+  );
+}

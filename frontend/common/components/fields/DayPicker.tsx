@@ -1,0 +1,56 @@
+import { dayParts, makeDay, type Day } from "@expense/domain/dates";
+import DateTimePicker from "@react-native-community/datetimepicker";
+import Calendar from "lucide-react-native/icons/calendar";
+import { useState } from "react";
+import { Platform } from "react-native";
+
+import { Button } from "@expense/common/components/Button";
+import { useCommonStrings } from "@expense/common/i18n/common-strings";
+import { today, useFormat } from "@expense/common/i18n/format";
+import { useLanguage } from "@expense/common/i18n/language";
+
+import { PickerButton } from "./PickerButton";
+
+export type DayPickerProps = { label: string; value: Day; max?: Day; disabled?: boolean; onChange: (day: Day) => void };
+
+// The picker thinks in the phone's zone. A day goes in and comes out by its local parts, so no zone can shift it.
+function localNoon(day: Day) {
+  const { year, month, date } = dayParts(day);
+  return new Date(year, month - 1, date, 12);
+}
+
+export function DayPicker({ label, value, max, disabled, onChange }: DayPickerProps) {
+  const t = useCommonStrings();
+  const format = useFormat();
+  const language = useLanguage();
+  const [open, setOpen] = useState(false);
+  const shown = value || today();
+  function pick(day: Day) {
+    setOpen(false);
+    onChange(day);
+  }
+  return (
+    <>
+      <PickerButton
+        label={label}
+        text={value ? format.day(value) : undefined}
+        icon={Calendar}
+        disabled={disabled}
+        onPress={() => setOpen(!open)}
+      />
+      {open && (
+        <DateTimePicker
+          mode="date"
+          display={Platform.OS === "ios" ? "inline" : "default"}
+          locale={language}
+          value={localNoon(shown)}
+          maximumDate={max ? localNoon(max) : undefined}
+          onValueChange={(_event, date) => pick(makeDay(date.getFullYear(), date.getMonth() + 1, date.getDate()) ?? "")}
+          onDismiss={() => setOpen(false)}
+        />
+      )}
+      {/* iOS reports no tap on the day that is already marked. */}
+      {open && Platform.OS === "ios" && <Button variant="text" label={t.done} onPress={() => pick(shown)} />}
+    </>
+  );
+}

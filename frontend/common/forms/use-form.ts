@@ -1,0 +1,56 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useRef } from "react";
+import {
+  get,
+  useForm,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from "react-hook-form";
+import type { z } from "zod";
+
+import { ApiError } from "@expense/common/api/errors";
+import { reloadData } from "@expense/common/api/query-client";
+import { showFailure } from "@expense/common/components/toast";
+
+export type Form<Values extends FieldValues, Parsed> = UseFormReturn<Values, unknown, Parsed>;
+
+/** The schema's messages are error codes, which the fields turn into words. */
+export function useSchemaForm<Values extends FieldValues, Parsed>(
+  schema: z.ZodType<Parsed, Values>,
+  defaultValues: NoInfer<DefaultValues<Values>>,
+): Form<Values, Parsed> {
+  return useForm<Values, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues });
+}
+
+/** Puts the server's issues on their fields. False when some of the failure has no field to stand beside. */
+function placeIssues<Values extends FieldValues, Parsed>(form: Form<Values, Parsed>, error: unknown) {
+  const issues = error instanceof ApiError ? error.issues : [];
+  const placed = issues.filter(({ path }) => get(form.getValues(), path) !== undefined);
+  for (const { path, message } of placed) form.setError(path as FieldPath<Values>, { message });
+  return issues.length > 0 && placed.length === issues.length;
+}
+
+/** Checks the form, runs `save` once at a time, shows any failure and reloads the data on screen. */
+export function useSubmit<Values extends FieldValues, Parsed>(
+  form: Form<Values, Parsed>,
+  save: (values: Parsed) => Promise<unknown>,
+  onFailure: (error: unknown) => void = showFailure,
+) {
+  const running = useRef(false);
+  const run = form.handleSubmit(async (values) => {
+    try {
+      await save(values);
+    } catch (error) {
+      if (!placeIssues(form, error)) onFailure(error);
+    }
+    void reloadData();
+  });
+  function submit() {
+    if (running.current) return;
+    running.current = true;
+    void run().finally(() => (running.current = false));
+  }
+  return { submit, busy: form.formState.isSubmitting };
+}

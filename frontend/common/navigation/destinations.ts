@@ -1,0 +1,39 @@
+import type { Home } from "@expense/domain/api/me";
+import type { Wording } from "@expense/domain/language";
+import { DECIDERS, EMPLOYEES, hasRole, ROLES, type Role } from "@expense/domain/roles";
+import Bell from "lucide-react-native/icons/bell";
+import FileText from "lucide-react-native/icons/file-text";
+import House from "lucide-react-native/icons/house";
+import ReceiptText from "lucide-react-native/icons/receipt-text";
+import Settings from "lucide-react-native/icons/settings";
+import Stamp from "lucide-react-native/icons/stamp";
+
+import type { Glyph } from "@expense/common/components/Icon";
+
+export type Destination = {
+  path: string;
+  icon: Glyph;
+  label: Wording;
+  roles: readonly Role[];
+  /** The web's side navigation lists them all. The phone has each as a tab, as a row in Settings, or not listed. */
+  phone?: "tab" | "settings";
+  /** The count of Home that it shows. */
+  badge?: keyof Omit<Home, "hasReceipts">;
+};
+
+// prettier-ignore
+const DESTINATIONS: Destination[] = [
+  { path: "/", icon: House, label: { en: "Home", ja: "ホーム" }, roles: ROLES, phone: "tab" },
+
+  { path: "/receipts", icon: ReceiptText, label: { en: "Receipts", ja: "領収書" }, roles: EMPLOYEES, phone: "tab" },
+
+  { path: "/claims", icon: FileText, label: { en: "Claims", ja: "申請" }, roles: EMPLOYEES, phone: "tab", badge: "returnedClaims" },
+
+  { path: "/approvals", icon: Stamp, label: { en: "Approvals", ja: "承認" }, roles: DECIDERS, phone: "tab", badge: "waitingApprovals" },
+
+  { path: "/notifications", icon: Bell, label: { en: "Notifications", ja: "お知らせ" }, roles: EMPLOYEES, badge: "unreadNotifications" },
+
+  { path: "/settings", icon: Settings, label: { en: "Settings", ja: "設定" }, roles: ROLES, phone: "tab" },
+];
+
+export const destinationsOf = (role: Role) => DESTINATIONS.filter(({ roles }) => hasRole(role, roles));

@@ -1,0 +1,17 @@
+html {
+  color-scheme: light dark;
+  /* Each Latin face has one weight. The weight that styles ask for is meant for the Japanese fallback. */
+  font-synthesis: none;
+}
+
+body {
+  background: rgb(var(--surface));
+  color: rgb(var(--on-surface));
+  font-family: Roboto, "Hiragino Sans", "Yu Gothic UI", "Noto Sans CJK JP", system-ui, sans-serif;
+  accent-color: rgb(var(--primary));
+}
+
+:focus-visible {
+  outline: 2px solid rgb(var(--primary));
+  outline-offset: 2px;
+}

@@ -1,0 +1,1 @@
+export { unstable_settings, StackLayout as default } from "@expense/phone/navigation/StackLayout";

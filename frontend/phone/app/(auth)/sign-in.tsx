@@ -1,0 +1,1 @@
+export { SignInScreen as default } from "@expense/common/sign-in/SignInScreen";

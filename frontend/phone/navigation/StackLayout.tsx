@@ -1,0 +1,13 @@
+import { SignedIn } from "@expense/common/navigation/SignedIn";
+import { Stack } from "expo-router";
+
+/** A screen opened by a link has the tabs behind it. */
+export const unstable_settings = { anchor: "(tabs)" };
+
+export function StackLayout() {
+  return (
+    <SignedIn>
+      <Stack screenOptions={{ headerShown: false }} />
+    </SignedIn>
+  );
+}

@@ -1,0 +1,1 @@
+module.exports = require("@expense/common/theme/tailwind-config");
