@@ -49,7 +49,7 @@ const isMoneyLabel = (words: string) =>
   words.length <= 16 && !isLegend(words) && !["item", "unlabelled"].includes(roleOf(words, true));
 
 /** The label of an amount that has a row to itself: a column heading above it, or a lone label on a row nearby. */
-function borrowedLabel({ cells: [cell] }: Labelled, row: Row, bareRows: readonly Row[]): string | undefined {
+function borrowedLabel({ cells: [cell], marked }: Labelled, row: Row, bareRows: readonly Row[]): string | undefined {
   if (!cell) return undefined;
   const distanceTo = (other: Row) => Math.abs(other.y - row.y) / Math.max(row.height, other.height);
   const [above, below] = [-1, 1].map((step) =>
@@ -61,7 +61,10 @@ function borrowedLabel({ cells: [cell] }: Labelled, row: Row, bareRows: readonly
   if (!above || distanceTo(above) > 3) return undefined;
   const headings = above.cells.filter(({ text }) => withoutSpaces(text).length > 1);
   const heading = headings.length > 1 ? headings.find((other) => overlapOf(other, cell) > -cell.height) : undefined;
-  return [heading ? asWords(heading.text) : above.words].find(isMoneyLabel);
+  // Over a whole column of amounts, 金額 heads the items' prices.
+  const label = heading ? asWords(heading.text) : above.words;
+  const headsColumn = label === "金額" && !bareRows.some(({ index }) => index === row.index + 1) && !marked;
+  return isMoneyLabel(label) && !headsColumn ? label : undefined;
 }
 
 const characterArea = ({ left, right, height, text }: Cell) =>

@@ -38,6 +38,10 @@ describe("the total", () => {
     expect(read(`領収書\nパン  ¥200\n牛乳  ¥157\n${label}  ¥357`).amountYen).toBe(357);
   });
 
+  test("a refund is no expense", () => {
+    expect(read("返品レシート\nシャツ  -¥1,100\n合計  -¥1,100\n現金  ¥1,100").amountYen).toBeNull();
+  });
+
   test("is unsure when the receipt's own sums contradict it", () => {
     expect(read("小計  ¥1,380\n合計  ¥1,880\nお預り  ¥2,000\nお釣  ¥620")).toMatchObject({ amountYen: 1380 });
     expect(read("合計  ¥1,880\nお預り  ¥2,000\nお釣  ¥620").sure).not.toContain("amountYen");

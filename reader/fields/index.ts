@@ -28,9 +28,12 @@ export type ReceiptFields = Omit<Proposal, "boxes" | "rotation">;
 
 const NOTHING = { date: null, amountYen: null, payee: null, taxRates: null, payeeRegNo: null, payeePhone: null };
 
+/** Specks, patterns and ornaments come out as a doubtful character or two. */
+const isText = ({ text, confidence = 1 }: TextLine) => text.trim().length > (confidence < 0.35 ? 2 : 0);
+
 /** Each field with its evidence, for a reader that may look again. */
 export function findFields(lines: readonly TextLine[], today: Day): Findings {
-  const rows = arrangeRows(lines.filter(({ text }) => text.trim()));
+  const rows = arrangeRows(lines.filter(isText));
   const entries = readEntries(rows);
   const date = findDate(rows, today);
   const isForeign = isInForeignCurrency(rows);

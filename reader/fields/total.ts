@@ -24,21 +24,29 @@ const FORMAL_RECEIPT = /領収|受領|receipt|利用証明|利用明細|上記|^
 /** One way to read a printed amount. `doubt` is above zero when it is not what the recogniser saw. */
 type Reading = { value: number; entry: Entry; weight: number; doubt: number };
 
-function weightOf(entry: Entry, isFormal: boolean): number | undefined {
-  const weight = WEIGHT_BY_ROLE[entry.role];
-  if (weight === undefined || entry.negative) return undefined;
+type Kind = { isFormal: boolean; hasNamedSum: boolean; itemsEnd: number };
+
+function weightOf(entry: Entry, { isFormal, hasNamedSum, itemsEnd }: Kind): number | undefined {
+  const { role, label, marked, closed, large } = entry;
+  const weight = WEIGHT_BY_ROLE[role];
+  // A dash between a total's label and its amount is a speck or a leader.
+  if (weight === undefined || (entry.negative && (!marked || weight < 3))) return undefined;
   // A bare digit after a label is more often a count or a speck than a sum.
-  if (!entry.marked && entry.value < 10) return undefined;
-  if (!isFormal || !["unlabelled", "item", "charge", "due"].includes(entry.role)) return weight;
+  if (!marked && entry.value < 10) return undefined;
+  if (!isFormal || !["unlabelled", "item", "charge", "due"].includes(role)) return weight;
+
   // A formal receipt has no 合計: its sum stands alone, large or closed with a dash.
-  const alone = entry.role !== "item" || entry.label.length <= 1 || entry.label.endsWith("様");
-  if (entry.closed && alone) return entry.marked || entry.large ? Math.max(4.5, weight + 1.5) : Math.max(3, weight);
-  if (entry.marked && alone) return Math.max(weight, entry.large ? 3.5 : 1);
-  return alone && entry.large && entry.value >= 100 ? Math.max(weight, NAMES_THE_TOTAL) : weight;
+  if (role === "item" && label.length > 1 && !label.endsWith("様")) return weight;
+  if (closed) return marked || large ? Math.max(4.5, weight + 1.5) : Math.max(3, weight);
+  if (role !== "charge" && entry.row.index < itemsEnd) return weight;
+  if (marked) return Math.max(weight, /^(?:ご?利用)?(?:金|額|金額):?$/.test(label) ? 4 : large ? 3.5 : 1);
+  return large && entry.value >= 100 && !hasNamedSum && !label.includes("(")
+    ? Math.max(weight, NAMES_THE_TOTAL)
+    : weight;
 }
 
-function readingsOf(entry: Entry, isFormal: boolean): Reading[] {
-  const weight = weightOf(entry, isFormal);
+function readingsOf(entry: Entry, kind: Kind): Reading[] {
+  const weight = weightOf(entry, kind);
   if (weight === undefined) return [];
   const readings = [{ value: entry.value, entry, weight, doubt: 0 }];
   // A faint yen sign reads as a digit, usually 4.
@@ -107,9 +115,16 @@ const isSure = (best: Candidate, rival: Candidate | undefined) => {
 /** The tax-inclusive total. It is always a printed amount, or tendered less change beside an unreadable 合計. */
 export function findTotal(rows: readonly Row[], entries: readonly Entry[]): Finding<number> | null {
   const checks = crossChecks(entries);
-  const isFormal = rows.some(({ words }) => FORMAL_RECEIPT.test(words) || TICKET.test(words));
-  const isTicket = rows.some(({ words }) => TICKET.test(words));
-  const readings = entries.flatMap((entry) => readingsOf(entry, isFormal));
+  const says = (pattern: RegExp) => rows.some(({ words }) => pattern.test(words));
+  const isTicket = says(TICKET);
+  const kind = {
+    isFormal: isTicket || says(FORMAL_RECEIPT),
+    itemsEnd: withRole(entries, "subtotal")[0]?.row.index ?? 0,
+    hasNamedSum: withRole(entries, "grandTotal", "total", "due", "charge").some(({ marked }) => marked),
+  };
+  const isRefund = says(/返品|返金|取消|払い?戻/) && withRole(entries, "total").some(({ negative }) => negative);
+  if (isRefund) return null;
+  const readings = entries.flatMap((entry) => readingsOf(entry, kind));
   const totalRow = rows.find(({ words }) => ["total", "grandTotal"].includes(roleOf(words, false)));
   const reachesPayment = Boolean(totalRow) || withRole(entries, "tendered", "change", "method", "due").length > 0;
   const markedValues = distinct(

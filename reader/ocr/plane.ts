@@ -19,15 +19,19 @@ sharp.cache(false);
 // A 12-megapixel JPEG decodes straight to this size, in a fraction of the time.
 const WORKING_PIXELS = 3_050_000;
 const MIN_SHORT_SIDE = 900;
-const MOST_PIXELS = 12_000_000;
+const MOST_PIXELS = 12_200_000;
 
-export async function decodePicture(page: Sharp): Promise<Picture> {
+export async function decodePicture(page: Sharp, pixels = WORKING_PIXELS): Promise<Picture> {
   const size = (await refusingDamage(() => page.metadata())).autoOrient;
-  const scaleFor = (pixels: number) => Math.sqrt(pixels / (size.width * size.height));
-  const wanted = Math.max(scaleFor(WORKING_PIXELS), MIN_SHORT_SIDE / Math.min(size.width, size.height));
+  const scaleFor = (count: number) => Math.sqrt(count / (size.width * size.height));
+  const wanted = Math.max(scaleFor(pixels), MIN_SHORT_SIDE / Math.min(size.width, size.height));
   const scale = Math.min(1, wanted, scaleFor(MOST_PIXELS));
   const [width, height] = [Math.ceil(size.width * scale), Math.ceil(size.height * scale)];
-  const resized = page.resize(width, height, { fit: "fill", kernel: "linear" }).toColourspace("srgb").removeAlpha();
+  const resized = page
+    .clone()
+    .resize(width, height, { fit: "fill", kernel: "linear" })
+    .toColourspace("srgb")
+    .removeAlpha();
   const colours = await refusingDamage(() => resized.raw().toBuffer());
 
   const [grey, brightest] = [new Uint8Array(width * height), new Uint8Array(width * height)];

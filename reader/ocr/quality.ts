@@ -9,7 +9,7 @@ import { lineHeightOf } from "./scan";
 
 /** Line heights in the file's own pixels, and edge steepness: the first is a fault, the second only if reading failed. */
 const [TOO_SMALL, SMALL] = [11, 16];
-const [BLURRED, SOFT] = [45, 62];
+const [BLURRED, SOFT] = [36, 60];
 const SIDE = 32;
 
 /** How steep a line's edges are, in grey levels a pixel, in the direction in which they are softest. */

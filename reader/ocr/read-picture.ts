@@ -1,17 +1,19 @@
 import type { Day } from "@expense/domain/dates";
 import { hasValidCheckDigit } from "@expense/domain/registration-number";
+import type { Sharp } from "sharp";
 
 import { findFields, type Findings } from "../fields/index";
 import { REGISTRATION_LABEL } from "../fields/registration";
 import { asWords, tidy } from "../fields/text";
 import type { Finding, TextLine } from "../fields/text-line";
-import type { Picture } from "./plane";
+import { decodePicture, type Picture } from "./plane";
 import { warningsFor } from "./quality";
 import { readRows } from "./read-rows";
-import type { ReadLine } from "./recognise";
-import { readRegions, scan } from "./scan";
+import { recognise, type ReadLine } from "./recognise";
+import { enlarged, findLines, lineHeightOf, lookCloser, readRegions, turnUpright } from "./scan";
 import { otherReadings, reread, rescan } from "./second-look";
 
+const MIN_LINE_HEIGHT = 21;
 const MOST_REREADS = 10;
 /** A total with this score is borne out by the receipt's own sums, however faint its digits. */
 const PROVEN_TOTAL = 9;
@@ -37,7 +39,14 @@ function doubtfulLines(lines: readonly ReadLine[], { amountYen, date, payee, tax
 /** The check digit says which reading of a registration number is the right one. */
 async function rereadRegistration(picture: Picture, line: ReadLine): Promise<ReadLine> {
   const isValid = ({ text }: ReadLine) => hasValidCheckDigit(`T${tidy(text).replace(/\D/g, "").slice(-13)}`);
-  return [line, ...(await otherReadings(picture, line))].find(isValid) ?? line;
+  // Narrow zeros run together unless the line is widened.
+  const widened = await recognise(picture.grey, line.region, 1.7);
+  const readings = [line, ...(await otherReadings(picture, line)), widened];
+  // One guess in nine passes the check by chance, so a guess is never sure.
+  const guesses = [line, widened].flatMap((reading) =>
+    reading.alternatives.map((text) => ({ ...reading, text, digitConfidence: 0.5 })),
+  );
+  return [...readings, ...guesses].find(isValid) ?? line;
 }
 
 async function rereadDoubtful(picture: Picture, lines: readonly ReadLine[], findings: Findings) {
@@ -81,9 +90,23 @@ function combine(first: Findings, second: Findings): Findings {
   };
 }
 
+/** A small receipt in a large photo needs more of the photo's pixels than were decoded at first. */
+async function scanImage(image: Sharp) {
+  let picture = await decodePicture(image);
+  let layout = await findLines(picture.grey);
+  const lineHeight = lineHeightOf(layout.regions);
+  if (lineHeight > 0 && lineHeight < MIN_LINE_HEIGHT && picture.scale < 0.8) {
+    const larger = await decodePicture(image, Infinity);
+    layout = enlarged(layout, larger.scale / picture.scale);
+    picture = larger;
+    layout = await lookCloser(picture.grey, layout);
+  }
+  return { picture, ...(await turnUpright(picture.grey, layout)) };
+}
+
 /** Reads once, cheaply, and then looks again only as far as the fields are in doubt. */
-export async function readPicture(picture: Picture, today: Day): Promise<{ lines: ReadLine[]; findings: Findings }> {
-  const { layout, probed } = await scan(picture.grey);
+export async function readPicture(image: Sharp, today: Day) {
+  const { picture, layout, probed } = await scanImage(image);
   const { lines: firstLines, skipped } = await readRows(picture.grey, layout.regions, probed);
   let lines = firstLines;
   let findings = findFields(lines, today);
@@ -100,5 +123,6 @@ export async function readPicture(picture: Picture, today: Day): Promise<{ lines
     findings = combine(findings, second);
     lines = rescanned;
   }
-  return { lines, findings: { ...findings, warnings: warningsFor(picture, lines, findings) } };
+  const { width, height } = picture.grey;
+  return { page: { width, height, lines }, findings: { ...findings, warnings: warningsFor(picture, lines, findings) } };
 }

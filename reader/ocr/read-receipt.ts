@@ -10,7 +10,6 @@ import { drawPdfPage, openPdf } from "../documents/pdf";
 import { fieldsOf, findFields, type Findings, type TextLine } from "../fields/index";
 import { textDirection } from "../fields/layout";
 import { readTextLayer } from "./pdf-text";
-import { decodePicture } from "./plane";
 import { readPicture } from "./read-picture";
 
 type Size = { width: number; height: number };
@@ -44,10 +43,8 @@ function proposalOfPages(pages: readonly Page[], today: Day): Proposal {
 }
 
 async function readImage(image: Sharp, today: Day) {
-  const picture = await decodePicture(image);
-  const { lines, findings } = await readPicture(picture, today);
-  const page = { width: picture.grey.width, height: picture.grey.height, lines };
-  return { page, proposal: proposalOf(findings, lines, [page]) };
+  const { page, findings } = await readPicture(image, today);
+  return { page, proposal: proposalOf(findings, page.lines, [page]) };
 }
 
 /** Fonts without a table of their characters leave a text layer of nonsense, and scanners leave only a header. */

@@ -1,5 +1,6 @@
 import { median, sum } from "../fields/numbers";
 import { detectText } from "./detect";
+import { findSmallPaper } from "./find-paper";
 import type { Plane } from "./plane";
 import { recognise, type ReadLine } from "./recognise";
 import { aspectOf, cornersOfRegion, regionAround, upsideDown, wholeOf, type Region } from "./region";
@@ -7,6 +8,8 @@ import { aspectOf, cornersOfRegion, regionAround, upsideDown, wholeOf, type Regi
 const FIRST_LOOK_PIXELS = 340_000;
 /** Heights of a line in the detector's pixels: below the first, neighbouring lines run together. */
 const [MIN_LINE_HEIGHT, GOOD_LINE_HEIGHT] = [17, 23];
+const BARELY_SEEN = 12;
+const [PROBES, MOST_PROBES] = [4, 16];
 const MOST_TILT = 0.25;
 
 export type Layout = { regions: Region[]; direction: number };
@@ -20,23 +23,54 @@ export function lineHeightOf(regions: readonly Region[]): number {
 export const textArea = ({ regions, direction }: Layout): Region =>
   regionAround(regions.flatMap(cornersOfRegion), direction, 2.5 * lineHeightOf(regions));
 
-async function findLines(plane: Plane): Promise<Layout> {
+export const enlarged = ({ regions, direction }: Layout, factor: number): Layout => ({
+  direction,
+  regions: regions.map(({ x, y, width, height, angle, bow }) => ({
+    x: x * factor,
+    y: y * factor,
+    width: width * factor,
+    height: height * factor,
+    bow: bow * factor,
+    angle,
+  })),
+});
+
+/** Detects again, upright and at a good size, around the text that was found. `reach` widens the view on every side. */
+export async function lookCloser(plane: Plane, layout: Layout, reach = 0): Promise<Layout> {
+  const area = textArea(layout);
+  const view = { ...area, width: area.width + 2 * reach, height: area.height + 2 * reach };
+  const pixels = view.width * view.height * (GOOD_LINE_HEIGHT / lineHeightOf(layout.regions)) ** 2;
+  const closer = await detectText(plane, view, Math.max(pixels, FIRST_LOOK_PIXELS / 2));
+  return closer.regions.length ? closer : layout;
+}
+
+const amountOfText = ({ regions }: Layout) => sum(regions.map(aspectOf));
+
+export async function findLines(plane: Plane): Promise<Layout> {
   const { width, height } = plane;
   // A long strip needs more pixels for the same width.
   const length = Math.max(1, Math.max(width / height, height / width) / 2.5);
   let first = await detectText(plane, wholeOf(plane), FIRST_LOOK_PIXELS * length);
+  const paper = findSmallPaper(plane);
+  const onPaper = paper && (await detectText(plane, paper, FIRST_LOOK_PIXELS));
+  if (onPaper && amountOfText(onPaper) > 1.1 * amountOfText(first)) first = onPaper;
   if (first.regions.length < 3) first = await detectText(plane, wholeOf(plane), Infinity);
   if (first.regions.length === 0) return first;
 
   const lineHeight = lineHeightOf(first.regions);
-  if (Math.abs(first.direction) < MOST_TILT && lineHeight * first.zoom >= MIN_LINE_HEIGHT) return first;
-  const view = textArea(first);
-  const closer = await detectText(plane, view, view.width * view.height * (GOOD_LINE_HEIGHT / lineHeight) ** 2);
-  return closer.regions.length ? closer : first;
+  const seenHeight = lineHeight * first.zoom;
+  if (Math.abs(first.direction) < MOST_TILT && seenHeight >= MIN_LINE_HEIGHT) return first;
+  if (seenHeight >= BARELY_SEEN && first.regions.length >= 8) return lookCloser(plane, first);
+  // Print this small is found only in patches, whose size and direction mislead.
+  const rough = await lookCloser(plane, first, 6 * lineHeight);
+  return lookCloser(plane, rough);
 }
 
+// Digits and Latin capitals read almost as well upside down, so they count for little.
 const legibility = (lines: readonly ReadLine[]) =>
-  sum(lines.map(({ text, confidence }) => text.length * confidence ** 4));
+  sum(
+    lines.map(({ text, confidence }) => (text.length + 2 * text.replace(/[^a-zぁ-鿿]/g, "").length) * confidence ** 8),
+  );
 
 export async function readRegions(plane: Plane, regions: readonly Region[]): Promise<ReadLine[]> {
   const lines: ReadLine[] = [];
@@ -44,17 +78,22 @@ export async function readRegions(plane: Plane, regions: readonly Region[]): Pro
   return lines;
 }
 
-/** Finds the lines, and which way up they are by reading a few. */
-export async function scan(plane: Plane): Promise<{ layout: Layout; probed: ReadLine[] }> {
-  const { regions, direction } = await findLines(plane);
-  regions.sort((a, b) => Math.abs(aspectOf(a) - 8) - Math.abs(aspectOf(b) - 8));
-  const probed = await readRegions(plane, regions.slice(0, 5));
-  const asFound = { layout: { regions, direction }, probed };
-  const clear = probed.filter(({ text, confidence }) => confidence > 0.93 && /[^\d\s,.:-]{3}/.test(text));
-  if (clear.length >= 2) return asFound;
-
+/** Finds which way up the lines are by reading a few, which are returned as `probed`. */
+export async function turnUpright(plane: Plane, layout: Layout): Promise<{ layout: Layout; probed: ReadLine[] }> {
+  const { direction } = layout;
+  const regions = layout.regions.toSorted((a, b) => Math.abs(aspectOf(a) - 8) - Math.abs(aspectOf(b) - 8));
   const turned = regions.map(upsideDown);
-  const turnedProbes = await readRegions(plane, turned.slice(0, 5));
-  const isUpsideDown = legibility(turnedProbes) > 1.15 * legibility(probed);
-  return isUpsideDown ? { layout: { regions: turned, direction: direction + Math.PI }, probed: turnedProbes } : asFound;
+  const probed: ReadLine[] = [];
+  const turnedProbes: ReadLine[] = [];
+  for (let start = 0; start < MOST_PROBES; start += PROBES) {
+    probed.push(...(await readRegions(plane, regions.slice(start, start + PROBES))));
+    const clear = probed.filter(({ text, confidence }) => confidence > 0.95 && /[ぁ-鿿]{3}/.test(text));
+    if (clear.length >= 2) return { layout: { regions, direction }, probed };
+    turnedProbes.push(...(await readRegions(plane, turned.slice(start, start + PROBES))));
+    const scores = [legibility(probed), legibility(turnedProbes)];
+    if (Math.max(...scores) > 2 * Math.min(...scores) + 15) break;
+  }
+  return legibility(turnedProbes) > 1.1 * legibility(probed)
+    ? { layout: { regions: turned, direction: direction + Math.PI }, probed: turnedProbes }
+    : { layout: { regions, direction }, probed };
 }

@@ -70,7 +70,7 @@ function scoreNames(rows: readonly Row[], entries: readonly Entry[]) {
       (shape.length === 1 || /^(?:[a-z0-9]{2}|\d+)$/.test(shape) ? -2.5 : 0) -
       (chain && !isHost ? 1 : 4) * chanceOfMisreading -
       2 * (1 - confidence);
-    return { ...name, score, chain, isRepeated };
+    return { ...name, score, chain, isRepeated, byContact };
   });
 }
 
@@ -107,7 +107,7 @@ export function findPayee(rows: readonly Row[], entries: readonly Entry[], regNo
   if (railway && !(best && (best.chain || best.score > 6))) {
     return { value: `${railway}鉄道株式会社`, lines: [], score: 6, sure: false };
   }
-  if (!best || best.score < -0.5) return null;
+  if (!best || best.score < (best.byContact ? -2.5 : -0.5)) return null;
 
   const parts = wholeName(best, names);
   const { chain, confidence, score, text } = best;

@@ -16,7 +16,7 @@ function phrasesOf(row: Row): Cell[][] {
     const last = phrases.at(-1)?.at(-1);
     const reach = last && Math.min(last.text.length, cell.text.length) <= 2 ? 2.5 : 1;
     const isAlike = last && Math.max(last.height, cell.height) < 1.6 * Math.min(last.height, cell.height);
-    if (isAlike && cell.left - last.right < reach * cell.height) phrases.at(-1)!.push(cell);
+    if (isAlike && !/¥\d/.test(last.text) && cell.left - last.right < reach * cell.height) phrases.at(-1)!.push(cell);
     else phrases.push([cell]);
   }
   return phrases;

@@ -19,10 +19,11 @@ const ADDRESS =
 export const isAddress = (text: string): boolean => ADDRESS.test(text) && (!text.endsWith("店") || /\d-\d/.test(text));
 
 export const isBranch = (text: string): boolean =>
-  /(?:店|営業所|支社|売場|駅|SS)$/.test(text) && !/[書商酒茶琲飯門の]店$/.test(text);
+  /(?:店|営業所|支社|売場|駅|SS)$/.test(text) &&
+  !/(?:[書商酒茶琲飯の花肉魚具貨穀]|専門|菓子|料理|理髪|用品|電器|写真|洋品|時計|薬|パン)店$/.test(text);
 
 const LANDMARK =
-  /^(?:JR|イオン|ららぽ|ルミネ|アトレ|パルコ|エキ|eki|グランスタ|マルイ|アリオ|ゆめタウン|キュービック|さいたま|つくば|なんば|みなと)/i;
+  /^(?:JR|セルフ|イオン|ららぽ|ルミネ|アトレ|パルコ|エキ|eki|グランスタ|マルイ|アリオ|ゆめタウン|キュービック|さいたま|つくば|なんば|みなと)/i;
 
 /** 渋谷駅前店 says only where the shop is. A branch that starts with a brand is a whole name. */
 export const isBareBranch = (text: string): boolean =>
