@@ -108,13 +108,17 @@ export const exportsOfClaims = (db: Database, owner: Owner) =>
     .innerJoin(exportClaims, eq(exportClaims.claimId, claims.id))
     .where(ownedBy(owner, claims));
 
-/** An export also holds other people's claims, so a hold on any of them keeps it. */
-const exportHeld = (personId: string) => sql<boolean>`(${personHeld(personId)} or exists (
+/** An export names other people too, so a hold on any of them keeps it. */
+const exportHeld = sql<boolean>`exists (
   select from legal_holds hold
-  join items on items.owner_id = hold.user_id and (hold.receipt_id is null or hold.receipt_id = items.receipt_id)
-  join export_claims link on link.claim_id = items.claim_id
-  where hold.company_id = export_jobs.company_id and link.export_id = export_jobs.id
-))`;
+  where hold.company_id = export_jobs.company_id and hold.receipt_id is null and (
+    exists (select from kept_exports noted where noted.user_id = hold.user_id and noted.export_id = export_jobs.id)
+    or exists (
+      select from claims join export_claims link on link.claim_id = claims.id
+      where claims.owner_id = hold.user_id and link.export_id = export_jobs.id
+    )
+  )
+)`;
 
 export async function judgeExports(db: Database, subject: Subject, query: PageQuery) {
   const noted = db.select().from(keptExports).where(eq(keptExports.userId, subject.id));
@@ -123,7 +127,7 @@ export async function judgeExports(db: Database, subject: Subject, query: PageQu
     query,
     ({ after, orderBy, limit }) =>
       db
-        .select({ job: exportJobs, held: exportHeld(subject.id) })
+        .select({ job: exportJobs, held: exportHeld })
         .from(exportJobs)
         .where(within(subject, exportJobs, naming, isNotNull(exportJobs.fileKey), after))
         .orderBy(...orderBy)
