@@ -12,3 +12,6 @@ export const ADMINS = ["admin"] as const;
 export const OPERATORS = ["operator"] as const;
 
 export const hasRole = (role: Role, allowed: readonly Role[]): boolean => allowed.includes(role);
+
+export const approves = ({ active, role }: { active: boolean; role: Role }): boolean =>
+  active && hasRole(role, DECIDERS);

@@ -9,11 +9,11 @@ export function alertLetter(subject: Subject): Letter {
   return {
     ja: (webUrl) => ({
       subject: `【経費精算】${ja}`,
-      text: `${ja}。\n${webUrl}${path}\n\nこのメールは「設定」の「通知」で停止できます。`,
+      text: `${ja}。\n${webUrl}${path}\n\nこのメールは「設定」の「通知設定」で停止できます。`,
     }),
     en: (webUrl) => ({
       subject: `Expense Settlement: ${en}`,
-      text: `${en}.\n${webUrl}${path}\n\nYou can turn these messages off in Settings, under Notifications.`,
+      text: `${en}.\n${webUrl}${path}\n\nYou can turn these messages off in the app, under Notification settings.`,
     }),
   };
 }

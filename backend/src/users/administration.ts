@@ -1,11 +1,10 @@
 import type { UserDetail, UserInput, UserPatch } from "@expense/domain/api/users";
 import { found, Refusal } from "@expense/domain/errors";
-import { DECIDERS, hasRole } from "@expense/domain/roles";
+import { approves } from "@expense/domain/roles";
 
 import type { Change } from "../audit/change";
 import { deleteCodesOf, deleteSessionsOf } from "../auth/repository";
 import type { Database } from "../database/connection";
-import type { UserRow } from "../database/schema/people";
 import type { Scope } from "../database/scope";
 import { deletePasskeysOf } from "../passkeys/repository";
 import { ADDRESS_CHANGED, INVITATION, writeTo } from "./account-mail";
@@ -20,8 +19,6 @@ export const refusingTakenEmail = <Result>(write: PromiseLike<Result>): PromiseL
   write.then(undefined, (error: { cause?: { code?: string } }) => {
     throw error.cause?.code === UNIQUE_VIOLATION ? Refusal.ofField("email", "email_taken") : error;
   });
-
-const approves = ({ active, role }: UserRow) => active && hasRole(role, DECIDERS);
 
 export async function isLastAdmin(db: Database, scope: Scope, userId: string) {
   const admins = (await listDeciders(db, scope)).filter(({ role }) => role === "admin");

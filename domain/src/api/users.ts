@@ -15,7 +15,7 @@ export const userInput = z.strictObject({
 });
 export type UserInput = z.output<typeof userInput>;
 
-const userPatch = userInput
+export const userPatch = userInput
   .extend({
     active: z.boolean(),
     /** Who takes over when the person stops approving. With nobody named, the default approver and then an admin do. */

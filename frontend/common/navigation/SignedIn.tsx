@@ -2,6 +2,7 @@ import { meApi } from "@expense/domain/api/me";
 import { Redirect, useUnstableGlobalHref } from "expo-router";
 import { Fragment, useEffect, useState, type ReactNode } from "react";
 
+import { useMailLanguage } from "@expense/common/alerts/use-mail-language";
 import { useApiQuery } from "@expense/common/api/hooks";
 import { setProfile } from "@expense/common/session/session";
 import { useSession } from "@expense/common/session/store";
@@ -10,6 +11,7 @@ import { useSession } from "@expense/common/session/store";
 function ProfileRefresh() {
   const { data } = useApiQuery(meApi.get);
   useEffect(() => void (data && setProfile(data)), [data]);
+  useMailLanguage();
   return null;
 }
 

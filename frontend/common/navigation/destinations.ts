@@ -1,7 +1,8 @@
 import type { Home } from "@expense/domain/api/me";
 import type { Wording } from "@expense/domain/language";
-import { DECIDERS, EMPLOYEES, hasRole, ROLES, type Role } from "@expense/domain/roles";
+import { ADMINS, DECIDERS, EMPLOYEES, hasRole, ROLES, type Role } from "@expense/domain/roles";
 import Bell from "lucide-react-native/icons/bell";
+import Briefcase from "lucide-react-native/icons/briefcase";
 import FileText from "lucide-react-native/icons/file-text";
 import House from "lucide-react-native/icons/house";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
@@ -30,6 +31,8 @@ const DESTINATIONS: Destination[] = [
   { path: "/claims", icon: FileText, label: { en: "Claims", ja: "申請" }, roles: EMPLOYEES, phone: "tab", badge: "returnedClaims" },
 
   { path: "/approvals", icon: Stamp, label: { en: "Approvals", ja: "承認" }, roles: DECIDERS, phone: "tab", badge: "waitingApprovals" },
+
+  { path: "/admin", icon: Briefcase, label: { en: "Admin", ja: "管理" }, roles: ADMINS, phone: "settings" },
 
   { path: "/notifications", icon: Bell, label: { en: "Notifications", ja: "お知らせ" }, roles: EMPLOYEES, badge: "unreadNotifications" },
 

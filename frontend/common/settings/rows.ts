@@ -1,5 +1,7 @@
 import type { Wording } from "@expense/domain/language";
-import type { Role } from "@expense/domain/roles";
+import { EMPLOYEES, ROLES, type Role } from "@expense/domain/roles";
+import BellRing from "lucide-react-native/icons/bell-ring";
+import KeyRound from "lucide-react-native/icons/key-round";
 
 import type { Glyph } from "@expense/common/components/Icon";
 
@@ -8,4 +10,7 @@ type SettingsRow = { path: string; icon: Glyph; label: Wording; roles: readonly 
 /** The screens that Settings leads to, in both apps. */
 // prettier-ignore
 export const SETTINGS_ROWS: SettingsRow[] = [
+  { path: "/settings/notifications", icon: BellRing, label: { en: "Notification settings", ja: "通知設定" }, roles: EMPLOYEES },
+
+  { path: "/settings/passkeys", icon: KeyRound, label: { en: "Passkeys", ja: "パスキー" }, roles: ROLES },
 ];

@@ -1,5 +1,6 @@
 import { errorMessage } from "@expense/domain/errors";
 import { Redirect, useLocalSearchParams } from "expo-router";
+import KeyRound from "lucide-react-native/icons/key-round";
 import ReceiptJapaneseYen from "lucide-react-native/icons/receipt-japanese-yen";
 import { useState } from "react";
 import { View } from "react-native";
@@ -49,6 +50,15 @@ function EmailStep({ step }: { step: ReturnType<typeof useEmailStep> }) {
         onSubmit={step.submit}
       />
       <StepButton label={t.sendCode} step={step} />
+      {step.passkey && (
+        <Button
+          variant="outlined"
+          icon={KeyRound}
+          label={t.usePasskey}
+          busy={step.passkey.busy}
+          onPress={step.passkey.submit}
+        />
+      )}
     </>
   );
 }

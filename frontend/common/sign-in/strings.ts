@@ -7,6 +7,7 @@ export const useSignInStrings = defineStrings({
     emailIntro: "We will mail you a one-time code.",
     email: "Email address",
     sendCode: "Send code",
+    usePasskey: "Use a passkey",
     codeIntro: (email: string, minutes: number) =>
       `If ${email} has an account, a code is on its way. It works for ${minutes} minutes.`,
     code: "6-digit code",
@@ -22,6 +23,7 @@ export const useSignInStrings = defineStrings({
     emailIntro: "ワンタイムコードをメールでお送りします。",
     email: "メールアドレス",
     sendCode: "コードを送信",
+    usePasskey: "パスキーを使う",
     codeIntro: (email, minutes) => `${email} が登録済みであれば、コードが届きます。有効期限は${minutes}分です。`,
     code: "6桁のコード",
     signIn: "ログイン",

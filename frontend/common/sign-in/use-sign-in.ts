@@ -8,6 +8,7 @@ import { hasCode } from "@expense/common/api/errors";
 import { useAction } from "@expense/common/api/hooks";
 import { showSuccess } from "@expense/common/components/toast";
 import { useSchemaForm, useSubmit } from "@expense/common/forms/use-form";
+import { canUsePasskeys, signInWithPasskey } from "@expense/common/passkeys/authenticator";
 import { signIn } from "@expense/common/session/session";
 
 import { useSignInStrings } from "./strings";
@@ -29,7 +30,23 @@ export function useEmailStep(onSent: (sent: SentCode) => void) {
     },
     setFailure,
   );
-  return { form, failure, ...submission };
+  const [byPasskey, setByPasskey] = useState(false);
+  const passkey = useSubmit(
+    form,
+    async ({ email }) => {
+      setFailure(null);
+      setByPasskey(true);
+      await signInWithPasskey(email).finally(() => setByPasskey(false));
+    },
+    setFailure,
+  );
+  return {
+    form,
+    failure,
+    submit: submission.submit,
+    busy: submission.busy && !byPasskey,
+    passkey: canUsePasskeys() ? { submit: passkey.submit, busy: byPasskey } : null,
+  };
 }
 
 export function useCodeStep(email: string) {

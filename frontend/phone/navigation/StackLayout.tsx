@@ -1,6 +1,8 @@
 import { SignedIn } from "@expense/common/navigation/SignedIn";
 import { Stack } from "expo-router";
 
+import { DeviceAlerts } from "../alerts/DeviceAlerts";
+
 /** A screen opened by a link has the tabs behind it. */
 export const unstable_settings = { anchor: "(tabs)" };
 
@@ -8,6 +10,7 @@ export function StackLayout() {
   return (
     <SignedIn>
       <Stack screenOptions={{ headerShown: false }} />
+      <DeviceAlerts />
     </SignedIn>
   );
 }

@@ -1,0 +1,1 @@
+export * as passkeyLibrary from "react-native-passkeys";

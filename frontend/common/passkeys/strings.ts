@@ -1,0 +1,38 @@
+import { defineStrings } from "@expense/common/i18n/strings";
+
+export const usePasskeyStrings = defineStrings({
+  en: {
+    title: "Passkeys",
+    none: "No passkeys yet",
+    intro: "Sign in with your face, fingerprint or screen lock, without waiting for a code. A mailed code still works.",
+    unsupported: "This browser or build of the app cannot make passkeys. You can still remove them here.",
+    add: "Add a passkey",
+    name: "Name",
+    nameHint: "To tell it from others, such as “Work iPhone”.",
+    create: "Create passkey",
+    added: "Passkey added",
+    addedOn: (when: string) => `Added ${when}`,
+    usedOn: (when: string) => `Last used ${when}`,
+    removeNamed: (name: string) => `Remove ${name}`,
+    removeTitle: (name: string) => `Remove “${name}”?`,
+    removeMessage: "It will no longer sign you in. You can also delete it from your device's password manager.",
+    remove: "Remove",
+  },
+  ja: {
+    title: "パスキー",
+    none: "パスキーはまだありません",
+    intro: "顔認証・指紋・画面ロックで、コードを待たずにログインできます。メールのコードも引き続き使えます。",
+    unsupported: "このブラウザまたはアプリではパスキーを作成できません。削除はできます。",
+    add: "パスキーを追加",
+    name: "名前",
+    nameHint: "「会社のiPhone」など、区別できる名前。",
+    create: "パスキーを作成",
+    added: "パスキーを追加しました",
+    addedOn: (when) => `追加 ${when}`,
+    usedOn: (when) => `最終使用 ${when}`,
+    removeNamed: (name) => `${name}を削除`,
+    removeTitle: (name) => `「${name}」を削除しますか？`,
+    removeMessage: "このパスキーではログインできなくなります。端末のパスワード管理からも削除できます。",
+    remove: "削除",
+  },
+});

@@ -1,0 +1,2 @@
+/** The browser build has the inbox alone. */
+export const DeviceAlerts = () => null;

@@ -1,0 +1,1 @@
+export { AlertSettingsScreen as PhoneAlertSettingsScreen } from "@expense/common/alerts/AlertSettingsScreen";

@@ -1,0 +1,26 @@
+// Imported by the entry file: the system may start the app for this task alone, with no screen drawn.
+import { restoreLanguage } from "@expense/common/i18n/language";
+import { restoreSession } from "@expense/common/session/session";
+import { currentUser } from "@expense/common/session/store";
+import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from "expo-background-task";
+import { defineTask } from "expo-task-manager";
+
+import { raiseAlerts } from "./raise-alerts";
+
+const TASK = "check-inbox";
+/** The shortest that the systems allow. */
+const MINUTES_BETWEEN = 15;
+
+defineTask(TASK, async () => {
+  try {
+    if (!currentUser()) await Promise.all([restoreLanguage(), restoreSession()]);
+    await raiseAlerts();
+    return BackgroundTaskResult.Success;
+  } catch {
+    return BackgroundTaskResult.Failed;
+  }
+});
+
+export const startBackgroundCheck = () => registerTaskAsync(TASK, { minimumInterval: MINUTES_BETWEEN });
+
+export const stopBackgroundCheck = () => unregisterTaskAsync(TASK);

@@ -1,0 +1,1 @@
+export { PhoneAlertSettingsScreen as default } from "@expense/phone/alerts/PhoneAlertSettingsScreen";

@@ -1,0 +1,3 @@
+import "./alerts/background-check";
+
+import "expo-router/entry";

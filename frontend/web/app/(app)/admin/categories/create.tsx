@@ -1,0 +1,1 @@
+export { NewCategoryScreen as default } from "@expense/common/admin/categories/NewCategoryScreen";

@@ -1,0 +1,1 @@
+export { RouteScreen as default } from "@expense/common/admin/company/RouteScreen";

@@ -1,0 +1,1 @@
+export { UserScreen as default } from "@expense/common/admin/users/UserScreen";

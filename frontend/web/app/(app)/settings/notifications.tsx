@@ -1,0 +1,1 @@
+export { AlertSettingsScreen as default } from "@expense/common/alerts/AlertSettingsScreen";
