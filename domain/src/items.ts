@@ -69,6 +69,9 @@ export type WarningFacts = {
   receipt: { status: string; mismatchNote: string | null; duplicate: unknown } | null;
 };
 
+export const isOutsidePeriod = (date: Day | null, period: { from: Day; to: Day }): boolean =>
+  date !== null && (date < period.from || date > period.to);
+
 /** What the owner and the approver should know about an item. None of these stops a submission. */
 export function itemWarnings(
   { date, differsFromReceipt, receipt }: WarningFacts,
@@ -76,7 +79,7 @@ export function itemWarnings(
 ) {
   const applies: Record<ItemWarning, boolean> = {
     no_receipt: receipt === null,
-    outside_period: date !== null && period !== null && (date < period.from || date > period.to),
+    outside_period: period !== null && isOutsidePeriod(date, period),
     provisional: receipt !== null && receipt.status !== "digitized",
     duplicate: Boolean(receipt?.duplicate),
     differs: differsFromReceipt,

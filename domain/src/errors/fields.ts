@@ -49,6 +49,11 @@ export const FIELD_ERRORS = {
     ja: "税率ごとの金額の合計が総額と一致しません。",
     en: "The amounts per tax rate do not add up to the total.",
   },
+  tax_split_missing: {
+    status: 400,
+    ja: "2つ以上の税率に金額を入力してください。",
+    en: "Enter amounts for at least two rates.",
+  },
   tax_too_large: { status: 400, ja: "消費税額が税率と合いません。", en: "The tax does not fit its rate." },
   reg_no_invalid: { status: 400, ja: "登録番号はTと13桁の数字です。", en: "A registration number is T and 13 digits." },
   too_many_items: {

@@ -1,10 +1,15 @@
 import { useIsFocused } from "expo-router";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import { createContext, useContext, useEffect, useState, type ReactNode } from "react";
+import { createContext, useContext, useEffect, useState, type ComponentProps, type ReactNode, type Ref } from "react";
 import { Platform, View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { isRefusal } from "@expense/common/api/errors";
 import { CLIENT } from "@expense/common/client";
 import { useOnline } from "@expense/common/device/use-online";
 import { useCommonStrings } from "@expense/common/i18n/common-strings";
@@ -12,6 +17,7 @@ import { goBack } from "@expense/common/navigation/go-back";
 import { classes, useIsWide } from "@expense/common/theme/theme";
 
 import { IconButton } from "./Button";
+import { Loaded } from "./states";
 import { Text } from "./Text";
 
 /** True for a screen that the tabs or the side navigation lead to. It has no back button. */
@@ -32,6 +38,7 @@ type Props = {
   floating?: ReactNode;
   /** False for a child that scrolls itself, such as a list. It then gets no padding. */
   scroll?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   width?: keyof typeof WIDTHS;
   children: ReactNode;
 };
@@ -44,7 +51,16 @@ function useDocumentTitle(title: string) {
   }, [title, product, focused]);
 }
 
-export function Screen({ title, actions, footer, floating, scroll = true, width = "narrow", children }: Props) {
+export function Screen({
+  title,
+  actions,
+  footer,
+  floating,
+  scroll = true,
+  scrollRef,
+  width = "narrow",
+  children,
+}: Props) {
   const t = useCommonStrings();
   const insets = useSafeAreaInsets();
   const isTopLevel = useContext(TopLevelContext);
@@ -76,7 +92,7 @@ export function Screen({ title, actions, footer, floating, scroll = true, width 
       )}
       <View className="flex-1">
         {scroll ? (
-          <KeyboardAwareScrollView bottomOffset={footerHeight + 40} keyboardShouldPersistTaps="handled">
+          <KeyboardAwareScrollView ref={scrollRef} bottomOffset={footerHeight + 40} keyboardShouldPersistTaps="handled">
             <View
               className={classes(column, "gap-4 px-4 pt-2")}
               style={{ paddingBottom: bottom + (floating ? END_SPACE : 32) }}
@@ -109,5 +125,17 @@ export function Screen({ title, actions, footer, floating, scroll = true, width 
         </KeyboardStickyView>
       )}
     </View>
+  );
+}
+
+type LoadedScreenProps<Data> = Pick<Props, "title" | "width"> & ComponentProps<typeof Loaded<Data>>;
+
+/** For a screen whose title or buttons depend on its data: `children` draws the whole `Screen` once that is there. */
+export function LoadedScreen<Data>({ query, children, ...frame }: LoadedScreenProps<Data>) {
+  if (query.data !== undefined && !isRefusal(query.error)) return children(query.data);
+  return (
+    <Screen {...frame}>
+      <Loaded query={query}>{children}</Loaded>
+    </Screen>
   );
 }

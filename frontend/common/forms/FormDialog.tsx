@@ -17,7 +17,8 @@ type Props<Values extends FieldValues, Parsed> = {
   /** The dialog closes once this has succeeded. */
   onSubmit: (values: Parsed) => Promise<unknown>;
   onClose: () => void;
-  children: ReactNode;
+  /** As a function, it is given `submit`, for a field that submits on Enter. */
+  children: ReactNode | ((submit: () => void) => ReactNode);
 };
 
 /** A short form in a dialog. Once something is typed, only its buttons close it. */
@@ -46,7 +47,7 @@ export function FormDialog<Values extends FieldValues, Parsed>(props: Props<Valu
         </>
       }
     >
-      {children}
+      {typeof children === "function" ? children(submit) : children}
       {failure !== null && <Notice tone="error" message={failureMessage(failure)} />}
     </Dialog>
   );

@@ -24,6 +24,21 @@ export function useSchemaForm<Values extends FieldValues, Parsed>(
   return useForm<Values, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues });
 }
 
+/** A form over values that can change while it is open. Fields that have not been typed in follow them. */
+export function useLiveForm<Values extends FieldValues, Parsed>(
+  schema: z.ZodType<Parsed, Values>,
+  values: NoInfer<Values>,
+): Form<Values, Parsed> {
+  const form = useForm<Values, unknown, Parsed>({
+    resolver: zodResolver(schema),
+    values,
+    resetOptions: { keepDirtyValues: true },
+  });
+  // The form tracks which fields were typed in only once this has been read.
+  void form.formState.dirtyFields;
+  return form;
+}
+
 /** Puts the server's issues on their fields. False when some of the failure has no field to stand beside. */
 function placeIssues<Values extends FieldValues, Parsed>(form: Form<Values, Parsed>, error: unknown) {
   const issues = error instanceof ApiError ? error.issues : [];
