@@ -17,7 +17,11 @@ export const authRoutes = [
     return deliverSession(context, reply, await signInWithCode(context, email, code), cookie);
   }),
   route(authApi.refresh, async (context, { body, reply }) => {
-    const session = await refreshSession(context, body.refreshToken ?? refreshCookie(reply));
+    const session = await refreshSession(context, body.refreshToken ?? refreshCookie(reply)).catch((error: unknown) => {
+      const erased = error instanceof Refusal && error.code === "account_erased";
+      if (erased && body.refreshToken === undefined) clearRefreshCookie(reply);
+      throw error;
+    });
     return deliverSession(context, reply, session, body.refreshToken === undefined);
   }),
   route(authApi.watch, (context, { body }) => checkWatchToken(context, body.watchToken)),

@@ -1,5 +1,6 @@
 // The preview, the note, the last mail and the printable record all say the same thing in the same words.
 import type { Inventory, KeptGroup } from "../api/deletion";
+import type { Day } from "../dates";
 import type { Language, Wording } from "../language";
 import { DAYS_TO_SHELVE, type KeepReason } from "./keeping";
 import { ERASED_KINDS, type ErasedKind } from "./requests";
@@ -48,11 +49,11 @@ export const SUMMARY_WORDS = {
   },
 } satisfies Record<string, Wording>;
 
-export function untilText({ firstUntil, lastUntil }: KeptGroup, language: Language): string {
-  if (lastUntil === null) return { ja: "保全が解除されるまで", en: "Until the hold is released" }[language];
-  return firstUntil === lastUntil
-    ? { ja: `${lastUntil} まで`, en: `Until ${lastUntil}` }[language]
-    : { ja: `${firstUntil} ～ ${lastUntil} まで`, en: `Until ${firstUntil} – ${lastUntil}` }[language];
+export function untilText({ firstUntil, lastUntil }: KeptGroup, language: Language, write = (day: Day) => day): string {
+  if (firstUntil === null || lastUntil === null)
+    return { ja: "保全が解除されるまで", en: "Until the hold is released" }[language];
+  const days = [...new Set([firstUntil, lastUntil])].map(write);
+  return { ja: `${days.join("～")}まで`, en: `Until ${days.join(" – ")}` }[language];
 }
 
 export const countText = (count: number, language: Language): string =>

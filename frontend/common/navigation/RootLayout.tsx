@@ -16,6 +16,7 @@ import { Loaded } from "@expense/common/components/states";
 import { ToastHost } from "@expense/common/components/toast";
 import { watchPresence } from "@expense/common/device/presence";
 import { restoreLanguage, useLanguage } from "@expense/common/i18n/language";
+import { watchErasures } from "@expense/common/session/erasure-watch";
 import { restoreSession } from "@expense/common/session/session";
 import { FONT_FILES } from "@expense/common/theme/fonts";
 import { PAPER_THEMES, useColors, useScheme } from "@expense/common/theme/theme";
@@ -32,6 +33,7 @@ function useStartUp() {
     );
   }, []);
   useEffect(start, [start]);
+  useEffect(() => outcome.done && watchErasures(), [outcome.done]);
   return { data: fontsLoaded || fontError ? outcome.done : undefined, error: outcome.error, refetch: start };
 }
 

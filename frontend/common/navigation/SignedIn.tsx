@@ -6,6 +6,7 @@ import { useMailLanguage } from "@expense/common/alerts/use-mail-language";
 import { useApiQuery } from "@expense/common/api/hooks";
 import { setProfile } from "@expense/common/session/session";
 import { useSession } from "@expense/common/session/store";
+import { SignInAgain } from "@expense/common/sign-in/SignInAgain";
 
 /** A role or a mailbox that an admin changes shows without signing in again. */
 function ProfileRefresh() {
@@ -30,6 +31,7 @@ export function SignedIn({ children }: { children: ReactNode }) {
     <Fragment key={userId}>
       <ProfileRefresh />
       {children}
+      <SignInAgain />
     </Fragment>
   );
 }

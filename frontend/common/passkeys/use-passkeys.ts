@@ -8,6 +8,7 @@ import { useAction, usePagedQuery } from "@expense/common/api/hooks";
 import { confirm } from "@expense/common/components/confirm";
 import { showSuccess } from "@expense/common/components/toast";
 import { useSchemaForm } from "@expense/common/forms/use-form";
+import { withFreshSignIn } from "@expense/common/session/fresh-sign-in";
 
 import { addPasskey, canUsePasskeys } from "./authenticator";
 import { usePasskeyStrings } from "./strings";
@@ -16,7 +17,7 @@ export function usePasskeys() {
   const t = usePasskeyStrings();
   const [naming, setNaming] = useState(false);
   // Asks before the name is typed, so that a new sign-in interrupts nothing.
-  const start = useAction(() => call(passkeysApi.prepare), { onSuccess: () => setNaming(true) });
+  const start = useAction(() => withFreshSignIn(() => call(passkeysApi.prepare)), { onSuccess: setNaming });
   const remove = useAction(async ({ id, name }: Passkey) => {
     const question = { title: t.removeTitle(name), message: t.removeMessage, confirmLabel: t.remove };
     if (await confirm({ ...question, destructive: true })) await call(passkeysApi.remove, { params: { id } });

@@ -1,6 +1,6 @@
 import { authApi, codeInput } from "@expense/domain/api/auth";
 import { emailInput } from "@expense/domain/inputs";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { z } from "zod";
 
 import { call } from "@expense/common/api/call";
@@ -49,7 +49,7 @@ export function useEmailStep(onSent: (sent: SentCode) => void) {
   };
 }
 
-export function useCodeStep(email: string) {
+export function useCodeStep(email: string, onSignedIn?: () => void) {
   const t = useSignInStrings();
   const form = useSchemaForm(codeSchema, { code: "" });
   const [failure, setFailure] = useState<unknown>(null);
@@ -58,6 +58,7 @@ export function useCodeStep(email: string) {
     async ({ code }) => {
       setFailure(null);
       await signIn({ email, code });
+      onSignedIn?.();
     },
     (error) =>
       hasCode(error, "wrong_code")
@@ -66,4 +67,12 @@ export function useCodeStep(email: string) {
   );
   const resend = useAction(() => call(authApi.start, { body: { email } }), { onSuccess: () => showSuccess(t.resent) });
   return { form, failure, resend, ...submission };
+}
+
+/** The address is known, so the code is sent at once. */
+export function useSignInAgain(email: string, onSignedIn: () => void) {
+  const step = useCodeStep(email, onSignedIn);
+  const { mutate: send, error } = useAction(() => call(authApi.start, { body: { email } }));
+  useEffect(() => send(), [send]);
+  return { ...step, failure: step.failure ?? (step.resend.isSuccess ? null : error) };
 }

@@ -1,0 +1,1 @@
+export { HoldsScreen as default } from "@expense/common/deletion/holds/HoldsScreen";

@@ -1,0 +1,1 @@
+export { BankScreen as default } from "@expense/common/bank/BankScreen";

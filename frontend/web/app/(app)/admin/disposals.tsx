@@ -1,0 +1,1 @@
+export { DisposalsScreen as default } from "@expense/common/deletion/admin/DisposalsScreen";

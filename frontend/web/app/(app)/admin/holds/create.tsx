@@ -1,0 +1,1 @@
+export { NewHoldScreen as default } from "@expense/common/deletion/holds/NewHoldScreen";

@@ -1,0 +1,1 @@
+export { BankFormScreen as default } from "@expense/common/bank/BankFormScreen";
