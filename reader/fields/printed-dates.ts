@@ -18,12 +18,12 @@ const ENGLISH_WEEKDAYS = ["sun", "mon", "tue", "wed", "thu", "fri", "sat"];
 const MONTHS = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"];
 
 const ERA = String.raw`令\s*和|平\s*成|(?<![A-Za-z])[RH]\.?|[令和]`;
-const YEAR = String.raw`2 ?0 ?[0-3] ?\d|(?<![\d,¥.:/-])(?:\d ?)?\d|元`;
+const YEAR = String.raw`2 ?0 ?[0-3] ?\d|(?<=(?<!\d)0)[12]\d(?=年)|(?<![\d,¥.:/-])(?:\d ?)?\d|元`;
 // Ticket printers pad with a hyphen: 2025.-8.26.
 const MONTH = String.raw`[-_]?(1 ?[0-2]|0? ?[1-9])`;
 const DATE = String.raw`[-_]?(3[01]|[12]\d|[0-3] \d(?![\d:時])|0?[1-9])`;
 // The time may follow with no space. Any other digit means that this is a code.
-const ENDING = String.raw`(?:\s*日|(?=\d{1,2}[:時]\d)|(?![\d:]|[-/.,]\d))`;
+const ENDING = String.raw`(?:\s*日|(?<=月\s*\d\d)[08B](?![\d:])|(?=\d{1,2}[:時]\d)|(?![\d:]|[-/.,]\d))`;
 
 const YEAR_FIRST = new RegExp(
   String.raw`(${ERA})?\s*(${YEAR})\s*([年/.,・-])\s*${MONTH}\s*([月/.,・-])\s*${DATE}${ENDING}`,

@@ -10,6 +10,7 @@ import { decodePicture, type Picture } from "./plane";
 import { warningsFor } from "./quality";
 import { readRows } from "./read-rows";
 import { recognise, type ReadLine } from "./recognise";
+import { rereadHead, rereadName } from "./reread-head";
 import { enlarged, findLines, lineHeightOf, lookCloser, readRegions, turnUpright } from "./scan";
 import { otherReadings, reread, rescan } from "./second-look";
 
@@ -20,7 +21,7 @@ const PROVEN_TOTAL = 9;
 
 const digitCount = ({ text }: TextLine) => text.replace(/\D/g, "").length;
 
-function doubtfulLines(lines: readonly ReadLine[], { amountYen, date, payee, taxRates }: Findings): ReadLine[] {
+function doubtfulLines(lines: readonly ReadLine[], { amountYen, date, taxRates }: Findings): ReadLine[] {
   const faint = (pattern: RegExp) =>
     lines.filter(
       ({ text, confidence, digitConfidence }) => pattern.test(text) && Math.min(confidence, digitConfidence) < 0.9,
@@ -28,7 +29,6 @@ function doubtfulLines(lines: readonly ReadLine[], { amountYen, date, payee, tax
   const chosen: TextLine[] = [
     ...(amountYen && (!amountYen.sure || amountYen.score < PROVEN_TOTAL) ? amountYen.lines : []),
     ...(date?.lines ?? []).filter(({ digitConfidence = 0 }) => !date?.sure || digitConfidence < 0.995),
-    ...(payee && !payee.sure ? payee.lines : []),
     ...(date?.sure ? [] : faint(/[年月]|\d[/.-].*\d[/.-]/)),
     ...(amountYen?.sure ? [] : faint(/[¥円計]/)),
     ...(taxRates?.sure ? [] : faint(/[%税対]/)),
@@ -56,6 +56,8 @@ async function rereadDoubtful(picture: Picture, lines: readonly ReadLine[], find
   const better: ReadLine[] = [];
   for (const line of lines) {
     if (mayBeRegistration(line)) better.push(await rereadRegistration(picture, line));
+    else if (!findings.payee?.sure && findings.payee?.lines.includes(line))
+      better.push(await rereadName(picture, line));
     else better.push(doubtful.includes(line) ? await reread(picture, line) : line);
   }
   return better;
@@ -112,6 +114,10 @@ export async function readPicture(image: Sharp, today: Day) {
   let findings = findFields(lines, today);
   if (skipped.length && !(isSettled(lines, findings) && findings.taxRates?.sure)) {
     lines = [...lines, ...(await readRegions(picture.grey, skipped))];
+    findings = findFields(lines, today);
+  }
+  if (!findings.payee?.sure) {
+    lines = await rereadHead(picture, lines);
     findings = findFields(lines, today);
   }
   lines = await rereadDoubtful(picture, lines, findings);

@@ -16,7 +16,7 @@ const plainText = ({ text }: ReadLine) => withoutSpaces(tidy(text));
 const digitsOf = (line: ReadLine) => plainText(line).replace(/\D/g, "");
 
 /** The reading that the others agree with most. Digits on which they differ are not to be trusted. */
-function consensus(readings: readonly ReadLine[]): ReadLine {
+export function consensus(readings: readonly ReadLine[]): ReadLine {
   const agreement = (a: ReadLine, b: ReadLine) => {
     const [first, second] = [plainText(a), plainText(b)];
     return 0.5 ** Math.max(editsToFind(first, second), editsToFind(second, first));

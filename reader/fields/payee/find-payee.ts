@@ -89,7 +89,8 @@ function wholeName(best: Scored, names: readonly Scored[]): Name[] {
   const clear = others.filter(({ confidence, text }) => confidence > 0.85 && !isCompany(text));
   const above = clear.find((other) => isJustAbove(other, best) && (other.size > 1.15 || best.shape.length <= 2));
   const below = clear.find((other) => other.row.index === best.row.index + 1);
-  const continues = below && (isBranch(below.text) || (isJustAbove(best, below) && below.size > 1.15));
+  const isCapitals = /^[A-Z &'.]+$/.test(best.text + below?.text);
+  const continues = below && (isBranch(below.text) || (isJustAbove(best, below) && (below.size > 1.15 || isCapitals)));
   if (above && Math.min(above.shape.length, best.shape.length * 4) <= 12) return [above, best];
   return continues && below.shape.length <= LONGEST_BRANCH ? [best, below] : [best];
 }

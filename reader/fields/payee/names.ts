@@ -50,7 +50,16 @@ export function possibleNames(rows: readonly Row[], entries: readonly Entry[]): 
         (price) =>
           price.row === row && (price.marked || /\t[\d,]+$/.test(row.text)) && price.cells[0]!.left >= cells[0]!.left,
       );
-      if (!shape || text.length > 32 || isBuyer || isCode || isBoilerplate(asWords(text))) return [];
+      if (
+        !shape ||
+        row.words.includes("カード会社") ||
+        text.includes("=") ||
+        text.length > 32 ||
+        isBuyer ||
+        isCode ||
+        isBoilerplate(asWords(text))
+      )
+        return [];
       if (printedDates(text).length || ((isAddress(text) || isPriced) && !isCompany(text))) return [];
       return [{ text, shape, row, cells, size, confidence: confidenceOf(linesOf(cells)) }];
     }),

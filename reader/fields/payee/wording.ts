@@ -1,5 +1,5 @@
 import { PHONE_NUMBER } from "../phone";
-import { skeleton } from "../text";
+import { editsToFind, skeleton } from "../text";
 
 const COMPANY_FORM =
   /株式会社|有限会社|合同会社|合資会社|合名会社|\([株有同]\)|(?:一般|公益)?(?:社団|財団|医療|学校|宗教)法人|,? ?\b(?:co\.?,? ?ltd|inc|llc|k\.k)\b\.?/gi;
@@ -33,15 +33,18 @@ const BOILERPLATE = new RegExp(
   [
     "領収|収[書証]|レシート|明細|売上票|買い?上|計算書|納品書|請求書|控え?[)\\]】]?$|伝票|証明書|^receipt|^invoice|再発行|発行$",
     "ありがと|有[難離]|有り難|ござい|くださ|下さ|いたし|いただ|致し|おりま|ま[すせ][。.、]?$|ました|ません|です|いらっしゃ|ようこそ|お待ち|お越し|来店|毎度|またの|本日|thank|welcome",
-    "営業時間|定休|年中無休|受付|担当|責|^レジ|番号|登録|印紙|税|承認|申告|付につき|但|上記|内訳|として|合計|小計|金額|料金|運賃|現金|お預|お釣|点数|単価|数量|品名|^販売|^売上|購入|注文|問い?合",
-    "ポイント|クーポン|キャンペーン|募集|会員|アプリ|検索|限定|無料|割引|セール|お得|クレジット|カード|決済|支払|取引|取扱|日付|年月日|テーブル|人数|車番|号車|乗車|入庫|出庫|精算|メニュー|コード|扱者|係員?$",
+    "営業時間|定休|年中無休|受付|担当|責|^レジ|番号|登録|印紙|税|承認|申告|付につき|^但(?!馬)|上記|内訳|として|合計|小計|金額|料金|運賃|現金|お預|お釣|点数|単価|数量|品名|^販売|^売上|購入|注文|問い?合",
+    "ポイント|クーポン|キャンペーン|募集|会員|アプリ|検索|限定|無料|割引|セール|お得|クレジット|カード|決済|支払|取引|取扱|日付|年月日|テーブル|人数|車番|号車|乗車|入庫|出庫|精算|メニュー|(?<!レ)コード|扱者|係員?$",
     "http|www|\\.com|@|tax.?(?:free|refund)|^no\\W|^tel|^fax|^電話|[!?。]$",
+    // Card companies, and the complaints line on a taxi's receipt.
+    "ニコス|ジェーシービー|セゾン|paypay|タクシーセンター|ご用命|ご要望|忘れ物",
     // The maker's code at the foot of a pad of blank receipts.
     "コクヨ|kokuyo|ヒサゴ|ウケ-\\d|[a-z]{2}-\\d{2,4}[a-z]?$",
   ].join("|"),
 );
 
-export const isBoilerplate = (words: string): boolean => BOILERPLATE.test(words);
+export const isBoilerplate = (words: string): boolean =>
+  BOILERPLATE.test(words) || (words.length <= 9 && editsToFind("receipt", words, 0) <= 2);
 
 /** The buyer's name comes before these. */
 export const isAddressee = (words: string): boolean => /(?<![客皆奥神王])様$|御中|殿$/.test(words);
@@ -75,6 +78,7 @@ export function nameIn(text: string): string {
     )
     .replace(/(?:(?<![A-Z])TEL|電話|FAX|☎|登録番号|T ?\d{13}).*$/i, "")
     .replace(PHONE_NUMBER, "")
+    .replace(/(?<=\S{3}) [[(【<]?領 ?収 ?[書証][\])】>]?$/, "")
     .replace(/\s*(?:お客様相談室|お客様センター)$/, "")
     .replace(/.式会社|株.会社|株式.社|株式会./, "株式会社")
     .replace(/^.?\(?株\)/, "(株)")
