@@ -85,7 +85,7 @@ export function readEntries(rows: readonly Row[]): Entry[] {
       const label = (borrowed && borrowedLabel(amount, row, bareRows)) || amount.label;
       const isSentence = !amount.marked && isLegend(row.words);
       const named = isSentence ? "unrelated" : roleOf(label, amount.marked);
-      const saysTaxIncluded = label.length <= 3 && /^\(?(?:消費)?税等?込/.test(asWords(row.text.slice(amount.end)));
+      const saysTaxIncluded = label.length <= 3 && /^.{0,4}税.?込/.test(asWords(row.text.slice(amount.end)));
       const role = saysTaxIncluded && (named === "item" || named === "unlabelled") ? "charge" : named;
       const previous = entries.at(-1);
       // 「(内消費税等 ¥36)」 under 「8%対象」 is the tax at that rate.

@@ -81,11 +81,11 @@ function fromSums(bill: Bill): Verdict | undefined {
 
   // One rate's row was read and falls short of the total: the rest, if printed, is at the other rate.
   const other = rates.find((candidate) => candidate !== rate);
-  const printedValues = valuesOf(bill.entries);
+  const printedValues = valuesOf(withRole(bill.entries, "item", "unlabelled", "taxable", "subtotal"));
   const part = printedParts(bill, rate).find(
-    ({ grossYen, taxYen }) => taxes.includes(taxYen) && grossYen < total && printedValues.includes(total - grossYen),
+    ({ grossYen }) => grossYen < total && printedValues.includes(total - grossYen),
   );
-  const isNet = part && taxes.includes(total - part.grossYen);
+  const isNet = part && isTaxOnTop(total - part.grossYen, part.grossYen, rate);
   if (part && other && !isNet) return ofSplit([part, lineFor(bill, other, total - part.grossYen)], 2);
 
   const fits = fitting.includes(rate);
@@ -126,12 +126,20 @@ function fromWords(bill: Bill): Verdict | undefined {
   return saysTaxed && isService ? single(Math.max(...rates)) : undefined;
 }
 
+/** 「(10% 364円)」 names only a rate. Its amount says whether it is the tax or the part that is taxed. */
+function withTaxesNamed(entries: readonly Entry[], total: number | null): Entry[] {
+  const isTax = ({ role, rate, label, value }: Entry) =>
+    role === "taxable" && rate && total && value > 0 && !/対|税/.test(label) && isTaxWithin(value, total, rate);
+  return entries.map((entry) => (isTax(entry) ? { ...entry, role: "tax" } : entry));
+}
+
 export function findTaxes(
   rows: readonly Row[],
-  entries: readonly Entry[],
+  printed: readonly Entry[],
   total: number | null,
   day: Day,
 ): Finding<Taxes> | null {
+  const entries = withTaxesNamed(printed, total);
   const printedRates = entries.map(({ rate }) => rate);
   // A misread year must not hide a rate that is plainly printed.
   const rates = CHARGED_RATES.filter((rate) => taxRatesOn(day).includes(rate) || printedRates.includes(rate));

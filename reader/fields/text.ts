@@ -20,6 +20,8 @@ export function tidy(printed: string): string {
       /(?<=(?:^|[R和年月\d]) ?)[YySZbq](?= ?[年月日])|(?<=¥[\d,]+)[YySZbq/](?=[\d,-])/g,
       (letter) => HANDWRITTEN[letter]!,
     )
+    .replace(/(?<![\d,¥] ?)((?:10|8)(?:\.00?)?)(?:[X8]|96)?(?= ?(?:対象|[内外]税|軽減|標準))/g, "$1%")
+    .replace(/(?<=税[等額率]? ?\(? ?(?:10|8)(?:\.00?)?)X/g, "%")
     .replace(/(?<![A-Za-z])[Y半羊](?= ?\d[\d,. ]*[-)]?$)/, "¥")
     .trim();
 }
@@ -30,7 +32,7 @@ export const withoutSpaces = (text: string): string => text.replace(/\s/g, "");
 const MISREAD_WORDS: readonly [RegExp, string][] = [
   [/[言訁][十+汁計]|[计訂討詰]/g, "計"],
   [/[信含台舎谷今令倉昌]計/g, "合計"],
-  [/合[言十+針汁]$/g, "合計"],
+  [/合[言十+針汁]$|^合[^\d¥]$/g, "合計"],
   [/金[勺匀]|[钓鈎鉤釘]|(?<=^お)[約的]/g, "釣"],
   [/予頁|[预]|(?<=^お)[頂項領](?=か?り)/g, "預"],
   [/王見/g, "現"],

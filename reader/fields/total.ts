@@ -33,6 +33,9 @@ function weightOf(entry: Entry, { isFormal, hasNamedSum, itemsEnd }: Kind): numb
   if (weight === undefined || (entry.negative && (!marked || weight < 3))) return undefined;
   // A bare digit after a label is more often a count or a speck than a sum.
   if (!marked && entry.value < 10) return undefined;
+  // No items come after the subtotal, so this is a total or a payment whose label was misread.
+  if (weight === 0 && itemsEnd > 0 && entry.row.index > itemsEnd && !closed)
+    return marked && large ? NAMES_THE_TOTAL : 1;
   if (!isFormal || !["unlabelled", "item", "charge", "due"].includes(role)) return weight;
 
   // A formal receipt has no 合計: its sum stands alone, large or closed with a dash.
@@ -55,6 +58,25 @@ function readingsOf(entry: Entry, kind: Kind): Reading[] {
     readings.push({ value: Number(withoutSign), entry, weight, doubt: 1.5 });
   }
   return readings.filter(({ value }) => value > 0);
+}
+
+const differInOneDigit = (a: string, b: string) =>
+  a.length === b.length && [...a].filter((digit, at) => digit !== b[at]).length === 1;
+
+/** A total that is one digit away from a sum printed twice elsewhere may be that sum, misread. */
+function slipsOf(readings: readonly Reading[]): Reading[] {
+  const sums = readings.filter(({ weight, doubt }) => weight > 0 && !doubt);
+  const count = (value: number) => sums.filter((reading) => reading.value === value).length;
+  const repeated = distinct(sums.map(({ value }) => value)).filter((value) => count(value) > 1);
+  return sums
+    .filter(
+      ({ weight, value, entry }) => weight >= 5 && count(value) === 1 && digitConfidenceOf(linesOf(entry.cells)) < 0.99,
+    )
+    .flatMap((reading) =>
+      repeated
+        .filter((value) => differInOneDigit(String(value), String(reading.value)))
+        .map((value) => ({ ...reading, value, doubt: 1.5 })),
+    );
 }
 
 function assess(value: number, readings: readonly Reading[], checks: CrossChecks) {
@@ -124,7 +146,8 @@ export function findTotal(rows: readonly Row[], entries: readonly Entry[]): Find
   };
   const isRefund = says(/返品|返金|取消|払い?戻/) && withRole(entries, "total").some(({ negative }) => negative);
   if (isRefund) return null;
-  const readings = entries.flatMap((entry) => readingsOf(entry, kind));
+  const asPrinted = entries.flatMap((entry) => readingsOf(entry, kind));
+  const readings = [...asPrinted, ...slipsOf(asPrinted)];
   const totalRow = rows.find(({ words }) => ["total", "grandTotal"].includes(roleOf(words, false)));
   const reachesPayment = Boolean(totalRow) || withRole(entries, "tendered", "change", "method", "due").length > 0;
   const markedValues = distinct(
@@ -135,9 +158,10 @@ export function findTotal(rows: readonly Row[], entries: readonly Entry[]): Find
   const isCredible = ({ weight, entry, exactProofs, holdsTax, value, doubt }: Candidate) => {
     if (doubt && !exactProofs && !holdsTax) return false;
     if (weight >= NAMES_THE_TOTAL || checks.paid.includes(value) || checks.isNetPlusTax(value)) return true;
-    if (reachesPayment) return holdsTax || exactProofs > 0 || (entry.large && entry.role !== "tendered");
+    if (reachesPayment || (weight > 0 && exactProofs > 1 && holdsTax))
+      return holdsTax || exactProofs > 0 || (entry.large && entry.role !== "tendered");
     if (entry.role === "subtotal") return false;
-    const isPrice = entry.role === "unlabelled" || isTicket;
+    const isPrice = entry.role === "unlabelled" || isTicket || says(/上記|いたしました/);
     return holdsTax || (isPrice && markedValues.length <= 1 && (entry.marked || entry.large));
   };
 

@@ -11,7 +11,7 @@ function belongTogether(left: Region, right: Region, leftEndsInGlyph: boolean) {
   return gap < -0.25 * low || (leftEndsInGlyph && isGlyph(right) && gap < 2.6 * high);
 }
 
-/** Joins the pieces into which the detector breaks spaced-out words such as 合　計. */
+/** Joins the pieces into which the detector breaks spaced-out words such as 「合 計」. */
 export function joinFragments(regions: readonly Region[], direction: number): Region[] {
   const start = (region: Region) => region.x * Math.cos(direction) + region.y * Math.sin(direction) - region.width / 2;
   const runs: { region: Region; endsInGlyph: boolean }[] = [];

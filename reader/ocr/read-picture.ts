@@ -4,22 +4,21 @@ import type { Sharp } from "sharp";
 
 import { findFields, type Findings } from "../fields/index";
 import { REGISTRATION_LABEL } from "../fields/registration";
-import { asWords, tidy } from "../fields/text";
+import { asWords } from "../fields/text";
 import type { Finding, TextLine } from "../fields/text-line";
 import { decodePicture, type Picture } from "./plane";
 import { warningsFor } from "./quality";
 import { readRows } from "./read-rows";
 import { recognise, type ReadLine } from "./recognise";
+import { digitsOf, otherReadings, reread } from "./reread";
 import { rereadHead, rereadName } from "./reread-head";
+import { rescan } from "./rescan";
 import { enlarged, findLines, lineHeightOf, lookCloser, readRegions, turnUpright } from "./scan";
-import { otherReadings, reread, rescan } from "./second-look";
 
 const MIN_LINE_HEIGHT = 21;
 const MOST_REREADS = 10;
 /** A total with this score is borne out by the receipt's own sums, however faint its digits. */
 const PROVEN_TOTAL = 9;
-
-const digitCount = ({ text }: TextLine) => text.replace(/\D/g, "").length;
 
 function doubtfulLines(lines: readonly ReadLine[], { amountYen, date, taxRates }: Findings): ReadLine[] {
   const faint = (pattern: RegExp) =>
@@ -38,7 +37,7 @@ function doubtfulLines(lines: readonly ReadLine[], { amountYen, date, taxRates }
 
 /** The check digit says which reading of a registration number is the right one. */
 async function rereadRegistration(picture: Picture, line: ReadLine): Promise<ReadLine> {
-  const isValid = ({ text }: ReadLine) => hasValidCheckDigit(`T${tidy(text).replace(/\D/g, "").slice(-13)}`);
+  const isValid = (reading: ReadLine) => hasValidCheckDigit(`T${digitsOf(reading).slice(-13)}`);
   // Narrow zeros run together unless the line is widened.
   const widened = await recognise(picture.grey, line.region, 1.7);
   const readings = [line, ...(await otherReadings(picture, line)), widened];
@@ -52,7 +51,7 @@ async function rereadRegistration(picture: Picture, line: ReadLine): Promise<Rea
 async function rereadDoubtful(picture: Picture, lines: readonly ReadLine[], findings: Findings) {
   const doubtful = doubtfulLines(lines, findings);
   const mayBeRegistration = (line: ReadLine) =>
-    !findings.payeeRegNo?.sure && digitCount(line) >= 11 && digitCount(line) <= 15 && /T|登録|事業者/.test(line.text);
+    !findings.payeeRegNo?.sure && /^\d{11,15}$/.test(digitsOf(line)) && /T|登録|事業者/.test(line.text);
   const better: ReadLine[] = [];
   for (const line of lines) {
     if (mayBeRegistration(line)) better.push(await rereadRegistration(picture, line));
@@ -124,7 +123,7 @@ export async function readPicture(image: Sharp, today: Day) {
   findings = findFields(lines, today);
 
   if (lines.length && !isSettled(lines, findings)) {
-    const rescanned = await rescan(picture, layout, lines, !findings.amountYen?.sure);
+    const rescanned = await rescan(picture, layout, lines, findings);
     const second = findFields(rescanned, today);
     findings = combine(findings, second);
     lines = rescanned;

@@ -31,6 +31,8 @@ export function regionAround(points: readonly Point[], angle: number, margin = 0
 
 export const upsideDown = (region: Region): Region => ({ ...region, angle: region.angle + Math.PI, bow: -region.bow });
 
+export const areaOf = ({ width, height }: Region): number => width * height;
+
 export const aspectOf = ({ width, height }: Region): number => width / height;
 
 /** Where a point lies from the region's centre, along and across it. */

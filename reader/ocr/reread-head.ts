@@ -5,7 +5,7 @@ import type { TextLine } from "../fields/text-line";
 import type { Picture } from "./plane";
 import { recognise, type ReadLine } from "./recognise";
 import { cornersOfRegion, regionAround } from "./region";
-import { consensus, reread } from "./second-look";
+import { consensus, reread } from "./reread";
 
 const HEAD_ROWS = 3;
 const LEGIBLE = 0.85;

@@ -59,10 +59,20 @@ function marksIn(
     });
 }
 
-/** Where a form's sum is written, found by its ink, because the detector passes over large, thin handwriting. */
-export function findWrittenSum(page: Plane, lines: readonly PlacedText[], lineHeight: number): Region | null {
+function regionOf(run: readonly Mark[]): Region {
+  // The yen sign's tail and the small zeros are no guide to the height of the line.
+  const top = median(run.map((mark) => mark.top));
+  const bottom = median(run.map((mark) => mark.bottom));
+  const height = 1.7 * (bottom - top);
+  const left = run[0]!.left - 0.2 * height;
+  const right = Math.max(...run.map((mark) => mark.right)) + 0.9 * height;
+  return { x: (left + right) / 2, y: (top + bottom) / 2, width: right - left, height, angle: 0, bow: 0 };
+}
+
+/** Where a form's sum may be written, most ink first. The detector passes over large, thin handwriting. */
+export function findWrittenRuns(page: Plane, lines: readonly PlacedText[], lineHeight: number): Region[] {
   const band = bandOf(lines);
-  if (!band || band.top < 0) return null;
+  if (!band || band.top < 0) return [];
   const marks = marksIn(page, lines, band, 1.5 * lineHeight)
     .filter(({ top, bottom }) => bottom - top > 0.45 * lineHeight && bottom - top < 4 * lineHeight)
     .sort((a, b) => a.left - b.left);
@@ -76,16 +86,6 @@ export function findWrittenSum(page: Plane, lines: readonly PlacedText[], lineHe
     if (run) run.push(mark);
     else runs.push([mark]);
   }
-  const [best] = ranked(
-    runs.filter((run) => run.length >= 2).map((run) => ({ run, score: sum(run.map(({ ink }) => ink)) })),
-  );
-  if (!best) return null;
-
-  // The yen sign's tail and the small zeros are no guide to the height of the line.
-  const top = median(best.run.map((mark) => mark.top));
-  const bottom = median(best.run.map((mark) => mark.bottom));
-  const height = 1.7 * (bottom - top);
-  const left = best.run[0]!.left - 0.2 * height;
-  const right = Math.max(...best.run.map((mark) => mark.right)) + 0.9 * height;
-  return { x: (left + right) / 2, y: (top + bottom) / 2, width: right - left, height, angle: 0, bow: 0 };
+  const scored = runs.filter((run) => run.length >= 2).map((run) => ({ run, score: sum(run.map(({ ink }) => ink)) }));
+  return ranked(scored).map(({ run }) => regionOf(run));
 }
