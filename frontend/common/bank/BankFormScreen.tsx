@@ -1,10 +1,11 @@
 import { ACCOUNT_TYPES, bankApi, type BankReply } from "@expense/domain/api/bank";
 import { View } from "react-native";
 
-import { FormScreen, WhenLoaded } from "@expense/common/admin/FormScreen";
 import { useApiQuery } from "@expense/common/api/hooks";
 import { ChoiceField } from "@expense/common/components/fields/ChoiceField";
 import { TextField } from "@expense/common/components/fields/TextField";
+import { LoadedScreen } from "@expense/common/components/Screen";
+import { FormScreen } from "@expense/common/forms/FormScreen";
 
 import { useBankStrings } from "./strings";
 import { useBankForm } from "./use-bank";
@@ -60,8 +61,8 @@ function BankForm({ account }: BankReply) {
 export function BankFormScreen() {
   const t = useBankStrings();
   return (
-    <WhenLoaded title={t.editTitle} query={useApiQuery(bankApi.get)}>
+    <LoadedScreen title={t.editTitle} query={useApiQuery(bankApi.get)}>
       {({ account }) => <BankForm account={account} />}
-    </WhenLoaded>
+    </LoadedScreen>
   );
 }

@@ -1,9 +1,9 @@
 import { bankApi, bankDetailsInput, type BankReply } from "@expense/domain/api/bank";
 
-import { useEditForm } from "@expense/common/admin/use-record-form";
 import { call } from "@expense/common/api/call";
 import { useAction, useApiQuery } from "@expense/common/api/hooks";
 import { confirm } from "@expense/common/components/confirm";
+import { useEditForm } from "@expense/common/forms/use-record-form";
 import { withFreshSignIn } from "@expense/common/session/fresh-sign-in";
 
 import { useBankStrings } from "./strings";

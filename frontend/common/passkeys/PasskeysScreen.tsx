@@ -41,7 +41,9 @@ function NewPasskeyDialog({ onClose }: { onClose: () => void }) {
   const { form, onSubmit } = useNewPasskey();
   return (
     <FormDialog title={t.add} form={form} submitLabel={t.create} onSubmit={onSubmit} onClose={onClose}>
-      <TextField control={form.control} name="name" label={t.name} hint={t.nameHint} autoFocus />
+      {(submit) => (
+        <TextField control={form.control} name="name" label={t.name} hint={t.nameHint} autoFocus onSubmit={submit} />
+      )}
     </FormDialog>
   );
 }

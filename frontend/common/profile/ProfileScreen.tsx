@@ -1,9 +1,9 @@
 import { MAX_NAME_LENGTH } from "@expense/domain/limits";
 
-import { FormScreen } from "@expense/common/admin/FormScreen";
 import { Card, Fact } from "@expense/common/components/Card";
 import { TextField } from "@expense/common/components/fields/TextField";
 import { Text } from "@expense/common/components/Text";
+import { FormScreen } from "@expense/common/forms/FormScreen";
 
 import { useProfileStrings } from "./strings";
 import { useProfile } from "./use-profile";

@@ -2,8 +2,8 @@ import { meApi } from "@expense/domain/api/me";
 import { nameInput } from "@expense/domain/inputs";
 import { z } from "zod";
 
-import { useEditForm } from "@expense/common/admin/use-record-form";
 import { call } from "@expense/common/api/call";
+import { useEditForm } from "@expense/common/forms/use-record-form";
 import { setProfile } from "@expense/common/session/session";
 import { useMe } from "@expense/common/session/store";
 

@@ -1,14 +1,14 @@
 import { call } from "@expense/common/api/call";
 import { reloadData } from "@expense/common/api/query-client";
 import { useHomeCounts } from "@expense/common/home/use-home-counts";
-import { useMe, useSession } from "@expense/common/session/store";
+import { useMe } from "@expense/common/session/store";
 import { notificationsApi } from "@expense/domain/api/notifications";
 import * as Notifications from "expo-notifications";
 import { router } from "expo-router";
 import { useEffect } from "react";
 
-import { startBackgroundCheck, stopBackgroundCheck } from "./background-check";
-import { askForPermission, forgetAlerts, raiseAlerts, wantsAlerts } from "./raise-alerts";
+import { startBackgroundCheck } from "./background-check";
+import { askForPermission, raiseAlerts, wantsAlerts } from "./raise-alerts";
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -21,11 +21,6 @@ Notifications.setNotificationHandler({
 
 /** Alerts are a courtesy, and the inbox has everything, so a failure here interrupts nobody. */
 const quietly = (work: Promise<unknown>) => void work.catch(() => {});
-
-useSession.subscribe(({ user }, { user: before }) => {
-  const stopped = wantsAlerts(before) && !(wantsAlerts(user) && user.id === before.id);
-  if (stopped) quietly(Promise.all([forgetAlerts(), stopBackgroundCheck()]));
-});
 
 function useRaising() {
   const wanted = wantsAlerts(useMe());

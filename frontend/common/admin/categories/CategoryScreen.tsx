@@ -2,8 +2,9 @@ import type { Category } from "@expense/domain/api/company";
 import { useLocalSearchParams } from "expo-router";
 
 import { SwitchField } from "@expense/common/components/fields/SwitchField";
+import { LoadedScreen } from "@expense/common/components/Screen";
+import { FormScreen } from "@expense/common/forms/FormScreen";
 
-import { FormScreen, WhenLoaded } from "../FormScreen";
 import { CategoryFields } from "./CategoryFields";
 import { useCategoryStrings } from "./strings";
 import { useCategory, useCategoryEdit } from "./use-categories";
@@ -23,8 +24,8 @@ export function CategoryScreen() {
   const t = useCategoryStrings();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <WhenLoaded title={t.edit} query={useCategory(id)}>
+    <LoadedScreen title={t.edit} query={useCategory(id)}>
       {(category) => <CategoryForm key={category.id} category={category} />}
-    </WhenLoaded>
+    </LoadedScreen>
   );
 }

@@ -1,4 +1,5 @@
-import { FormScreen } from "../FormScreen";
+import { FormScreen } from "@expense/common/forms/FormScreen";
+
 import { CategoryFields } from "./CategoryFields";
 import { useCategoryStrings } from "./strings";
 import { useNewCategory } from "./use-categories";

@@ -3,8 +3,7 @@ import { Refusal } from "@expense/domain/errors";
 
 import { call } from "@expense/common/api/call";
 import { useApiQuery } from "@expense/common/api/hooks";
-
-import { useCreateForm, useEditForm } from "../use-record-form";
+import { useCreateForm, useEditForm } from "@expense/common/forms/use-record-form";
 
 export function useCategory(id: string) {
   const { data, error, refetch } = useApiQuery(companyApi.categories);

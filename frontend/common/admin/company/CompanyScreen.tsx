@@ -5,8 +5,9 @@ import { useApiQuery } from "@expense/common/api/hooks";
 import { Card } from "@expense/common/components/Card";
 import { ChoiceField } from "@expense/common/components/fields/ChoiceField";
 import { TextField } from "@expense/common/components/fields/TextField";
+import { LoadedScreen } from "@expense/common/components/Screen";
+import { FormScreen } from "@expense/common/forms/FormScreen";
 
-import { FormScreen, WhenLoaded } from "../FormScreen";
 import { useCompanyStrings } from "./strings";
 import { useCompanyEdit } from "./use-company";
 
@@ -45,8 +46,8 @@ function CompanyForm({ company }: { company: Company }) {
 export function CompanyScreen() {
   const t = useCompanyStrings();
   return (
-    <WhenLoaded title={t.title} query={useApiQuery(companyApi.get)}>
+    <LoadedScreen title={t.title} query={useApiQuery(companyApi.get)}>
       {(company) => <CompanyForm company={company} />}
-    </WhenLoaded>
+    </LoadedScreen>
   );
 }

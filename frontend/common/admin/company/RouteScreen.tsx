@@ -3,8 +3,9 @@ import { companyApi } from "@expense/domain/api/company";
 import { useApiQuery } from "@expense/common/api/hooks";
 import { ChoiceField } from "@expense/common/components/fields/ChoiceField";
 import { Notice } from "@expense/common/components/Notice";
+import { LoadedScreen } from "@expense/common/components/Screen";
+import { FormScreen } from "@expense/common/forms/FormScreen";
 
-import { FormScreen, WhenLoaded } from "../FormScreen";
 import { useApproverOptions } from "../use-approver-options";
 import { useCompanyStrings } from "./strings";
 import { useRouteEdit } from "./use-company";
@@ -27,8 +28,8 @@ function RouteForm({ approverIds }: { approverIds: string[] }) {
 export function RouteScreen() {
   const t = useCompanyStrings();
   return (
-    <WhenLoaded title={t.routeTitle} query={useApiQuery(companyApi.route)}>
+    <LoadedScreen title={t.routeTitle} query={useApiQuery(companyApi.route)}>
       {(route) => <RouteForm approverIds={route.approverIds} />}
-    </WhenLoaded>
+    </LoadedScreen>
   );
 }

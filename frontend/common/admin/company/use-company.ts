@@ -3,8 +3,7 @@ import { idSchema } from "@expense/domain/inputs";
 import { z } from "zod";
 
 import { call } from "@expense/common/api/call";
-
-import { useEditForm } from "../use-record-form";
+import { useEditForm } from "@expense/common/forms/use-record-form";
 
 export const useCompanyEdit = ({ id, createdAt, ...settings }: Company) =>
   useEditForm(companyInput, settings, (body) => call(companyApi.update, { body }));

@@ -1,4 +1,5 @@
-import { FormScreen } from "../FormScreen";
+import { FormScreen } from "@expense/common/forms/FormScreen";
+
 import { useUserStrings } from "./strings";
 import { useNewUser } from "./use-users";
 import { UserFields } from "./UserFields";

@@ -9,9 +9,10 @@ import { Card } from "@expense/common/components/Card";
 import { ChoiceField } from "@expense/common/components/fields/ChoiceField";
 import { SwitchField } from "@expense/common/components/fields/SwitchField";
 import { ListRow } from "@expense/common/components/lists/ListRow";
+import { LoadedScreen } from "@expense/common/components/Screen";
 import { Text } from "@expense/common/components/Text";
+import { FormScreen } from "@expense/common/forms/FormScreen";
 
-import { FormScreen, WhenLoaded } from "../FormScreen";
 import { useApproverOptions } from "../use-approver-options";
 import { useUserStrings } from "./strings";
 import { useUserEdit } from "./use-users";
@@ -70,8 +71,8 @@ export function UserScreen() {
   const t = useUserStrings();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <WhenLoaded title={t.edit} query={useApiQuery(usersApi.get, { params: { id } })}>
+    <LoadedScreen title={t.edit} query={useApiQuery(usersApi.get, { params: { id } })}>
       {(user) => <UserForm key={user.id} user={user} />}
-    </WhenLoaded>
+    </LoadedScreen>
   );
 }

@@ -8,8 +8,8 @@ import type { z } from "zod";
 import { call } from "@expense/common/api/call";
 import { usePagedQuery } from "@expense/common/api/hooks";
 import { confirm } from "@expense/common/components/confirm";
+import { useCreateForm, useEditForm } from "@expense/common/forms/use-record-form";
 
-import { useCreateForm, useEditForm } from "../use-record-form";
 import { useUserStrings } from "./strings";
 
 const TYPING_PAUSE_MS = 300;

@@ -4,10 +4,9 @@ import { personName } from "@expense/domain/people";
 import { router, useLocalSearchParams } from "expo-router";
 import Printer from "lucide-react-native/icons/printer";
 
-import { WhenLoaded } from "@expense/common/admin/FormScreen";
 import { Button, ButtonRow } from "@expense/common/components/Button";
 import { Notice } from "@expense/common/components/Notice";
-import { Screen } from "@expense/common/components/Screen";
+import { LoadedScreen, Screen } from "@expense/common/components/Screen";
 import { Loaded, LoadingState } from "@expense/common/components/states";
 import { Text } from "@expense/common/components/Text";
 import { useLanguage } from "@expense/common/i18n/language";
@@ -118,8 +117,8 @@ export function RequestScreen() {
   const words = useDeletionStrings();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <WhenLoaded title={words.request} query={useRequestQuery(id)}>
+    <LoadedScreen title={words.request} query={useRequestQuery(id)}>
       {(request) => <Request request={request} />}
-    </WhenLoaded>
+    </LoadedScreen>
   );
 }

@@ -3,10 +3,11 @@ import type { DefaultValues, FieldValues } from "react-hook-form";
 import type { z } from "zod";
 
 import { showSuccess } from "@expense/common/components/toast";
-import { useSchemaForm, useSubmit } from "@expense/common/forms/use-form";
-import { useLeaveGuard } from "@expense/common/forms/use-leave-guard";
 import { useCommonStrings } from "@expense/common/i18n/common-strings";
 import { goBack } from "@expense/common/navigation/go-back";
+
+import { useLiveForm, useSchemaForm, useSubmit } from "./use-form";
+import { useLeaveGuard } from "./use-leave-guard";
 
 /** A form that adds a record, and then goes back or starts on the next. */
 export function useCreateForm<Values extends FieldValues, Parsed>(
@@ -42,21 +43,13 @@ export function useCreateForm<Values extends FieldValues, Parsed>(
  */
 export function useEditForm<Values extends FieldValues, Parsed extends object>(
   schema: z.ZodType<Parsed, Values>,
-  saved: NoInfer<DefaultValues<Values>>,
+  saved: NoInfer<Values>,
   update: (edited: Partial<Parsed>, all: Parsed) => Promise<unknown>,
 ) {
   const t = useCommonStrings();
-  const form = useSchemaForm(schema, saved);
+  const form = useLiveForm(schema, saved);
   useLeaveGuard(form);
   const { dirtyFields } = form.formState;
-
-  // The form may have opened on a cached record. Untouched fields follow the newer one.
-  const savedText = JSON.stringify(saved);
-  const shownText = useRef(savedText);
-  useEffect(() => {
-    if (shownText.current !== savedText) form.reset(JSON.parse(savedText), { keepDirtyValues: true });
-    shownText.current = savedText;
-  }, [savedText, form]);
 
   const { submit, busy } = useSubmit(form, async (values) => {
     const edited = Object.entries(values).filter(([name]) => name in dirtyFields);
