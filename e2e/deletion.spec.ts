@@ -95,7 +95,7 @@ for (const [own, admins] of [
     }
     await press(desk, "Erase and complete");
     await answer(desk, "Erase");
-    await seen(desk, "Kept as legal evidence");
+    await seen(desk, /^Kept as legal evidence$/);
     await seen(desk, /^Erased user/);
     await screenshot(desk, `deletion-done-${admins}`);
     const record = (await downloaded(desk, "Printable record")).toString();
@@ -186,8 +186,8 @@ test("an admin files for a leaver, reassigns approvals, and later lifts a hold a
   await page.goto("/phone/admin/disposals");
   await seen(page, "Box B-7");
   await screenshot(page, "disposals");
-  await press(page, "Destroyed");
-  await answer(page, "Destroyed");
+  await press(page, "Mark destroyed");
+  await answer(page, "Mark destroyed");
   await seen(page, "No paper to dispose of");
 });
 

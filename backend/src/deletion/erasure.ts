@@ -23,7 +23,7 @@ import { subjectOf, type Subject } from "./judge";
 import { writeKeptReceipts, writeLedgerEntry } from "./ledger";
 import { checkErasure } from "./leftovers";
 import { queueLastMail, type Contact } from "./mail";
-import { eraseUnjudgedRows } from "./policy-rows";
+import { eraseMentions, eraseUnjudgedRows } from "./policy-rows";
 import { findRequest, makeNameless, requestRows } from "./repository";
 import { eraseFiles, eraseHistory } from "./traces";
 
@@ -67,7 +67,9 @@ async function prepare(context: Context, request: RequestRow, subject: Subject) 
 
 async function eraseUntilClean(context: Context, subject: Subject, isFirstTime: boolean) {
   for (let pass = 1; ; pass++) {
-    if (isFirstTime) await eraseUnjudgedRows(context.db, subject.id);
+    await eraseUnjudgedRows(context.db, subject.id);
+    // Later ones are for admins, and about evidence that they still look after.
+    if (isFirstTime) await eraseMentions(context.db, subject.id);
     await context.mailer.forget?.(subject.id);
     for (const step of STEPS) await step(context, subject);
     const check = await checkErasure(context, subject);

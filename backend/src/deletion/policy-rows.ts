@@ -23,10 +23,15 @@ export async function countErasable(db: Database, policy: TablePolicy, personId:
 /** Judged tables are left to the steps that judge them. */
 export async function eraseUnjudgedRows(db: Database, personId: string) {
   for (const policy of TABLE_POLICIES) {
-    const { table, rows, blank, mentioning } = policy;
-    for (const condition of [erasable(policy, personId), mentioning?.(personId)]) {
-      if (condition && rows === "erase") await db.delete(table).where(condition);
-      if (condition && rows === "stay" && blank) await db.update(table).set(blank).where(condition);
-    }
+    const { table, rows, blank } = policy;
+    const condition = erasable(policy, personId);
+    if (condition && rows === "erase") await db.delete(table).where(condition);
+    if (condition && rows === "stay" && blank) await db.update(table).set(blank).where(condition);
+  }
+}
+
+export async function eraseMentions(db: Database, personId: string) {
+  for (const { table, mentioning } of TABLE_POLICIES) {
+    if (mentioning) await db.delete(table).where(mentioning(personId));
   }
 }

@@ -49,7 +49,10 @@ export async function applyLedger(context: Context) {
       context.log.warn({ userId: id }, "erasing a person whom the ledger names");
       const keptBefore = await readKeptReceipts(context.files, subjectOf(entry, context.now()));
       const request = await asSystem(context, entry, (change) => beginAgain(change, entry, keptBefore));
-      await runErasure(context, { requestId: request.id });
+      // Access and name are gone by now. One erasure that cannot finish must not keep every company from working.
+      await runErasure(context, { requestId: request.id }).catch((err: unknown) =>
+        context.log.error({ err, userId: id }, "an erasure is unfinished, and is left to its job"),
+      );
     }
   }
 }

@@ -2,6 +2,7 @@ import { tokyoDay } from "@expense/domain/dates";
 import { randomUUID } from "node:crypto";
 import { describe, expect, onTestFinished, test } from "vitest";
 
+import { insertSession } from "../../src/auth/repository";
 import { runErasure } from "../../src/deletion/erasure";
 import { createLog } from "../../src/log";
 import { verifyCompany } from "../../src/verify/verify-company";
@@ -116,6 +117,14 @@ describe("an erasure that is interrupted", () => {
     const waiting = (await dumpDatabase(context.db)).outbox.filter(({ user_id }) => user_id === null);
     expect(waiting.map(({ expires_at }) => Date.parse(expires_at) - Date.parse(closedAt))).toEqual([72 * 3_600_000]);
   });
+});
+
+test("a sign-in that lands after the final check is cleared by the next night's review", async () => {
+  const company = await backend.addCompany();
+  const request = await erase(company);
+  await insertSession(backend.context.db, company.applicant.id, new Date().toISOString());
+  await nightOf(backend, request, tokyoDay(request.closedAt), 1);
+  expect((await previewOf(company, request)).erased.signIns).toBe(0);
 });
 
 test("an upload, an approval and a shelving that race a completion lose no evidence and leave nothing else", async () => {

@@ -1,6 +1,6 @@
 import Download from "lucide-react-native/icons/download";
 
-import { Button, ButtonRow } from "@expense/common/components/Button";
+import { Button } from "@expense/common/components/Button";
 import { Card } from "@expense/common/components/Card";
 import { Notice } from "@expense/common/components/Notice";
 import { Screen } from "@expense/common/components/Screen";
@@ -17,32 +17,32 @@ export function PrivacyScreen({ queuedPhotos = 0 }: { queuedPhotos?: number }) {
   const t = useDeletionStrings();
   const { query, openLines, ask, cancel, download } = useOwnDeletion();
   const request = query.data?.request;
-  const footer = query.data && (
-    <ButtonRow>
-      {request?.state === "open" ? (
-        <Button
-          variant="tonal"
-          label={t.cancel}
-          busy={cancel.isPending}
-          onPress={() => cancel.mutate(request.id)}
-          className="grow md:grow-0"
-        />
-      ) : (
-        <Button destructive label={t.ask} busy={ask.isPending} onPress={ask.mutate} className="grow md:grow-0" />
-      )}
-    </ButtonRow>
-  );
+  const isOpen = request?.state === "open";
   return (
-    <Screen title={t.title} footer={footer}>
+    <Screen title={t.title}>
       <Loaded query={query}>
         {({ preview }) => (
           <>
-            {request?.state === "open" ? <RequestCard title={t.request} request={request} /> : <Text>{t.intro}</Text>}
+            {isOpen ? (
+              <RequestCard title={t.request} request={request}>
+                <Button
+                  variant="tonal"
+                  label={t.cancel}
+                  busy={cancel.isPending}
+                  onPress={() => cancel.mutate(request.id)}
+                  className="self-end"
+                />
+              </RequestCard>
+            ) : (
+              <Text>{t.intro}</Text>
+            )}
             {request?.state === "refused" && (
               <Notice title={`${t.refused} (${request.reference})`} message={request.note ?? ""} />
             )}
             {openLines.length > 0 && <Notice tone="warning" title={t.stillOpen} message={openLines.join("\n")} />}
             {queuedPhotos > 0 && <Notice tone="warning" message={t.queued(queuedPhotos)} />}
+            <ErasedCard title={t.willErase} inventory={preview} />
+            <KeptCard title={t.willKeep} kept={preview.kept} />
             <Card title={t.copyTitle}>
               <Text variant="caption">{t.copyIntro}</Text>
               <Button
@@ -54,8 +54,11 @@ export function PrivacyScreen({ queuedPhotos = 0 }: { queuedPhotos?: number }) {
                 className="self-start"
               />
             </Card>
-            <ErasedCard title={t.willErase} inventory={preview} />
-            <KeptCard title={t.willKeep} kept={preview.kept} />
+            {/* At the end, so that nobody asks without having passed what is kept. */}
+            {!isOpen && (
+              <Button destructive label={t.ask} busy={ask.isPending} onPress={ask.mutate} className="md:self-end" />
+            )}
+            {isOpen && ask.isSuccess && <Notice tone="success" message={t.asked(request.reference)} />}
           </>
         )}
       </Loaded>

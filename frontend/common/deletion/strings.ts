@@ -26,7 +26,8 @@ export const useDeletionStrings = defineStrings({
     askMessage:
       "You can use the app and cancel until your company completes the request. After that you can no longer sign in, and it cannot be undone. The outcome comes by mail.",
     askConfirm: "Send request",
-    asked: "Your request was sent",
+    asked: (reference: string) =>
+      `Your request was sent, as ${reference}. You can follow or cancel it at the top of this screen.`,
     cancel: "Cancel request",
     cancelTitle: "Cancel this request?",
     cancelKeep: "Keep it",
@@ -68,7 +69,8 @@ export const useDeletionStrings = defineStrings({
     askMessage:
       "会社が削除を実行するまでは、アプリの利用も依頼の取り消しもできます。実行後はログインできなくなり、元に戻せません。結果はメールでお知らせします。",
     askConfirm: "依頼を送信",
-    asked: "削除を依頼しました",
+    asked: (reference) =>
+      `削除を依頼しました（受付番号 ${reference}）。状況の確認と取り消しは、この画面の上部でできます。`,
     cancel: "依頼を取り消す",
     cancelTitle: "この依頼を取り消しますか？",
     cancelKeep: "取り消さない",

@@ -5,7 +5,6 @@ import { call } from "@expense/common/api/call";
 import { download } from "@expense/common/api/files";
 import { useAction, useApiQuery } from "@expense/common/api/hooks";
 import { confirm } from "@expense/common/components/confirm";
-import { showSuccess } from "@expense/common/components/toast";
 import { today } from "@expense/common/i18n/format";
 import { withFreshSignIn } from "@expense/common/session/fresh-sign-in";
 
@@ -25,7 +24,7 @@ export function useOwnDeletion() {
   const ask = useAction(async () => {
     if (!(await confirm({ title: t.askTitle, message: t.askMessage, confirmLabel: t.askConfirm, destructive: true })))
       return;
-    if (await withFreshSignIn(() => call(deletionApi.create, { body: {} }))) showSuccess(t.asked);
+    await withFreshSignIn(() => call(deletionApi.create, { body: {} }));
   });
   const describeMatters = (matters: Matters) =>
     [
