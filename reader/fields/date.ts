@@ -91,7 +91,9 @@ export function findDate(rows: readonly Row[], today: Day): Finding<Day> | null 
   if (!best || best.score < -1) return null;
 
   const { value, lines, score, legibility, checked, contradicted, repeated, printed } = best;
-  const isClear = printed.explicit && printed.wellFormed && legibility >= 0.95;
+  // Read any other way, a short year such as 26 would make the receipt many years old.
+  const isYearPlain = printed.explicit || (value > addToDay(today, -5, "year") && score > 2);
+  const isClear = isYearPlain && printed.wellFormed && legibility >= 0.95;
   const isBorneOut = (checked && legibility >= 0.5) || repeated || isClear;
   const sure = isBorneOut && !contradicted && score > 1.5 && score - (rival?.score ?? -Infinity) >= 2;
   return { value, lines, score, sure };

@@ -15,8 +15,8 @@ export function isInForeignCurrency(rows: readonly Row[]): boolean {
   );
   const isJapanese = count(/[ぁ-ヶ]{2}/) > 1;
   if (totalIsForeign) return true;
-  // A worn yen sign can read as a dollar sign, so Japanese text needs cents as well.
-  return isJapanese ? foreign > yen && cents > 0 : Math.max(foreign, cents - 1) > yen;
+  // A worn yen sign can read as a dollar sign, so Japanese text that has any yen needs cents as well.
+  return isJapanese ? foreign > yen && (cents > 0 || yen === 0) : Math.max(foreign, cents - 1) > yen;
 }
 
 export const TICKET = /(?:乗車|乗船|特急|指定|入[場館園]|観覧|拝観|搭乗|利用)券|円区間|当日限り|きっぷ/;

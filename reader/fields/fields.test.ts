@@ -117,6 +117,7 @@ describe("what is no yen receipt", () => {
   test.each([
     "Corner Deli\n03/04/2026\nSandwich  $8.50\nTotal  $12.00",
     "領収書\n2026年3月4日\nご利用ありがとうございます\nプラン  US$20.00\n合計  US$22.00",
+    "領収書\nいつもありがとうございます\nプランのご利用\n合計  $20",
     "Cafe Lindenhof\nKaffee  3,50\nKuchen  4,20\nTotal  7,70 €",
     "便利店\n矿泉水  2.50\n面包  10.00\n合計  ¥12.50",
   ])("other money is never read as yen: %#", (print) => {

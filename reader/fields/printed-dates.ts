@@ -86,7 +86,8 @@ const FORMS: readonly [
         makeDay(Number(year), Number(second), Number(first)),
       ],
       explicit: false,
-      wellFormed: true,
+      // Day and month could be either way round.
+      wellFormed: Math.max(Number(first), Number(second)) > 12,
     }),
   ],
   [

@@ -33,7 +33,8 @@ function chainOf(name: Name, names: readonly Name[]) {
   const below = names.find((other) => name.row.index < 3 && isJustAbove(name, other));
   const chain = matchChain(name.text) ?? (below ? matchChain(`${name.text} ${below.text}`) : null);
   // A clearly read name that is merely like a chain's is another shop.
-  return chain && (chain.exact || name.confidence < 0.97 || name.size > 1.3) ? chain : null;
+  const clear = /[一-鿿]/.test(name.text) ? 0.95 : name.size > 1.3 ? 0.995 : 0.97;
+  return chain && (chain.exact || name.confidence < clear) ? chain : null;
 }
 
 function scoreNames(rows: readonly Row[], entries: readonly Entry[]) {
@@ -114,7 +115,7 @@ export function findPayee(rows: readonly Row[], entries: readonly Entry[], regNo
   const { chain, confidence, score, text } = best;
   const isCleanChain =
     chain?.exact &&
-    confidence >= 0.95 &&
+    confidence >= 0.88 &&
     text.includes(withoutCompanyForm(chain.name)) &&
     (text.length - chain.name.length <= LONGEST_BRANCH || !isBranch(text));
   return {

@@ -7,7 +7,7 @@ const COMPANY_FORM =
 export const withoutCompanyForm = (name: string): string => name.replace(COMPANY_FORM, "").trim();
 
 export const isCompany = (name: string): boolean =>
-  withoutCompanyForm(name) !== name.trim() || /(?:組合|交通局|公社|協会|機構)$/.test(name);
+  withoutCompanyForm(name) !== name.trim() || /(?:(?<!タクシー協同)組合|交通局|公社|協会|機構)$/.test(name);
 
 /** Words that say what kind of business a name belongs to. */
 export const TRADE =
@@ -31,7 +31,7 @@ export const isBareBranch = (text: string): boolean =>
 
 const BOILERPLATE = new RegExp(
   [
-    "領収|収[書証]|レシート|明細|売上票|買い?上|計算書|納品書|請求書|控え?[)\\]】]?$|伝票|証明書|^receipt|^invoice|再発行|発行$",
+    "領収|収[書証]|レシート|明細|売上票|買い?上|計算書|納品書|請求書|控え?[)\\]】]?$|伝票|証明書|^receipt|^invoice|再発行|発行$|会計|^.{1,3}券$|^[大小]人$|^一般$",
     "ありがと|有[難離]|有り難|ござい|くださ|下さ|いたし|いただ|致し|おりま|ま[すせ][。.、]?$|ました|ません|です|いらっしゃ|ようこそ|お待ち|お越し|来店|毎度|またの|本日|thank|welcome",
     "営業時間|定休|年中無休|受付|担当|責|^レジ|番号|登録|印紙|税|承認|申告|付につき|^但(?!馬)|上記|内訳|として|合計|小計|金額|料金|運賃|現金|お預|お釣|点数|単価|数量|品名|^販売|^売上|購入|注文|問い?合",
     "ポイント|クーポン|キャンペーン|募集|会員|アプリ|検索|限定|無料|割引|セール|お得|クレジット|カード|決済|支払|取引|取扱|日付|年月日|テーブル|人数|車番|号車|乗車|入庫|出庫|精算|メニュー|(?<!レ)コード|扱者|係員?$",
