@@ -7,6 +7,9 @@ export const MAX_PDF_PAGES = 20;
 /** A4 at 200 dpi, which the Electronic Bookkeeping Act asks of a scan. */
 export const MIN_UPLOAD_PIXELS = 3_870_000;
 
+/** An 80 mm till receipt at the same 200 dpi, in pixels. */
+export const MIN_RECEIPT_WIDTH = 630;
+
 export const MAX_QUEUED_CAPTURES = 100;
 export const MAX_CLAIM_ITEMS = 500;
 export const MAX_CLAIMS_A_PAYMENT = 5000;

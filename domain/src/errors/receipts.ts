@@ -1,4 +1,4 @@
-import { MAX_FILE_BYTES, MAX_IMAGE_PIXELS, MAX_PDF_PAGES } from "../limits";
+import { MAX_FILE_BYTES, MAX_IMAGE_PIXELS, MAX_PDF_PAGES, MAX_QUEUED_CAPTURES } from "../limits";
 import type { ErrorCodes } from "./error-code";
 
 const MEGABYTES = MAX_FILE_BYTES / 1024 / 1024;
@@ -35,6 +35,16 @@ export const RECEIPT_ERRORS = {
     status: 400,
     ja: "PDFにパスワードがかかっています。解除したものを選んでください。",
     en: "The PDF is locked with a password. Save an unlocked copy and try again.",
+  },
+  queue_full: {
+    status: 409,
+    ja: `アップロード待ちが${MAX_QUEUED_CAPTURES}枚に達しました。通信できる場所で送信してから撮影してください。`,
+    en: `${MAX_QUEUED_CAPTURES} photos are waiting to upload. Connect to send them before you take more.`,
+  },
+  photo_lost: {
+    status: 400,
+    ja: "端末から写真が見つかりません。もう一度撮影してください。",
+    en: "The photo is no longer on this phone. Please take it again.",
   },
   image_already_stored: {
     status: 409,

@@ -2,6 +2,7 @@ import { SignedIn } from "@expense/common/navigation/SignedIn";
 import { Stack } from "expo-router";
 
 import { DeviceAlerts } from "../alerts/DeviceAlerts";
+import { QueueRunner } from "../capture/QueueRunner";
 
 /** A screen opened by a link has the tabs behind it. */
 export const unstable_settings = { anchor: "(tabs)" };
@@ -11,6 +12,7 @@ export function StackLayout() {
     <SignedIn>
       <Stack screenOptions={{ headerShown: false }} />
       <DeviceAlerts />
+      <QueueRunner />
     </SignedIn>
   );
 }

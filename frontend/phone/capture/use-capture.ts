@@ -1,0 +1,81 @@
+import { failureMessage } from "@expense/common/api/errors";
+import { showSuccess } from "@expense/common/components/toast";
+import { goBack } from "@expense/common/navigation/go-back";
+import { useMe } from "@expense/common/session/store";
+import { Refusal } from "@expense/domain/errors";
+import type { CameraView } from "expo-camera";
+import { impactAsync } from "expo-haptics";
+import { useLocalSearchParams } from "expo-router";
+import { useRef, useState } from "react";
+
+import { enqueue, type Picked } from "../queue/enqueue";
+import { JPEG_QUALITY, pick, type PickSource } from "./pickers";
+import { useCaptureStrings } from "./strings";
+import { useShots } from "./use-shots";
+
+export function useCapture() {
+  const t = useCaptureStrings();
+  const me = useMe();
+  const { retake: openedToRetake } = useLocalSearchParams<{ retake?: string }>();
+  const { shots, featured, add, keep } = useShots();
+  const camera = useRef<CameraView>(null);
+  const working = useRef(false);
+  const [retakeOf, setRetakeOf] = useState(openedToRetake);
+  const [progress, setProgress] = useState<{ number: number; count: number } | null>(null);
+  const [problem, setProblem] = useState<string | null>(null);
+
+  /** Waits for the disk, and never for the network or the reading. */
+  async function save(take: () => Promise<Picked[]>) {
+    if (working.current) return;
+    working.current = true;
+    setProblem(null);
+    try {
+      const all = await take();
+      for (const [index, picked] of all.entries()) {
+        setProgress({ number: index + 1, count: all.length });
+        await enqueue(me.id, picked, retakeOf).then(
+          (entry) => {
+            add(entry);
+            setRetakeOf(undefined);
+            if (openedToRetake) leave(t.savedOnly);
+          },
+          (error: unknown) => setProblem(error instanceof Refusal ? failureMessage(error) : t.notSaved),
+        );
+      }
+    } catch {
+      setProblem(t.notSaved);
+    } finally {
+      working.current = false;
+      setProgress(null);
+    }
+  }
+
+  function leave(message?: string) {
+    if (message) showSuccess(message);
+    goBack();
+  }
+
+  const reminder = t.postPaper(me.company?.mailbox ?? "");
+  const summary = [t.saved(shots.length), ...(shots.some(({ isPaper }) => isPaper) ? [reminder] : [])].join("\n");
+  return {
+    camera,
+    count: shots.length,
+    featured,
+    reminder,
+    progress,
+    problem,
+    isRetaking: retakeOf !== undefined,
+    keep,
+    startRetake: setRetakeOf,
+    cancelRetake: () => (openedToRetake ? leave() : setRetakeOf(undefined)),
+    shoot: () =>
+      save(async () => {
+        impactAsync().catch(() => {});
+        const photo = await camera.current?.takePictureAsync({ quality: JPEG_QUALITY, imageType: "jpg" });
+        return photo ? [photo] : [];
+      }),
+    choose: (source: PickSource) => save(() => pick(me.id, { source, retakeOf })),
+    finish: () => leave(shots.length > 0 ? summary : undefined),
+  };
+}
+export type CaptureController = ReturnType<typeof useCapture>;

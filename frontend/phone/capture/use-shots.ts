@@ -1,0 +1,54 @@
+import { usePagedQuery } from "@expense/common/api/hooks";
+import { receiptsApi, type Receipt } from "@expense/domain/api/receipts";
+import type { ReadingWarning } from "@expense/domain/reading";
+import { useState } from "react";
+
+import { useQueue, type QueueEntry } from "../queue/store";
+
+const POLL_MS = 1000;
+
+/** A receipt saved on this visit: on the phone (`entry`), or with the server (`receipt`). */
+export type Shot = {
+  receiptId: string;
+  entry?: QueueEntry;
+  receipt?: Receipt;
+  warning?: ReadingWarning;
+  isPaper: boolean;
+};
+
+/** Follows what was saved on this visit, so that a poor photo is noticed while its paper is still in hand. */
+export function useShots() {
+  const [saved, setSaved] = useState<QueueEntry[]>([]);
+  const [kept, setKept] = useState<string[]>([]);
+  const queue = useQueue();
+  const isSaved = ({ id }: Receipt) => saved.some(({ receiptId }) => receiptId === id);
+  const { rows } = usePagedQuery(
+    receiptsApi.list,
+    {},
+    {
+      enabled: saved.length > 0,
+      refetchInterval: (receipts) =>
+        receipts.some((receipt) => isSaved(receipt) && receipt.reading === "pending") && POLL_MS,
+    },
+  );
+
+  const shots = saved.map(({ receiptId, fileName }): Shot => {
+    const entry = queue.find((waiting) => waiting.fileName === fileName);
+    const receipt = entry ? undefined : rows?.find(({ id }) => id === receiptId);
+    const warning = kept.includes(fileName) ? undefined : (entry ?? receipt?.proposal)?.warnings[0];
+    return { receiptId, entry, receipt, warning, isPaper: !fileName.endsWith(".pdf") };
+  });
+
+  return {
+    shots,
+    /** The newest that needs a look, or else the newest. */
+    featured: shots.findLast(({ warning, entry }) => warning ?? entry?.refusal) ?? shots.at(-1),
+    add: (entry: QueueEntry) =>
+      setSaved((all) => [...all.filter(({ receiptId }) => receiptId !== entry.receiptId), entry]),
+    keep: (shot: Shot) =>
+      setKept((all) => [
+        ...all,
+        ...saved.filter(({ receiptId }) => receiptId === shot.receiptId).map(({ fileName }) => fileName),
+      ]),
+  };
+}

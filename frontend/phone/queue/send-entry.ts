@@ -1,0 +1,25 @@
+import { call } from "@expense/common/api/call";
+import { ApiError, isRefusal } from "@expense/common/api/errors";
+import { receiptsApi } from "@expense/domain/api/receipts";
+
+import { openPhoto } from "./photo-files";
+import type { QueueEntry } from "./store";
+
+/** Every step can be repeated, so a lost reply costs only a retry. */
+export async function sendEntry(
+  userId: string,
+  { fileName, receiptId: id, isRetake, capturedAt, provisional }: QueueEntry,
+) {
+  const file = await openPhoto(userId, fileName);
+  if (!file) throw new ApiError(400, { code: "photo_lost", message: "" });
+
+  const { status } = await call(receiptsApi.create, { body: { id, capturedAt, provisional } }, { userId });
+  const hasImage = status !== "uploading";
+  try {
+    await call(hasImage && isRetake ? receiptsApi.retake : receiptsApi.upload, { params: { id }, file }, { userId });
+  } catch (error) {
+    // A receipt whose only file was refused would sit in the list with no image. A retry announces it again.
+    if (isRefusal(error) && !hasImage) await call(receiptsApi.discard, { params: { id } }, { userId }).catch(() => {});
+    throw error;
+  }
+}

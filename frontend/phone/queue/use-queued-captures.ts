@@ -1,0 +1,31 @@
+import { useAction } from "@expense/common/api/hooks";
+import { confirm } from "@expense/common/components/confirm";
+import { useMe } from "@expense/common/session/store";
+import { useState } from "react";
+
+import { retryNow } from "./runner";
+import { removeEntry, updateEntry, useQueue, type QueueEntry } from "./store";
+import { useQueueStrings } from "./strings";
+
+const SHOWN_AT_FIRST = 3;
+
+export function useQueuedCaptures() {
+  const t = useQueueStrings();
+  const { id: userId } = useMe();
+  const queue = useQueue();
+  const [expanded, setExpanded] = useState(false);
+  // Newest first, after those that need their owner.
+  const ordered = [...queue].reverse().sort((a, b) => Number(b.refusal !== null) - Number(a.refusal !== null));
+
+  return {
+    count: queue.length,
+    shown: expanded ? ordered : ordered.slice(0, SHOWN_AT_FIRST),
+    showAll: () => setExpanded(true),
+    uploadNow: useAction(() => retryNow(userId)).mutate,
+    retry: useAction((entry: QueueEntry) => updateEntry(userId, entry, { refusal: null, retryAt: 0 })).mutate,
+    discard: useAction(async (entry: QueueEntry) => {
+      const question = { title: t.discardTitle, message: t.discardMessage, confirmLabel: t.discard, destructive: true };
+      if (await confirm(question)) await removeEntry(userId, entry);
+    }).mutate,
+  };
+}
