@@ -1,10 +1,11 @@
 import type { Home } from "@expense/domain/api/me";
 import type { Wording } from "@expense/domain/language";
-import { ADMINS, DECIDERS, EMPLOYEES, hasRole, ROLES, type Role } from "@expense/domain/roles";
+import { ADMINS, DECIDERS, EMPLOYEES, hasRole, OPERATORS, ROLES, type Role } from "@expense/domain/roles";
 import Bell from "lucide-react-native/icons/bell";
 import Briefcase from "lucide-react-native/icons/briefcase";
 import FileText from "lucide-react-native/icons/file-text";
 import House from "lucide-react-native/icons/house";
+import Keyboard from "lucide-react-native/icons/keyboard";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import Settings from "lucide-react-native/icons/settings";
 import Stamp from "lucide-react-native/icons/stamp";
@@ -25,6 +26,8 @@ export type Destination = {
 // prettier-ignore
 const DESTINATIONS: Destination[] = [
   { path: "/", icon: House, label: { en: "Home", ja: "ホーム" }, roles: ROLES, phone: "tab" },
+
+  { path: "/desk", icon: Keyboard, label: { en: "Desk", ja: "入力デスク" }, roles: OPERATORS },
 
   { path: "/receipts", icon: ReceiptText, label: { en: "Receipts", ja: "領収書" }, roles: EMPLOYEES, phone: "tab" },
 

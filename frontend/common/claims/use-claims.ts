@@ -1,0 +1,22 @@
+import { claimsApi } from "@expense/domain/api/claims";
+import { CLAIM_STATUSES, type ClaimStatus } from "@expense/domain/claims";
+import { router, useLocalSearchParams } from "expo-router";
+
+import { usePagedQuery } from "@expense/common/api/hooks";
+import { useHomeCounts } from "@expense/common/home/use-home-counts";
+
+import { useClaimAll } from "./use-claim-all";
+
+const POLL_MS = 30_000;
+
+export function useClaims() {
+  const params = useLocalSearchParams<{ status?: string }>();
+  const status = CLAIM_STATUSES.find((known) => known === params.status);
+  return {
+    status,
+    setStatus: (chosen: ClaimStatus | undefined) => router.setParams({ status: chosen }),
+    list: usePagedQuery(claimsApi.list, { query: { status } }, { refetchInterval: () => POLL_MS }),
+    home: useHomeCounts().data,
+    claimAll: useClaimAll(),
+  };
+}

@@ -1,0 +1,1 @@
+export { ItemCreateScreen as default } from "@expense/common/items/ItemCreateScreen";

@@ -1,0 +1,1 @@
+export { ClaimCreateScreen as default } from "@expense/common/claims/ClaimCreateScreen";

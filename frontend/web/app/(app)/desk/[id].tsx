@@ -1,0 +1,1 @@
+export { DeskReceiptScreen as default } from "@expense/web/desk/DeskReceiptScreen";

@@ -1,0 +1,1 @@
+export { UnclaimedScreen as default } from "@expense/common/items/UnclaimedScreen";
