@@ -1,7 +1,15 @@
 import type { Page } from "@playwright/test";
 import { readFile } from "node:fs/promises";
 
-import { addItem, approve, capture, confirm, confirmedReceipt, draftClaim, submittedClaim } from "../backend/test/steps";
+import {
+  addItem,
+  approve,
+  capture,
+  confirm,
+  confirmedReceipt,
+  draftClaim,
+  submittedClaim,
+} from "../backend/test/steps";
 import { samplePath } from "./support/browser";
 import { expect, screenshot, test } from "./support/fixtures";
 
@@ -18,9 +26,17 @@ async function sampleItem(company, file: string, entry: object | null, details =
 }
 
 for (const client of ["phone", "web"] as const) {
-  test(`acceptance check 4: an item with no category blocks Submit and is highlighted (${client})`, async ({ open, company }) => {
+  test(`acceptance check 4: an item with no category blocks Submit and is highlighted (${client})`, async ({
+    open,
+    company,
+  }) => {
     const { applicant, categories } = company;
-    const uncategorised = await sampleItem(company, "taxi-3.jpg", { payee: "カナリヤ交通", date: "2025-03-28" }, { categoryId: null });
+    const uncategorised = await sampleItem(
+      company,
+      "taxi-3.jpg",
+      { payee: "カナリヤ交通", date: "2025-03-28" },
+      { categoryId: null },
+    );
     const others = await Promise.all([1, 2, 3, 4, 5].map(() => addItem(company)));
     const claim = await draftClaim(applicant, [...others, uncategorised]);
     const page = await open(client, applicant);
@@ -43,10 +59,21 @@ for (const client of ["phone", "web"] as const) {
     await screenshot(page, `${client}-submitted`);
   });
 
-  test(`acceptance check 5: a rejected claim shows its reason, is edited and resubmitted (${client})`, async ({ open, company }) => {
+  test(`acceptance check 5: a rejected claim shows its reason, is edited and resubmitted (${client})`, async ({
+    open,
+    company,
+  }) => {
     const { applicant, approver } = company;
-    const dinner = await sampleItem(company, "restaurant-2.jpg", { payee: "ダイニングソラマメ", amountYen: 15719 }, { purpose: "新規取引の打ち合わせ", attendees: "山田様、佐藤" });
-    const claim = await submittedClaim(company, [dinner, await addItem(company)], { periodFrom: "2025-02-01", periodTo: "2025-02-28" });
+    const dinner = await sampleItem(
+      company,
+      "restaurant-2.jpg",
+      { payee: "ダイニングソラマメ", amountYen: 15719 },
+      { purpose: "新規取引の打ち合わせ", attendees: "山田様、佐藤" },
+    );
+    const claim = await submittedClaim(company, [dinner, await addItem(company)], {
+      periodFrom: "2025-02-01",
+      periodTo: "2025-02-28",
+    });
 
     const desk = await open(client, approver);
     await desk.goto(`/${client}/approvals`);
@@ -77,7 +104,10 @@ for (const client of ["phone", "web"] as const) {
   });
 }
 
-test("acceptance check 6: after the first of two approvals the claim waits for the second approver", async ({ open, company }) => {
+test("acceptance check 6: after the first of two approvals the claim waits for the second approver", async ({
+  open,
+  company,
+}) => {
   const { admin, applicant, approver, approver2 } = company;
   await admin.put("/company/route", { approverIds: [approver.id, approver2.id] });
   const claim = await submittedClaim(company);
@@ -105,11 +135,20 @@ test("a month's categorised receipts are submitted within three taps from Home",
   await button(page, "Submit").tap();
   await expect(page.getByText("Waiting for 鈴木 一郎")).toBeVisible();
   expect((await company.applicant.get("/claims")).items).toMatchObject([
-    { status: "submitted", title: "Expenses, Mar 2025", periodFrom: "2025-03-01", periodTo: "2025-03-31", totalYen: 9900 },
+    {
+      status: "submitted",
+      title: "Expenses, Mar 2025",
+      periodFrom: "2025-03-01",
+      periodTo: "2025-03-31",
+      totalYen: 9900,
+    },
   ]);
 });
 
-test("approving moves on to the next claim, waits for the operator, and survives a claim that changed", async ({ open, company }) => {
+test("approving moves on to the next claim, waits for the operator, and survives a claim that changed", async ({
+  open,
+  company,
+}) => {
   const { applicant, approver } = company;
   const first = await submittedClaim(company, [await addItem(company)], { title: "First" });
   const taxi = await sampleItem(company, "taxi-3.jpg", null);

@@ -19,13 +19,20 @@ test.beforeEach(({ backend }) => {
 });
 test.afterEach(async ({ backend, company: { operator } }) => {
   backend.setClock(new Date(Date.now() + 60 * 60_000));
-  for (let left; (left = await operator.post("/operator/queue/next", {})); ) {
+  for (let left; (left = await operator.post("/operator/queue/next", {}));) {
     await operator.put(`/operator/receipts/${left.id}`, ENTRY);
   }
 });
 
 const reading = (fields = {}) =>
-  proposalOf({ date: "2025-03-10", amountYen: 1100, payee: "喫茶こもれび", taxRates: [10], sure: ["date", "amountYen", "payee", "taxRates"], ...fields });
+  proposalOf({
+    date: "2025-03-10",
+    amountYen: 1100,
+    payee: "喫茶こもれび",
+    taxRates: [10],
+    sure: ["date", "amountYen", "payee", "taxRates"],
+    ...fields,
+  });
 
 const field = (page: Page, name: string) => page.getByRole("textbox", { name, exact: true });
 const picture = (page: Page, number = 1) => page.getByRole("img", { name: `Receipt image, page ${number}` });
@@ -41,7 +48,10 @@ async function showing(page: Page, payee: string) {
   await expect(picture(page)).toBeVisible();
 }
 
-test("acceptance check 3: the operator enters a receipt, and the applicant sees it digitized and locked", async ({ open, company }) => {
+test("acceptance check 3: the operator enters a receipt, and the applicant sees it digitized and locked", async ({
+  open,
+  company,
+}) => {
   const { id } = await capture(company.applicant);
   const desk = await openDesk(open, company.operator);
   await showing(desk, "");
@@ -67,12 +77,20 @@ test("acceptance check 3: the operator enters a receipt, and the applicant sees 
   expect(await company.applicant.refusal("PATCH", `/receipts/${id}`, { amountYen: 1 })).toBe("409 receipt_locked");
 });
 
-test("an operator confirms ten receipts without the mouse, returns one and settles corrections", async ({ open, company, backend }) => {
+test("an operator confirms ten receipts without the mouse, returns one and settles corrections", async ({
+  open,
+  company,
+  backend,
+}) => {
   const { applicant } = company;
-  const [corrected, declined] = [await confirmedReceipt(company, { payee: "A" }), await confirmedReceipt(company, { payee: "B" })];
+  const [corrected, declined] = [
+    await confirmedReceipt(company, { payee: "A" }),
+    await confirmedReceipt(company, { payee: "B" }),
+  ];
   const ids: string[] = [];
   for (let number = 1; number <= 11; number++) {
-    const doubts = number === 4 ? { sure: ["date", "payee", "taxRates"] } : number === 11 ? { warnings: ["blurred"] } : {};
+    const doubts =
+      number === 4 ? { sure: ["date", "payee", "taxRates"] } : number === 11 ? { warnings: ["blurred"] } : {};
     backend.reader.read = async () => reading({ payee: `店${number}`, ...doubts });
     ids.push((await capture(applicant)).id);
   }
@@ -99,7 +117,9 @@ test("an operator confirms ten receipts without the mouse, returns one and settl
   await page.keyboard.press("Enter");
 
   await showing(page, "A");
-  await expect(page.getByRole("region", { name: "Correction request" })).toContainText(/The total is 3,800.*¥3,300¥3,800/);
+  await expect(page.getByRole("region", { name: "Correction request" })).toContainText(
+    /The total is 3,800.*¥3,300¥3,800/,
+  );
   await page.keyboard.press("Alt+h");
   await expect(page.getByRole("dialog")).toContainText(/correction/i);
   await screenshot(page, "desk-history");
@@ -125,7 +145,11 @@ test("an operator confirms ten receipts without the mouse, returns one and settl
   ]);
 });
 
-test("a real reading is located on the image, which zooms, moves and turns by keyboard", async ({ open, company, backend }) => {
+test("a real reading is located on the image, which zooms, moves and turns by keyboard", async ({
+  open,
+  company,
+  backend,
+}) => {
   backend.reader.read = realReader;
   const { id } = await capture(company.applicant, { bytes: await readFile(samplePath("convenience-1.jpg")) });
   const page = await openDesk(open, company.operator);
@@ -161,7 +185,11 @@ test("a real reading is located on the image, which zooms, moves and turns by ke
   });
 });
 
-test("a late reading fills only untouched fields, and Enter during kana conversion confirms nothing", async ({ open, company, backend }) => {
+test("a late reading fills only untouched fields, and Enter during kana conversion confirms nothing", async ({
+  open,
+  company,
+  backend,
+}) => {
   let finishReading;
   const late = new Promise((resolve) => (finishReading = resolve));
   backend.reader.read = () => late;
@@ -186,7 +214,11 @@ test("a late reading fills only untouched fields, and Enter during kana conversi
   expect((await company.applicant.get(`/receipts/${id}`)).payee).toBe("喫茶花");
 });
 
-test("a lease is renewed, handed back on a skip, and lost to a colleague after a long absence", async ({ open, company, backend }) => {
+test("a lease is renewed, handed back on a skip, and lost to a colleague after a long absence", async ({
+  open,
+  company,
+  backend,
+}) => {
   const colleague = await backend.addUser("operator", null);
   const take = () => colleague.post("/operator/queue/next", {});
   backend.reader.read = async () => reading({ payee: "First" });
@@ -198,7 +230,8 @@ test("a lease is renewed, handed back on a skip, and lost to a colleague after a
   await page.goto("/web/desk");
   await showing(page, "First");
 
-  const renewal = () => page.waitForResponse((reply) => reply.url().endsWith(`${second.id}/lease`) && reply.request().method() === "PUT");
+  const renewal = () =>
+    page.waitForResponse((reply) => reply.url().endsWith(`${second.id}/lease`) && reply.request().method() === "PUT");
   await expect.poll(async () => (await colleague.get(`/operator/receipts/${second.id}`)).leasedUntil).not.toBeNull();
   await page.waitForLoadState("networkidle");
   await Promise.all([renewal(), page.clock.fastForward("01:05")]);
@@ -221,7 +254,8 @@ test("a lease is renewed, handed back on a skip, and lost to a colleague after a
 test("every page of a PDF can be shown, starting at the one with the total", async ({ open, company, backend }) => {
   const pdf = new PDFDocument().text("Invoice").addPage().text("Details").addPage().text("Total 1,100");
   pdf.end();
-  backend.reader.read = async () => reading({ boxes: { amountYen: { page: 3, x: 0.1, y: 0.09, width: 0.15, height: 0.02 } } });
+  backend.reader.read = async () =>
+    reading({ boxes: { amountYen: { page: 3, x: 0.1, y: 0.09, width: 0.15, height: 0.02 } } });
   await capture(company.applicant, { bytes: await buffer(pdf) });
   const page = await openDesk(open, company.operator);
   await expect(picture(page, 3)).toBeVisible();

@@ -25,7 +25,10 @@ test("several dropped files are uploaded, and each refusal says why", async ({ o
   await expect(uploads.getByRole("listitem")).toHaveText([/notes.txt.*not a JPEG/, /empty.png.*is empty/]);
   await expect(uploads).toContainText("2 of 4 uploaded");
   const { items } = await company.applicant.get("/receipts");
-  expect(items.map(({ kind, status }) => `${kind} ${status}`).sort()).toEqual(["electronic digitizing", "paper digitizing"]);
+  expect(items.map(({ kind, status }) => `${kind} ${status}`).sort()).toEqual([
+    "electronic digitizing",
+    "paper digitizing",
+  ]);
   await screenshot(page, "web-drop-in");
 });
 
@@ -40,5 +43,8 @@ test("a chosen file whose upload fails is sent again as the same receipt", async
   const uploads = page.getByRole("region", { name: "Uploads" });
   await uploads.getByRole("button", { name: "Try again" }).click();
   await expect(uploads).toContainText("2 of 2 uploaded");
-  expect((await company.applicant.get("/receipts")).items).toMatchObject([{ status: "digitizing" }, { status: "digitizing" }]);
+  expect((await company.applicant.get("/receipts")).items).toMatchObject([
+    { status: "digitizing" },
+    { status: "digitizing" },
+  ]);
 });

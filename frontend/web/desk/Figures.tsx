@@ -23,7 +23,7 @@ export function Figures() {
   if (!stats) return null;
   const { queueDepth, oldestQueuedAt, medianSecondsToDigitized: median } = stats;
   return (
-    <dl className="flex flex-wrap gap-x-7 gap-y-1">
+    <dl className="flex flex-wrap gap-x-6 gap-y-1">
       <Figure label={t.waiting}>{queueDepth.toLocaleString("en-US")}</Figure>
       <Figure label={t.oldest}>
         {oldestQueuedAt ? t.duration((dataUpdatedAt - Date.parse(oldestQueuedAt)) / 1000) : NONE}

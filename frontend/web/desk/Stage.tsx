@@ -74,7 +74,7 @@ export function Stage({ viewer }: { viewer: Viewer }) {
   );
 
   return (
-    <div className="flex min-h-96 min-w-0 flex-1 flex-col overflow-hidden rounded-card bg-surface-container">
+    <div className="flex min-h-64 min-w-0 flex-1 flex-col overflow-hidden rounded-card bg-surface-container">
       <div
         ref={frameRef}
         title={t.panHint}

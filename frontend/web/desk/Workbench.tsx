@@ -6,6 +6,7 @@ import { useCommonStrings } from "@expense/common/i18n/common-strings";
 import { ReceiptHistory } from "@expense/common/receipts/ReceiptHistory";
 import { operatorApi } from "@expense/domain/api/operator";
 import { formatYen } from "@expense/domain/money";
+import type { ReactNode } from "react";
 
 import { Alerts } from "./Alerts";
 import { EntryFields } from "./EntryFields";
@@ -19,7 +20,10 @@ import { useEntry, type EntryProps } from "./use-entry";
 const READING_POLL_MS = 1000;
 const POLL_MS = 15_000;
 
-function Bench(props: EntryProps) {
+/** `status` stands above the image. */
+type Props = EntryProps & { status?: ReactNode };
+
+function Bench({ status, ...props }: Props) {
   const { receipt, onDone, onSkip } = props;
   const t = useDeskStrings();
   const { back, close } = useCommonStrings();
@@ -30,7 +34,19 @@ function Bench(props: EntryProps) {
   const leaveLabel = onSkip ? t.next : back;
   return (
     <div className="flex min-h-0 flex-1 flex-col gap-4 overflow-y-auto px-4 pb-4 lg:flex-row">
-      <Stage viewer={viewer} />
+      <div className="flex min-w-0 flex-1 flex-col gap-2">
+        <div className="flex min-h-7 items-center gap-3 text-sm">
+          <span className="truncate font-medium">{receipt.companyName}</span>
+          {claimed?.amountYen != null && (
+            <span className="shrink-0 text-on-surface-variant">
+              {t.claimed(`${claimed.date ?? ""} ${formatYen(claimed.amountYen)}`)}
+            </span>
+          )}
+          {status}
+        </div>
+        <Alerts receipt={receipt} task={task} />
+        <Stage viewer={viewer} />
+      </div>
       <form
         ref={entry.formRef}
         aria-label={t.entry}
@@ -38,7 +54,7 @@ function Bench(props: EntryProps) {
         onKeyDown={entry.onKeyDown}
         className="flex shrink-0 flex-col gap-2 lg:w-[400px]"
       >
-        {proposal ? (
+        {proposal || task !== "entry" ? (
           <Loupe viewer={viewer} label={t.fields[entry.focused]} />
         ) : (
           <p
@@ -48,14 +64,7 @@ function Bench(props: EntryProps) {
             {reading === "pending" ? t.reading : t.readingFailed}
           </p>
         )}
-        <div className="-mx-1 flex min-h-0 flex-1 flex-col gap-3 overflow-y-auto p-1">
-          <p className="flex flex-wrap justify-between gap-x-3 text-xs text-on-surface-variant">
-            <span>{receipt.companyName}</span>
-            {claimed?.amountYen != null && (
-              <span>{t.claimed(`${claimed.date ?? ""} ${formatYen(claimed.amountYen)}`)}</span>
-            )}
-          </p>
-          <Alerts receipt={receipt} task={task} />
+        <div className="-mx-1 flex min-h-0 flex-1 flex-col gap-2.5 overflow-y-auto p-1">
           <EntryFields entry={entry} receipt={receipt} />
         </div>
         <KeyButton
@@ -93,7 +102,7 @@ function Bench(props: EntryProps) {
 }
 
 /** One receipt beside its fields, kept fresh while it is on the desk. A new photo starts the entry again. */
-export function Workbench({ receipt: drawn, isLost, ...handlers }: EntryProps) {
+export function Workbench({ receipt: drawn, isLost, ...rest }: Props) {
   const { data: receipt = drawn, error } = useApiQuery(
     operatorApi.get,
     { params: { id: drawn.id } },
@@ -104,7 +113,7 @@ export function Workbench({ receipt: drawn, isLost, ...handlers }: EntryProps) {
       key={`${receipt.id} ${receipt.image?.version}`}
       receipt={receipt}
       isLost={isLost || isRefusal(error)}
-      {...handlers}
+      {...rest}
     />
   );
 }
