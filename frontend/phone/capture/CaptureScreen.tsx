@@ -1,9 +1,7 @@
 import { Button } from "@expense/common/components/Button";
-import { FloatingButton } from "@expense/common/components/FloatingButton";
 import { Notice } from "@expense/common/components/Notice";
 import { Screen } from "@expense/common/components/Screen";
 import { EmptyState } from "@expense/common/components/states";
-import { router } from "expo-router";
 import Camera from "lucide-react-native/icons/camera";
 import CameraOff from "lucide-react-native/icons/camera-off";
 import FileText from "lucide-react-native/icons/file-text";
@@ -15,10 +13,6 @@ import { useCaptureStrings } from "./strings";
 import { useCameraAccess } from "./use-camera-access";
 import { useCapture } from "./use-capture";
 import { Viewfinder } from "./Viewfinder";
-
-export function CaptureButton() {
-  return <FloatingButton icon={Camera} label={useCaptureStrings().capture} onPress={() => router.push("/capture")} />;
-}
 
 export function CaptureScreen() {
   const t = useCaptureStrings();

@@ -4,6 +4,7 @@ import { Icon, IconDisc } from "@expense/common/components/Icon";
 import { Pill } from "@expense/common/components/Pill";
 import { Text } from "@expense/common/components/Text";
 import { useFormat } from "@expense/common/i18n/format";
+import { useReceiptStrings } from "@expense/common/receipts/strings";
 import { formatYen } from "@expense/domain/money";
 import Check from "lucide-react-native/icons/check";
 import Mailbox from "lucide-react-native/icons/mailbox";
@@ -20,11 +21,12 @@ type Props = { shot: Shot; reminder: string; onRetake: () => void; onKeep: () =>
 export function ShotCard({ shot: { entry, receipt, warning, isPaper }, reminder, onRetake, onKeep }: Props) {
   const t = useCaptureStrings();
   const queueWords = useQueueStrings();
+  const words = useReceiptStrings();
   const format = useFormat();
   const { amountYen, date } = entry?.provisional ?? receipt?.best ?? {};
   const reading = [amountYen && formatYen(amountYen), date && format.day(date)].filter(Boolean).join("  ");
   const isBeingRead = !entry && (receipt?.reading ?? "pending") === "pending";
-  const fault = entry?.refusal ? failureMessage(new ApiError(400, entry.refusal)) : warning && t.warnings[warning];
+  const fault = entry?.refusal ? failureMessage(new ApiError(400, entry.refusal)) : warning && words.warnings[warning];
 
   return (
     <View aria-live="polite" className="gap-2 rounded-card bg-surface p-3">
@@ -34,10 +36,10 @@ export function ShotCard({ shot: { entry, receipt, warning, isPaper }, reminder,
           <Text variant="strong">{reading || (isBeingRead ? t.reading : t.savedOnly)}</Text>
           <View className="flex-row flex-wrap gap-1.5">
             {entry && !entry.refusal && <Pill tone="info" label={queueWords.waiting} />}
-            {!!reading && receipt?.status !== "digitized" && <Pill tone="warning" label={queueWords.provisional} />}
+            {!!reading && receipt?.status !== "digitized" && <Pill tone="warning" label={words.provisional} />}
           </View>
         </View>
-        {!fault && isPaper && <Button variant="text" label={t.retake} onPress={onRetake} />}
+        {!fault && isPaper && <Button variant="text" label={words.retake} onPress={onRetake} />}
       </View>
       {fault ? (
         <>
@@ -46,7 +48,7 @@ export function ShotCard({ shot: { entry, receipt, warning, isPaper }, reminder,
           </Text>
           <ButtonRow>
             {!entry?.refusal && <Button variant="text" label={t.keep} onPress={onKeep} />}
-            <Button label={t.retake} onPress={onRetake} />
+            <Button label={words.retake} onPress={onRetake} />
           </ButtonRow>
         </>
       ) : (

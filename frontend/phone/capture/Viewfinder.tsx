@@ -72,7 +72,7 @@ export function Viewfinder({ capture, onMountError, children }: Props) {
         />
         <View pointerEvents="none" className="absolute bottom-5 left-8 right-8 top-5 items-center">
           {CORNERS.map((corner) => (
-            <View key={corner} className={`absolute h-10 w-10 border-primary-fixed-dim ${corner}`} />
+            <View key={corner} className={`absolute h-10 w-10 border-cyan-300 ${corner}`} />
           ))}
           {(count === 0 || isRetaking) && (
             <Text

@@ -1,6 +1,7 @@
 import { failureMessage } from "@expense/common/api/errors";
 import { showSuccess } from "@expense/common/components/toast";
 import { goBack } from "@expense/common/navigation/go-back";
+import { useReceiptStrings } from "@expense/common/receipts/strings";
 import { useMe } from "@expense/common/session/store";
 import { Refusal } from "@expense/domain/errors";
 import type { CameraView } from "expo-camera";
@@ -55,7 +56,7 @@ export function useCapture() {
     goBack();
   }
 
-  const reminder = t.postPaper(me.company?.mailbox ?? "");
+  const reminder = useReceiptStrings().postPaper(me.company?.mailbox ?? "");
   const summary = [t.saved(shots.length), ...(shots.some(({ isPaper }) => isPaper) ? [reminder] : [])].join("\n");
   return {
     camera,

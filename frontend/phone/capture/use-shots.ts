@@ -1,11 +1,9 @@
-import { usePagedQuery } from "@expense/common/api/hooks";
-import { receiptsApi, type Receipt } from "@expense/domain/api/receipts";
+import { useReceiptList } from "@expense/common/receipts/use-receipt-list";
+import type { Receipt } from "@expense/domain/api/receipts";
 import type { ReadingWarning } from "@expense/domain/reading";
 import { useState } from "react";
 
 import { useQueue, type QueueEntry } from "../queue/store";
-
-const POLL_MS = 1000;
 
 /** A receipt saved on this visit: on the phone (`entry`), or with the server (`receipt`). */
 export type Shot = {
@@ -21,16 +19,7 @@ export function useShots() {
   const [saved, setSaved] = useState<QueueEntry[]>([]);
   const [kept, setKept] = useState<string[]>([]);
   const queue = useQueue();
-  const isSaved = ({ id }: Receipt) => saved.some(({ receiptId }) => receiptId === id);
-  const { rows } = usePagedQuery(
-    receiptsApi.list,
-    {},
-    {
-      enabled: saved.length > 0,
-      refetchInterval: (receipts) =>
-        receipts.some((receipt) => isSaved(receipt) && receipt.reading === "pending") && POLL_MS,
-    },
-  );
+  const { rows } = useReceiptList({}, saved.length > 0);
 
   const shots = saved.map(({ receiptId, fileName }): Shot => {
     const entry = queue.find((waiting) => waiting.fileName === fileName);

@@ -7,6 +7,7 @@ import { Text } from "@expense/common/components/Text";
 import { useOnline } from "@expense/common/device/use-online";
 import { useCommonStrings } from "@expense/common/i18n/common-strings";
 import { useFormat } from "@expense/common/i18n/format";
+import { useReceiptStrings } from "@expense/common/receipts/strings";
 import { formatYen } from "@expense/domain/money";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
@@ -21,6 +22,7 @@ import { useQueuedCaptures } from "./use-queued-captures";
 export function QueuedCaptures({ className }: { className?: string }) {
   const t = useQueueStrings();
   const common = useCommonStrings();
+  const words = useReceiptStrings();
   const format = useFormat();
   const online = useOnline();
   const { count, shown, showAll, uploadNow, retry, discard } = useQueuedCaptures();
@@ -50,7 +52,7 @@ export function QueuedCaptures({ className }: { className?: string }) {
               ) : (
                 <Pill tone="info" icon={CloudUpload} label={t.waiting} />
               )}
-              {!!(amount ?? provisional?.date) && <Pill tone="warning" label={t.provisional} />}
+              {!!(amount ?? provisional?.date) && <Pill tone="warning" label={words.provisional} />}
             </ListRow>
             {refusal && (
               <>

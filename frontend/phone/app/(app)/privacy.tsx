@@ -1,1 +1,1 @@
-export { PrivacyScreen as default } from "@expense/common/deletion/PrivacyScreen";
+export { PhonePrivacyScreen as default } from "@expense/phone/capture/intake-screens";

@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from "@expense/common/settings/SettingsScreen";
+export { WebHomeScreen as default } from "@expense/web/drop-in/intake-screens";

@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from "@expense/common/settings/SettingsScreen";
+export { PhoneHomeScreen as default } from "@expense/phone/capture/intake-screens";

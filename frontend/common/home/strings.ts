@@ -1,0 +1,53 @@
+import { counted, defineStrings } from "@expense/common/i18n/strings";
+
+export const useHomeStrings = defineStrings({
+  en: {
+    title: "Home",
+    notifications: (unread: number) => (unread > 0 ? `Notifications (${unread} unread)` : "Notifications"),
+    unclaimed: "Not claimed yet",
+    expenses: (count: number) => counted(count, "expense"),
+    claimAll: "Claim all unclaimed",
+    counts: {
+      waitingForData: "Waiting for data",
+      draftClaims: "Draft claims",
+      returnedClaims: "Returned claims",
+      originalsNotPosted: "Originals not posted",
+    },
+    approvals: (count: number) =>
+      count > 0 ? `${counted(count, "claim")} waiting for you` : "No claims are waiting for you",
+    approvalsNote: "Approvals",
+    admin: "Admin console",
+    adminNote: "Exports, originals, people and settings",
+    retakes: (count: number) => `${counted(count, "receipt")} to photograph again`,
+    retakesNote: "An operator could not read the photo.",
+    first: "Capture your first receipt",
+    firstMessage: "Take a photo and post the paper. The date, total and shop are read for you.",
+    recent: "Recently added",
+    queue: "Receipts waiting for entry",
+    deskIsOnWeb: "The entry desk and original intake are in the web client.",
+  },
+  ja: {
+    title: "ホーム",
+    notifications: (unread) => (unread > 0 ? `お知らせ（未読${unread}件）` : "お知らせ"),
+    unclaimed: "未申請の経費",
+    expenses: (count) => `${count}件`,
+    claimAll: "まとめて申請",
+    counts: {
+      waitingForData: "データ化待ち",
+      draftClaims: "下書きの申請",
+      returnedClaims: "差し戻し",
+      originalsNotPosted: "未投函の原本",
+    },
+    approvals: (count) => (count > 0 ? `承認待ちの申請が${count}件あります` : "承認待ちの申請はありません"),
+    approvalsNote: "承認",
+    admin: "管理コンソール",
+    adminNote: "エクスポート・原本・ユーザー・設定",
+    retakes: (count) => `撮り直しが必要な領収書が${count}枚あります`,
+    retakesNote: "オペレーターが写真を読み取れませんでした。",
+    first: "最初の領収書を撮影しましょう",
+    firstMessage: "撮影して、原本を投函するだけ。日付・金額・支払先は自動で読み取ります。",
+    recent: "最近追加した領収書",
+    queue: "入力待ちの領収書",
+    deskIsOnWeb: "入力デスクと原本の受付はWeb版で行えます。",
+  },
+});

@@ -1,0 +1,21 @@
+import { DECIDERS, hasRole } from "@expense/domain/roles";
+import { useEffect } from "react";
+
+import { useClaimAll } from "@expense/common/claims/use-claim-all";
+import { useReceiptList } from "@expense/common/receipts/use-receipt-list";
+import { useMe } from "@expense/common/session/store";
+
+import { useHomeCounts } from "./use-home-counts";
+
+export function useHome() {
+  const { role } = useMe();
+  const counts = useHomeCounts();
+  const recent = useReceiptList();
+
+  // The list polls while receipts are being read, and the counts above it must not lag behind.
+  const { refetch } = counts;
+  useEffect(() => void refetch({ cancelRefetch: false }), [recent.rows, refetch]);
+
+  return { counts, recent, claimAll: useClaimAll(), decides: hasRole(role, DECIDERS), isAdmin: role === "admin" };
+}
+export type HomeController = ReturnType<typeof useHome>;

@@ -1,0 +1,1 @@
+export { PhoneReceiptsScreen as default } from "@expense/phone/capture/intake-screens";

@@ -1,0 +1,1 @@
+export { WebReceiptsScreen as default } from "@expense/web/drop-in/intake-screens";
