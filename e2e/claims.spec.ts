@@ -192,12 +192,12 @@ test("expenses are added, picked for a claim, reduced, taken out, withdrawn and 
   const amount = page.getByLabel("Amount", { exact: true });
   await amount.fill("４２０円");
   await page.getByLabel("Purpose").fill("電車");
-  await button(page, "Save and add next").click();
+  await button(page, "Save and add another").click();
   await expect(page.getByText(/needs a purpose of at least 10/)).toBeVisible();
   await screenshot(page, "phone-item-create");
   await page.getByLabel("Purpose").fill("客先訪問の電車代（行き）");
   await page.getByRole("radio", { name: categories[0].name }).click();
-  await button(page, "Save and add next").click();
+  await button(page, "Save and add another").click();
   await expect(amount).toHaveValue("");
   await amount.fill("380");
   await page.getByLabel("Purpose").fill("客先訪問の電車代（帰り）");

@@ -8,10 +8,12 @@ import { classes, useIsWide } from "@expense/common/theme/theme";
 type Props = {
   title: string;
   actions: { busy: boolean; save: () => void; saveAndNext?: () => void };
+  /** Buttons beside the title. */
+  titleActions?: ReactNode;
   children: ReactNode;
 };
 
-export function FormScreen({ title, actions: { busy, save, saveAndNext }, children }: Props) {
+export function FormScreen({ title, actions: { busy, save, saveAndNext }, titleActions, children }: Props) {
   const t = useCommonStrings();
   const className = classes(useIsWide() ? "min-w-32" : "grow");
   const footer = (
@@ -23,7 +25,7 @@ export function FormScreen({ title, actions: { busy, save, saveAndNext }, childr
     </ButtonRow>
   );
   return (
-    <Screen title={title} footer={footer}>
+    <Screen title={title} actions={titleActions} footer={footer}>
       {children}
     </Screen>
   );

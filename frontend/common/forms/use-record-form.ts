@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { DefaultValues, FieldValues } from "react-hook-form";
 import type { z } from "zod";
 
@@ -9,11 +9,12 @@ import { goBack } from "@expense/common/navigation/go-back";
 import { useLiveForm, useSchemaForm, useSubmit } from "./use-form";
 import { useLeaveGuard } from "./use-leave-guard";
 
-/** A form that adds a record, and then goes back or starts on the next. */
+/** A form that adds a record, and then goes back or starts on the next, which keeps the `carried` fields. */
 export function useCreateForm<Values extends FieldValues, Parsed>(
   schema: z.ZodType<Parsed, Values>,
   blank: NoInfer<DefaultValues<Values>>,
   create: (values: Parsed) => Promise<unknown>,
+  carried: readonly (keyof NoInfer<Values>)[] = [],
 ) {
   const t = useCommonStrings();
   const form = useSchemaForm(schema, blank);
@@ -27,9 +28,11 @@ export function useCreateForm<Values extends FieldValues, Parsed>(
     else goBack();
   });
   // A reset during the submission would be undone by its end, and leave the empty fields complaining.
-  useEffect(() => {
-    if (added > 0) form.reset();
-  }, [added, form]);
+  const startNext = useEffectEvent(() => {
+    const kept = Object.fromEntries(carried.map((name) => [name, form.getValues()[name]]));
+    form.reset({ ...blank, ...kept });
+  });
+  useEffect(() => void (added > 0 && startNext()), [added]);
   const saving = (stay: boolean) => () => {
     staying.current = stay;
     submit();

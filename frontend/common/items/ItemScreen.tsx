@@ -8,6 +8,7 @@ import { Button, IconButton } from "@expense/common/components/Button";
 import { ListRow } from "@expense/common/components/lists/ListRow";
 import { Notice } from "@expense/common/components/Notice";
 import { LoadedScreen, Screen } from "@expense/common/components/Screen";
+import { FormScreen } from "@expense/common/forms/FormScreen";
 import { useCommonStrings } from "@expense/common/i18n/common-strings";
 import { ReceiptThumbnail } from "@expense/common/receipts/ReceiptThumbnail";
 
@@ -34,14 +35,14 @@ function Editor({ item }: { item: Item }) {
   const common = useCommonStrings();
   const { form, save, busy, remove } = useItemEdit(item);
   return (
-    <Screen
+    <FormScreen
       title={t.editTitle}
-      actions={!item.receipt && <IconButton icon={Trash} label={common.delete} onPress={remove} />}
-      footer={<Button label={common.save} busy={busy} onPress={save} />}
+      titleActions={!item.receipt && <IconButton icon={Trash} label={common.delete} onPress={remove} />}
+      actions={{ busy, save }}
     >
       {item.receipt && <ReceiptLink receipt={item.receipt} />}
       <ItemFields form={form} receiptYen={item.receipt?.best.amountYen} />
-    </Screen>
+    </FormScreen>
   );
 }
 

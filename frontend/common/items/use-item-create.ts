@@ -1,16 +1,12 @@
 import { claimsApi } from "@expense/domain/api/claims";
 import { itemsApi } from "@expense/domain/api/items";
-import { formatYen } from "@expense/domain/money";
 import { useLocalSearchParams } from "expo-router";
-import { useRef } from "react";
 
 import { call } from "@expense/common/api/call";
-import { showFailure, showSuccess } from "@expense/common/components/toast";
-import { useSchemaForm, useSubmit } from "@expense/common/forms/use-form";
-import { useLeaveGuard } from "@expense/common/forms/use-leave-guard";
-import { goBack } from "@expense/common/navigation/go-back";
+import { showProblem } from "@expense/common/components/toast";
+import { useCreateForm } from "@expense/common/forms/use-record-form";
 
-import { itemBody, itemDefaults, itemSchemaFor } from "./item-form";
+import { itemBody, itemDefaults, itemSchemaFor, type ItemValues } from "./item-form";
 import { useItemStrings } from "./strings";
 
 async function addToClaim(id: string, itemId: string) {
@@ -21,29 +17,16 @@ async function addToClaim(id: string, itemId: string) {
   });
 }
 
+// After the form has said "Saved", which would replace it.
+const tell = () => setTimeout(() => showProblem(useItemStrings.now().notAdded));
+
 export function useItemCreate() {
-  const t = useItemStrings();
   const { claimId } = useLocalSearchParams<{ claimId?: string }>();
-  const form = useSchemaForm(itemSchemaFor(null), itemDefaults(null));
-  const then = useRef<"leave" | "next">("leave");
-  useLeaveGuard(form);
-
-  const { submit, busy } = useSubmit(form, async (values) => {
+  async function create(values: ItemValues) {
     const item = await call(itemsApi.create, { body: itemBody(values, null) });
-    showSuccess(t.added(formatYen(item.amountYen ?? 0)));
     // The expense is saved either way: it waits among the unclaimed, and trying the form again would add it twice.
-    if (claimId) await addToClaim(claimId, item.id).catch(showFailure);
-    if (then.current === "leave") return goBack();
-    // A run of fares shares its day and category.
-    form.reset({ ...itemDefaults(null), date: values.date, categoryId: values.categoryId, paidBy: values.paidBy });
-  });
-
-  const saveThen = (step: typeof then.current) => ({
-    busy: busy && then.current === step,
-    onPress() {
-      then.current = step;
-      submit();
-    },
-  });
-  return { form, save: saveThen("leave"), saveAndNext: saveThen("next") };
+    if (claimId) await addToClaim(claimId, item.id).catch(tell);
+  }
+  // A run of fares shares its day and category.
+  return useCreateForm(itemSchemaFor(null), itemDefaults(null), create, ["date", "categoryId", "paidBy"]);
 }

@@ -15,3 +15,9 @@ body {
   outline: 2px solid rgb(var(--primary));
   outline-offset: 2px;
 }
+
+/* Plain elements get the medium face as `Text` does: it is a family of its own. */
+body .font-medium {
+  font-family: RobotoMedium, "Hiragino Sans", "Yu Gothic UI", "Noto Sans CJK JP", system-ui, sans-serif;
+  font-weight: 600;
+}
