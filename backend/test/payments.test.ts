@@ -18,7 +18,7 @@ test("each person is owed their exported claims, less what the company paid itse
   await approvedClaim(company, [await addItem(company)]);
   expect(await owed(company)).toMatchObject({
     totalYen: 1420,
-    items: [{ person: { displayName: "佐藤 花子" }, amountYen: 1420, hasBankDetails: false, claims: [{}, {}] }],
+    items: [{ displayName: "佐藤 花子", amountYen: 1420, hasBankDetails: false, claims: [{}, {}] }],
   });
 });
 

@@ -27,14 +27,14 @@ export async function listOwed(context: Context, admin: Employee, query: PageQue
   return mapPage(people, (person) => {
     const claims = owed.filter(({ ownerId }) => ownerId === person.id);
     const amountYen = sumYen(claims.map(({ reimburseYen }) => reimburseYen));
-    return { person, claims, amountYen, bank: banks.get(person.id), hasBankDetails: banks.has(person.id) };
+    return { ...person, claims, amountYen, bank: banks.get(person.id), hasBankDetails: banks.has(person.id) };
   });
 }
 
 const ACCOUNT_TYPE_NAMES = { ordinary: "普通", current: "当座", savings: "貯蓄" };
 
 const TRANSFER_COLUMNS: CsvColumns<Awaited<ReturnType<typeof listOwed>>["items"][number]> = {
-  employee: ({ person }) => personName(person, "ja"),
+  employee: (person) => personName(person, "ja"),
   amount: ({ amountYen }) => amountYen,
   bank_code: ({ bank }) => bank?.bankCode,
   bank_name: ({ bank }) => bank?.bankName,
@@ -43,7 +43,7 @@ const TRANSFER_COLUMNS: CsvColumns<Awaited<ReturnType<typeof listOwed>>["items"]
   account_type: ({ bank }) => bank && ACCOUNT_TYPE_NAMES[bank.accountType],
   account_number: ({ bank }) => bank?.accountNumber,
   account_holder: ({ bank }) => bank?.holderName,
-  employee_id: ({ person }) => person.id,
+  employee_id: ({ id }) => id,
   claim_ids: ({ claims }) => claims.map(({ id }) => id).join(" "),
 };
 

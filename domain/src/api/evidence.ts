@@ -35,7 +35,7 @@ const conditions = z
     /** Any part of the name, whatever its width, case or spacing. */
     payee: orBlank(nameInput.refine((name) => payeeKey(name) !== "", "payee_too_vague")),
     /** Only receipts that have no amount. The amount range is then left out. */
-    blankAmount: z.stringbool(),
+    blankAmount: z.union([z.boolean(), z.stringbool()]),
   })
   .partial();
 export type EvidenceSearch = z.output<typeof conditions>;

@@ -63,7 +63,7 @@ export const originalsApi = {
     summary: "Issue barcodes for a company's mailbox envelopes, each with its Code 128 picture",
     access: OPERATORS,
     body: z.object({ companyId: idSchema, count: z.int().min(1).max(MAX_LABELS) }),
-    reply: pageOf(z.object({ barcode: z.string(), svg: z.string() })),
+    reply: pageOf(z.object({ barcode: z.string(), companyName: z.string(), svg: z.string() })),
     status: 201,
   }),
   openBatch: endpoint({

@@ -6,15 +6,14 @@ import { ADMINS } from "../roles";
 import { claimSummarySchema } from "./claims";
 import { endpoint, pageOf, pageQuery, personSchema } from "./endpoint";
 
-export const owedSchema = z.object({
-  person: personSchema,
+export const owedSchema = personSchema.extend({
   amountYen: z.int(),
   hasBankDetails: z.boolean(),
   claims: z.array(claimSummarySchema.pick({ id: true, title: true, reimburseYen: true, plannedPayOn: true })),
 });
 export type Owed = z.infer<typeof owedSchema>;
 
-export const PAYMENT_ACTIONS = ["plan", "pay", "settleElsewhere"] as const;
+export const PAYMENT_ACTIONS = ["pay", "plan", "settleElsewhere"] as const;
 
 export const paymentInput = z.object({ action: z.enum(PAYMENT_ACTIONS), date: dayInput });
 

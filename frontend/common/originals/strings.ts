@@ -1,0 +1,50 @@
+import { DAYS_FOR_PAPER_TO_ARRIVE } from "@expense/domain/originals";
+
+import { defineStrings } from "@expense/common/i18n/strings";
+
+export const useOriginalsStrings = defineStrings({
+  en: {
+    title: "Originals",
+    show: "Show",
+    views: {
+      overdue: "Overdue",
+      mismatch: "Mismatch",
+      none: "Not posted",
+      posted: "Posted",
+      received: "Received",
+      matched: "Matched",
+      stored: "Stored",
+    },
+    overdueHint: `Paper that has not arrived ${DAYS_FOR_PAPER_TO_ARRIVE} days after its photo.`,
+    empty: "No originals here",
+    uploaded: (day: string) => `Uploaded ${day}`,
+    shelved: (box: string, day: string) => `Box ${box}, until ${day}`,
+    accept: "Accept the difference",
+    acceptHint: "The paper can then be shelved. The receipt stays flagged in exports.",
+    reason: "Reason",
+    confirmAccept: "Accept",
+    accepted: "The difference was accepted",
+  },
+  ja: {
+    title: "原本の管理",
+    show: "表示する状態",
+    views: {
+      overdue: "未着",
+      mismatch: "不一致",
+      none: "未投函",
+      posted: "投函済み",
+      received: "受領済み",
+      matched: "照合済み",
+      stored: "保管中",
+    },
+    overdueHint: `画像の登録から${DAYS_FOR_PAPER_TO_ARRIVE}日を過ぎても届いていない原本です。`,
+    empty: "該当する原本はありません",
+    uploaded: (day) => `${day}に登録`,
+    shelved: (box, day) => `箱 ${box}・${day}まで`,
+    accept: "不一致を承認",
+    acceptHint: "承認すると原本を保管できます。会計データには不一致の印が残ります。",
+    reason: "理由",
+    confirmAccept: "承認する",
+    accepted: "不一致を承認しました",
+  },
+});

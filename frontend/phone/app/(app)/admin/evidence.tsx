@@ -1,0 +1,1 @@
+export { EvidenceSearchScreen as default } from "@expense/common/evidence/EvidenceSearchScreen";

@@ -1,0 +1,1 @@
+export { NewExportScreen as default } from "@expense/common/exports/NewExportScreen";

@@ -1,0 +1,1 @@
+export { OriginalsScreen as default } from "@expense/common/originals/OriginalsScreen";

@@ -1,0 +1,1 @@
+export { ReimbursementsScreen as default } from "@expense/common/reimbursements/ReimbursementsScreen";

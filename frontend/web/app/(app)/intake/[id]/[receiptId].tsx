@@ -1,0 +1,1 @@
+export { PaperCheckScreen as default } from "@expense/web/intake/PaperCheckScreen";

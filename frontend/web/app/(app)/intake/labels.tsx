@@ -1,0 +1,1 @@
+export { LabelsScreen as default } from "@expense/web/intake/LabelsScreen";
