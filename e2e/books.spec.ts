@@ -19,14 +19,21 @@ async function openAdmin(open, company, row) {
   return page;
 }
 
-test("acceptance check 9: April's journal has a row for each item, and its claims become exported", async ({ open, company }) => {
+test("acceptance check 9: April's journal has a row for each item, and its claims become exported", async ({
+  open,
+  company,
+}) => {
   const receipt = await confirmedReceipt(company, { date: "2025-04-10", taxRate: 8 });
   const [first, second] = company.categories;
   const items = [
     await addItem(company, { receiptId: receipt.id }),
     await addItem(company, { date: "2025-04-20", categoryId: second.id }),
   ];
-  const april = await approvedClaim(company, items, { title: "4月の経費", periodFrom: "2025-04-01", periodTo: "2025-04-30" });
+  const april = await approvedClaim(company, items, {
+    title: "4月の経費",
+    periodFrom: "2025-04-01",
+    periodTo: "2025-04-30",
+  });
   const march = await approvedClaim(company);
 
   const page = await openAdmin(open, company, /^Export/);
@@ -50,14 +57,20 @@ test("acceptance check 9: April's journal has a row for each item, and its claim
   expect(await Promise.all(statuses)).toEqual(["exported", "approved"]);
 });
 
-test("the admin downloads what is owed, plans a payment and records it, and the applicant sees it paid", async ({ open, company }) => {
+test("the admin downloads what is owed, plans a payment and records it, and the applicant sees it paid", async ({
+  open,
+  company,
+}) => {
   const claim = await exportedClaim(company);
   const { colleague } = company;
   await exportedClaim(company, [await addItem(company, {}, colleague)], { owner: colleague });
 
   const page = await openAdmin(open, company, /^Reimbursement/);
   await expect(page.getByText("¥3,720")).toBeVisible();
-  expect(csvRows(await downloaded(page, "Download with bank details")).map(({ amount }) => amount)).toEqual(["3300", "420"]);
+  expect(csvRows(await downloaded(page, "Download with bank details")).map(({ amount }) => amount)).toEqual([
+    "3300",
+    "420",
+  ]);
   async function record(action, date) {
     await page.getByRole("checkbox", { name: /佐藤 花子/ }).click();
     await screenshot(page, "reimbursements");
@@ -84,7 +97,7 @@ test("the admin searches receipts, and downloads the result", async ({ open, com
   await confirmedReceipt(company, { payee: "みなも文具店" });
   await capture(company.applicant);
 
-  const page = await openAdmin(open, company, /^Receipt search/);
+  const page = await openAdmin(open, company, /^Search receipts/);
   const results = page.getByRole("button", { name: /佐藤 花子/ });
   await expect(results).toHaveCount(4);
   await screenshot(page, "evidence");

@@ -11,13 +11,18 @@ async function scan(page, barcode) {
   await page.keyboard.type(`${barcode}\n`);
 }
 
-test("acceptance check 7: a posted original is logged, matched and shelved on 2025-04-01, until 2035-04-01", async ({ open, company, backend }) => {
+test("acceptance check 7: a posted original is logged, matched and shelved on 2025-04-01, until 2035-04-01", async ({
+  open,
+  company,
+  backend,
+}) => {
   backend.setClock("2025-04-01T01:00:00Z");
   const receipt = await confirmedReceipt(company);
   await addItem(company, { receiptId: receipt.id, amountYen: 3000 });
   await confirmedReceipt(company, { amountYen: 980, payee: "みなも文具店" });
   await company.applicant.post(`/receipts/${receipt.id}/original`, { status: "posted" });
-  const [{ barcode }] = (await company.operator.post("/operator/batch-labels", { companyId: company.id, count: 1 })).items;
+  const [{ barcode }] = (await company.operator.post("/operator/batch-labels", { companyId: company.id, count: 1 }))
+    .items;
 
   const page = await open("web", company.operator);
   await scan(page, barcode);
@@ -44,7 +49,10 @@ test("acceptance check 7: a posted original is logged, matched and shelved on 20
   await expect(applicant.getByText(/Apr 1, 2035/)).toBeVisible();
 });
 
-test("acceptance check 8: a matched original marked as a mismatch notifies both, and its exported line is flagged", async ({ open, company }) => {
+test("acceptance check 8: a matched original marked as a mismatch notifies both, and its exported line is flagged", async ({
+  open,
+  company,
+}) => {
   const { receiptId } = (await approvedClaim(company)).items[0];
   const { batchId } = await receive(company, receiptId);
   await moveOriginal(company, receiptId, "matched");
@@ -58,12 +66,17 @@ test("acceptance check 8: a matched original marked as a mismatch notifies both,
   await button(page, "Does not match").click();
   await expect(page.getByRole("row", { name: /喫茶こもれび.*Mismatch/ })).toBeVisible();
 
-  for (const [client, person] of [["phone", company.applicant], ["web", company.admin]] as const) {
+  for (const [client, person] of [
+    ["phone", company.applicant],
+    ["web", company.admin],
+  ] as const) {
     const inbox = await open(client, person);
     await inbox.goto(`/${client}/notifications`);
     await expect(inbox.getByText("A paper original does not match its receipt")).toBeVisible();
   }
-  expect(await exportedRows(company, await runExport(company))).toMatchObject([{ receipt_id: receiptId, flags: "mismatch" }]);
+  expect(await exportedRows(company, await runExport(company))).toMatchObject([
+    { receipt_id: receiptId, flags: "mismatch" },
+  ]);
 });
 
 test("the operator leaves a mismatch by correcting the data and checking again", async ({ open, company }) => {
@@ -72,7 +85,10 @@ test("the operator leaves a mismatch by correcting the data and checking again",
   const page = await open("web", company.operator);
   await page.goto(`/web/intake/${batchId}/${id}`);
   await button(page, "Correct the data").click();
-  await page.getByLabel(/^(Amount|Total)/).first().fill("3800");
+  await page
+    .getByLabel(/^(Amount|Total)/)
+    .first()
+    .fill("3800");
   await page.getByRole("button", { name: /^Confirm/ }).click();
   await expect(page.getByRole("row", { name: /Amount ¥3,800/ })).toBeVisible();
   await button(page, "Matches").click();

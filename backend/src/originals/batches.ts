@@ -17,7 +17,11 @@ export async function issueLabels(db: Database, { companyId, count }: { companyI
   await insertLabels(db, companyId, barcodes);
   // Large, and seldom needed.
   const { toSVG } = await import("bwip-js/node");
-  return barcodes.map((barcode) => ({ barcode, companyName, svg: toSVG({ bcid: "code128", text: barcode, height: 12 }) }));
+  return barcodes.map((barcode) => ({
+    barcode,
+    companyName,
+    svg: toSVG({ bcid: "code128", text: barcode, height: 12 }),
+  }));
 }
 
 async function companyOfBarcode(db: Database, barcode: string) {

@@ -24,7 +24,8 @@ export const listCompanies = (db: Database, query: PageQuery & { name?: string }
     { columns: [companies.name, companies.id], direction: "asc", keysOf: ({ name, id }) => [name, id] },
   );
 
-export const findCompany = (db: Database, id: string) => firstRow(db.select().from(companies).where(eq(companies.id, id)));
+export const findCompany = (db: Database, id: string) =>
+  firstRow(db.select().from(companies).where(eq(companies.id, id)));
 
 export const insertLabels = (db: Database, companyId: string, barcodes: string[]) =>
   db.insert(mailBatches).values(barcodes.map((barcode) => ({ companyId, barcode })));

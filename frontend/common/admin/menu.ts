@@ -22,7 +22,7 @@ export const ADMIN_MENU: Section[] = [
     title: { en: "Books", ja: "経理" },
     entries: [
       { path: "/admin/originals", icon: Archive, label: { en: "Originals", ja: "原本" } },
-      { path: "/admin/exports", icon: FileDown, label: { en: "Export", ja: "エクスポート" } },
+      { path: "/admin/exports", icon: FileDown, label: { en: "Export", ja: "会計データ出力" } },
       { path: "/admin/reimbursements", icon: Banknote, label: { en: "Reimbursement", ja: "支払い" } },
       { path: "/admin/evidence", icon: Search, label: { en: "Search receipts", ja: "領収書の検索" } },
       { path: "/admin/verify", icon: ShieldCheck, label: { en: "Verify", ja: "改ざんの検証" } },

@@ -10,7 +10,7 @@ import { Pill } from "@expense/common/components/Pill";
 import { useCommonStrings } from "@expense/common/i18n/common-strings";
 import { useFormat } from "@expense/common/i18n/format";
 import { useLanguage } from "@expense/common/i18n/language";
-import { OriginalPill } from "@expense/common/receipts/pills";
+import { OriginalStatusPill } from "@expense/common/receipts/pills";
 
 import { useEvidenceStrings } from "./strings";
 
@@ -29,7 +29,7 @@ export function EvidenceRow({ receipt, note }: { receipt: Evidence; note?: strin
       value={amountYen === null ? t.noAmount : formatYen(amountYen)}
       onPress={() => router.push(`/receipts/${receipt.id}`)}
     >
-      <OriginalPill receipt={receipt} />
+      {receipt.kind === "paper" && <OriginalStatusPill status={receipt.originalStatus} />}
       {receipt.mismatchAcceptedReason !== null && <Pill tone="warning" label={t.accepted} />}
       {!isConfirmed(receipt.status) && <Pill tone="info" label={t.provisional} />}
       {receipt.lateEntry && <Pill tone="warning" label={t.late} />}

@@ -44,7 +44,13 @@ export function EvidenceSearchScreen() {
             </Text>
             <Text variant="caption">{t.downloadHint}</Text>
           </View>
-          <Button variant="tonal" icon={Download} label={t.download} busy={saveResult.isPending} onPress={saveResult.mutate} />
+          <Button
+            variant="tonal"
+            icon={Download}
+            label={t.download}
+            busy={saveResult.isPending}
+            onPress={saveResult.mutate}
+          />
         </View>
       )}
     </View>

@@ -2,7 +2,7 @@ import { defineStrings } from "@expense/common/i18n/strings";
 
 export const useEvidenceStrings = defineStrings({
   en: {
-    title: "Receipt search",
+    title: "Search receipts",
     dateFrom: "From date",
     dateTo: "To date",
     amountFrom: "Lowest",

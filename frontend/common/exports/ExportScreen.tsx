@@ -43,8 +43,19 @@ export function ExportScreen() {
             )}
             {job.state === "done" && (
               <ButtonRow>
-                <Button className="grow" variant="outlined" label={t.toPayments} onPress={() => router.push("/admin/reimbursements")} />
-                <Button className="grow" icon={Download} label={t.download} busy={save.isPending} onPress={() => save.mutate(job)} />
+                <Button
+                  className="grow"
+                  variant="outlined"
+                  label={t.toPayments}
+                  onPress={() => router.push("/admin/reimbursements")}
+                />
+                <Button
+                  className="grow"
+                  icon={Download}
+                  label={t.download}
+                  busy={save.isPending}
+                  onPress={() => save.mutate(job)}
+                />
               </ButtonRow>
             )}
           </>

@@ -14,7 +14,8 @@ export const useExportStrings = defineStrings({
     formats: { csv_journal: "Journal CSV", csv_generic: "Generic CSV" },
     toExport: "To export",
     counts: (claims: number, items: number) => `${counted(claims, "claim")}, ${counted(items, "item")}`,
-    older: (claims: number, total: string) => `${counted(claims, "older approved claim")} (${total}) would be left behind`,
+    older: (claims: number, total: string) =>
+      `${counted(claims, "older approved claim")} (${total}) would be left behind`,
     includeOlder: "Include them",
     finalHint: "Exported claims become read-only, and cannot be exported again.",
     start: "Export",
@@ -47,6 +48,6 @@ export const useExportStrings = defineStrings({
     failedHint: "ファイルを保存できませんでした。申請は変更されていないため、もう一度出力できます。",
     exportedAt: "出力日時",
     download: "ダウンロード",
-    toPayments: "精算に進む",
+    toPayments: "支払いに進む",
   },
 });

@@ -57,7 +57,14 @@ export function OriginalsScreen() {
       {!!acceptance && (
         <FormDialog title={t.accept} submitLabel={t.confirmAccept} {...acceptance}>
           <Text variant="caption">{t.acceptHint}</Text>
-          <TextField control={acceptance.form.control} name="reason" label={t.reason} limit={MAX_NOTE_LENGTH} multiline autoFocus />
+          <TextField
+            control={acceptance.form.control}
+            name="reason"
+            label={t.reason}
+            limit={MAX_NOTE_LENGTH}
+            multiline
+            autoFocus
+          />
         </FormDialog>
       )}
     </Screen>

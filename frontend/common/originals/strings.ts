@@ -26,7 +26,7 @@ export const useOriginalsStrings = defineStrings({
     accepted: "The difference was accepted",
   },
   ja: {
-    title: "原本の管理",
+    title: "原本",
     show: "表示する状態",
     views: {
       overdue: "未着",

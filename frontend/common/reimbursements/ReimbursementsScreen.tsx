@@ -37,7 +37,12 @@ function PersonOwed({ owed, areChosen, toggle }: { owed: Owed } & Pick<Controlle
   });
   return (
     <View className="mx-4 mb-3 overflow-hidden rounded-card border border-outline-variant">
-      <ListRow {...checkbox(owed.claims)} title={name} value={formatYen(owed.amountYen)} className="bg-surface-container">
+      <ListRow
+        {...checkbox(owed.claims)}
+        title={name}
+        value={formatYen(owed.amountYen)}
+        className="bg-surface-container"
+      >
         {!owed.hasBankDetails && <Pill tone="warning" label={t.noBankDetails} />}
       </ListRow>
       {owed.claims.map((claim) => (
@@ -69,13 +74,19 @@ function PaymentDialog({ summary, action, ...dialog }: NonNullable<Controller["p
 
 export function ReimbursementsScreen() {
   const t = useReimbursementStrings();
-  const { list, totalYen, shown, areChosen, toggle, selection, saveList, startRecording, payment } = useReimbursements();
+  const { list, totalYen, shown, areChosen, toggle, selection, saveList, startRecording, payment } =
+    useReimbursements();
   const header = (
     <View className="gap-1 px-4 pb-1 pt-2">
       <SummaryCard label={t.owed} figure={totalYen === undefined ? "–" : formatYen(totalYen)}>
         <Button icon={Download} label={t.download} busy={saveList.isPending} onPress={saveList.mutate} />
       </SummaryCard>
-      <Button className="self-start" variant="text" label={areChosen(shown) ? t.selectNone : t.selectAll} onPress={() => toggle(shown)} />
+      <Button
+        className="self-start"
+        variant="text"
+        label={areChosen(shown) ? t.selectNone : t.selectAll}
+        onPress={() => toggle(shown)}
+      />
     </View>
   );
   const footer = selection && (

@@ -25,7 +25,7 @@ export const useReimbursementStrings = defineStrings({
     recorded: "Recorded",
   },
   ja: {
-    title: "精算",
+    title: "支払い",
     owed: "出力済みで未払いの金額",
     download: "振込先付きでダウンロード",
     empty: "未払いの申請はありません",

@@ -26,7 +26,8 @@ export function useReimbursements() {
   const shown = (list.rows ?? []).flatMap(({ claims }) => claims);
   const chosen = shown.filter(({ id }) => chosenIds.has(id));
   const areChosen = (claims: Claims) => claims.every(({ id }) => chosenIds.has(id));
-  const describe = (claims: Claims) => t.selected(claims.length, formatYen(sumYen(claims.map((claim) => claim.reimburseYen))));
+  const describe = (claims: Claims) =>
+    t.selected(claims.length, formatYen(sumYen(claims.map((claim) => claim.reimburseYen))));
 
   function toggle(claims: Claims) {
     const next = new Set(chosenIds);

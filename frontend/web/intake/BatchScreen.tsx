@@ -9,7 +9,7 @@ import { Loaded } from "@expense/common/components/states";
 import { Table, type Column } from "@expense/common/components/Table";
 import { Text } from "@expense/common/components/Text";
 import { useFormat } from "@expense/common/i18n/format";
-import { OriginalPill } from "@expense/common/receipts/pills";
+import { OriginalStatusPill } from "@expense/common/receipts/pills";
 import type { DeskReceipt } from "@expense/domain/api/operator";
 import { formatYen } from "@expense/domain/money";
 import { router } from "expo-router";
@@ -32,13 +32,22 @@ function Receipts({ batchId, label, empty, list }: ListProps) {
     {
       header: t.original,
       cell: (receipt) =>
-        receipt.mismatchAcceptedReason ? <Pill tone="warning" label={t.accepted} /> : <OriginalPill receipt={receipt} />,
+        receipt.mismatchAcceptedReason ? (
+          <Pill tone="warning" label={t.accepted} />
+        ) : (
+          <OriginalStatusPill status={receipt.originalStatus} />
+        ),
     },
     {
       header: t.action,
       align: "right",
       cell: ({ id }) => (
-        <Button className="items-end" variant="tonal" label={t.check} onPress={() => router.push(`/intake/${batchId}/${id}`)} />
+        <Button
+          className="items-end"
+          variant="tonal"
+          label={t.check}
+          onPress={() => router.push(`/intake/${batchId}/${id}`)}
+        />
       ),
     },
   ];
@@ -64,7 +73,12 @@ export function BatchScreen() {
   const t = useIntakeStrings();
   const format = useFormat();
   const { batch, finding, candidates, unshelved, shelving } = useBatch();
-  const condition = { control: finding.control, onSubmit: finding.submit, autoComplete: "off", selectTextOnFocus: true } as const;
+  const condition = {
+    control: finding.control,
+    onSubmit: finding.submit,
+    autoComplete: "off",
+    selectTextOnFocus: true,
+  } as const;
   return (
     <Screen title={t.batch(batch.data?.barcode ?? "")} width="wide">
       <Loaded query={batch}>
@@ -88,9 +102,22 @@ export function BatchScreen() {
               {!!unshelved.rows?.length && (
                 <View className="flex-row flex-wrap items-start gap-3">
                   <View className="min-w-40 flex-1">
-                    <TextField control={shelving.control} name="boxCode" label={t.boxCode} hint={t.shelveHint} autoComplete="off" onSubmit={shelving.submit} />
+                    <TextField
+                      control={shelving.control}
+                      name="boxCode"
+                      label={t.boxCode}
+                      hint={t.shelveHint}
+                      autoComplete="off"
+                      onSubmit={shelving.submit}
+                    />
                   </View>
-                  <Button className="mt-2" icon={Archive} label={t.shelve} busy={shelving.busy} onPress={shelving.submit} />
+                  <Button
+                    className="mt-2"
+                    icon={Archive}
+                    label={t.shelve}
+                    busy={shelving.busy}
+                    onPress={shelving.submit}
+                  />
                 </View>
               )}
             </Card>

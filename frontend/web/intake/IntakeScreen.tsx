@@ -13,7 +13,9 @@ import { useScan } from "./use-scan";
 export function IntakeScreen() {
   const t = useIntakeStrings();
   const { control, needsCompany, submit, busy } = useScan();
-  const labels = <Button variant="tonal" icon={Printer} label={t.labels} onPress={() => router.push("/intake/labels")} />;
+  const labels = (
+    <Button variant="tonal" icon={Printer} label={t.labels} onPress={() => router.push("/intake/labels")} />
+  );
   return (
     <Screen title={t.title} actions={labels}>
       <Card title={t.scan}>

@@ -20,7 +20,10 @@ function Sheet({ labels }: { labels: Label[] }) {
   return (
     <ul className="grid grid-cols-2 bg-white text-black">
       {labels.map(({ barcode, companyName, svg }) => (
-        <li key={barcode} className="flex h-[42mm] break-inside-avoid flex-col items-center justify-center gap-1 border border-dashed border-neutral-400 px-6">
+        <li
+          key={barcode}
+          className="flex h-[42mm] break-inside-avoid flex-col items-center justify-center gap-1 border border-dashed border-neutral-400 px-6"
+        >
           <span className="max-w-full truncate text-sm">{companyName}</span>
           <img alt="" src={`data:image/svg+xml,${encodeURIComponent(svg)}`} className="h-[18mm] w-[60mm] max-w-full" />
           <span className="tabular-nums tracking-widest">{barcode}</span>

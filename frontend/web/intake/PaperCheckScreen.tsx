@@ -7,7 +7,7 @@ import { Loaded } from "@expense/common/components/states";
 import { Table } from "@expense/common/components/Table";
 import { Text } from "@expense/common/components/Text";
 import { useFormat } from "@expense/common/i18n/format";
-import { OriginalPill } from "@expense/common/receipts/pills";
+import { OriginalStatusPill } from "@expense/common/receipts/pills";
 import { ReceiptViewer } from "@expense/common/receipts/ReceiptViewer";
 import type { DeskReceipt } from "@expense/domain/api/operator";
 import { MAX_NOTE_LENGTH } from "@expense/domain/limits";
@@ -55,10 +55,12 @@ export function PaperCheckScreen() {
           const toDesk = () => router.push(`/desk/${receipt.id}`);
           return (
             <View className="flex-row flex-wrap items-start gap-4">
-              <View className="h-[78vh] min-w-80 flex-1">
-                <ReceiptViewer receipt={receipt} />
-              </View>
-              <Card className="min-w-80 flex-1" title={receipt.companyName} accessory={<OriginalPill receipt={receipt} />}>
+              <ReceiptViewer receipt={receipt} className="h-[78vh] min-w-80 flex-1" />
+              <Card
+                className="min-w-80 flex-1"
+                title={receipt.companyName}
+                accessory={<OriginalStatusPill status={receipt.originalStatus} />}
+              >
                 <Text variant="caption">{t.compareHint}</Text>
                 <Values receipt={receipt} />
                 {!isConfirmed(receipt.status) && (
@@ -67,15 +69,34 @@ export function PaperCheckScreen() {
                   </Notice>
                 )}
                 {receipt.mismatchNote !== null && (
-                  <Notice tone="warning" title={receipt.mismatchNote} message={receipt.mismatchAcceptedReason ? t.accepted : undefined}>
+                  <Notice
+                    tone="warning"
+                    title={receipt.mismatchNote}
+                    message={receipt.mismatchAcceptedReason ? t.accepted : undefined}
+                  >
                     <Button variant="text" label={t.correct} onPress={toDesk} />
                   </Notice>
                 )}
-                {canMark("matched") && <Button icon={Check} label={t.matches} busy={match.isPending} onPress={match.mutate} />}
+                {canMark("matched") && (
+                  <Button icon={Check} label={t.matches} busy={match.isPending} onPress={match.mutate} />
+                )}
                 {canMark("mismatch") && (
                   <View className="gap-2 border-t border-outline-variant pt-3">
-                    <TextField control={control} name="note" label={t.note} limit={MAX_NOTE_LENGTH} onSubmit={mismatch.submit} />
-                    <Button variant="outlined" destructive icon={X} label={t.differs} busy={mismatch.busy} onPress={mismatch.submit} />
+                    <TextField
+                      control={control}
+                      name="note"
+                      label={t.note}
+                      limit={MAX_NOTE_LENGTH}
+                      onSubmit={mismatch.submit}
+                    />
+                    <Button
+                      variant="outlined"
+                      destructive
+                      icon={X}
+                      label={t.differs}
+                      busy={mismatch.busy}
+                      onPress={mismatch.submit}
+                    />
                   </View>
                 )}
               </Card>

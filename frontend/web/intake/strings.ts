@@ -15,7 +15,8 @@ export const useIntakeStrings = defineStrings({
     issue: "Make labels",
     print: "Print",
     batch: (barcode: string) => `Batch ${barcode}`,
-    batchFacts: (company: string, arrived: string, count: number) => `${company} · arrived ${arrived} · ${counted(count, "original")} logged`,
+    batchFacts: (company: string, arrived: string, count: number) =>
+      `${company} · arrived ${arrived} · ${counted(count, "original")} logged`,
     find: "Find the paper's receipt",
     findButton: "Find",
     amount: "Amount",
