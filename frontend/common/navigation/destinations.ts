@@ -7,6 +7,7 @@ import FileText from "lucide-react-native/icons/file-text";
 import House from "lucide-react-native/icons/house";
 import Keyboard from "lucide-react-native/icons/keyboard";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
+import ScanBarcode from "lucide-react-native/icons/scan-barcode";
 import Settings from "lucide-react-native/icons/settings";
 import Stamp from "lucide-react-native/icons/stamp";
 
@@ -36,6 +37,8 @@ const DESTINATIONS: Destination[] = [
   { path: "/approvals", icon: Stamp, label: { en: "Approvals", ja: "承認" }, roles: DECIDERS, phone: "tab", badge: "waitingApprovals" },
 
   { path: "/admin", icon: Briefcase, label: { en: "Admin", ja: "管理" }, roles: ADMINS, phone: "settings" },
+
+  { path: "/intake", icon: ScanBarcode, label: { en: "Original intake", ja: "原本の受付" }, roles: OPERATORS },
 
   { path: "/notifications", icon: Bell, label: { en: "Notifications", ja: "お知らせ" }, roles: EMPLOYEES, badge: "unreadNotifications" },
 
