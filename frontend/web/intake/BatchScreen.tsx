@@ -31,12 +31,15 @@ function Receipts({ batchId, label, empty, list }: ListProps) {
     { header: t.amount, align: "right", cell: ({ best }) => (best.amountYen ? formatYen(best.amountYen) : "–") },
     {
       header: t.original,
-      cell: (receipt) =>
-        receipt.mismatchAcceptedReason ? (
-          <Pill tone="warning" label={t.accepted} />
-        ) : (
-          <OriginalStatusPill status={receipt.originalStatus} />
-        ),
+      cell: (receipt) => (
+        <View>
+          {receipt.mismatchAcceptedReason ? (
+            <Pill tone="warning" label={t.accepted} />
+          ) : (
+            <OriginalStatusPill status={receipt.originalStatus} />
+          )}
+        </View>
+      ),
     },
     {
       header: t.action,
