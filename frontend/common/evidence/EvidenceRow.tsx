@@ -11,12 +11,14 @@ import { useCommonStrings } from "@expense/common/i18n/common-strings";
 import { useFormat } from "@expense/common/i18n/format";
 import { useLanguage } from "@expense/common/i18n/language";
 import { OriginalStatusPill } from "@expense/common/receipts/pills";
+import { useReceiptStrings } from "@expense/common/receipts/strings";
 
 import { useEvidenceStrings } from "./strings";
 
 /** `note` is a further line under the date and the owner. */
 export function EvidenceRow({ receipt, note }: { receipt: Evidence; note?: string }) {
   const t = useEvidenceStrings();
+  const { unnamed, provisional } = useReceiptStrings();
   const { noDate } = useCommonStrings();
   const format = useFormat();
   const owner = personName(receipt.owner, useLanguage());
@@ -24,14 +26,14 @@ export function EvidenceRow({ receipt, note }: { receipt: Evidence; note?: strin
   return (
     <ListRow
       icon={ReceiptText}
-      title={payee ?? t.noPayee}
+      title={payee ?? unnamed}
       subtitle={[`${date ? format.day(date) : noDate} · ${owner}`, note].filter(Boolean).join("\n")}
       value={amountYen === null ? t.noAmount : formatYen(amountYen)}
       onPress={() => router.push(`/receipts/${receipt.id}`)}
     >
       {receipt.kind === "paper" && <OriginalStatusPill status={receipt.originalStatus} />}
       {receipt.mismatchAcceptedReason !== null && <Pill tone="warning" label={t.accepted} />}
-      {!isConfirmed(receipt.status) && <Pill tone="info" label={t.provisional} />}
+      {!isConfirmed(receipt.status) && <Pill tone="info" label={provisional} />}
       {receipt.lateEntry && <Pill tone="warning" label={t.late} />}
     </ListRow>
   );

@@ -14,6 +14,7 @@ import { Text } from "@expense/common/components/Text";
 import { EvidenceRow } from "@expense/common/evidence/EvidenceRow";
 import { FormDialog } from "@expense/common/forms/FormDialog";
 import { useFormat } from "@expense/common/i18n/format";
+import { useReceiptStrings } from "@expense/common/receipts/strings";
 
 import { useOriginalsStrings } from "./strings";
 import { useOriginals } from "./use-originals";
@@ -40,7 +41,8 @@ function OriginalRow({ receipt, onAccept }: { receipt: Evidence; onAccept: () =>
 export function OriginalsScreen() {
   const t = useOriginalsStrings();
   const { view, setView, list, startAccepting, acceptance } = useOriginals();
-  const options = TRACKER_VIEWS.map((value) => ({ value, label: t.views[value] }));
+  const labels = { ...useReceiptStrings().originals, overdue: t.overdue };
+  const options = TRACKER_VIEWS.map((value) => ({ value, label: labels[value] }));
   return (
     <Screen title={t.title} scroll={false}>
       <Chips scroll label={t.show} options={options} value={view} onChange={setView} />

@@ -6,15 +6,7 @@ export const useOriginalsStrings = defineStrings({
   en: {
     title: "Originals",
     show: "Show",
-    views: {
-      overdue: "Overdue",
-      mismatch: "Mismatch",
-      none: "Not posted",
-      posted: "Posted",
-      received: "Received",
-      matched: "Matched",
-      stored: "Stored",
-    },
+    overdue: "Overdue",
     overdueHint: `Paper that has not arrived ${DAYS_FOR_PAPER_TO_ARRIVE} days after its photo.`,
     empty: "No originals here",
     uploaded: (day: string) => `Uploaded ${day}`,
@@ -28,15 +20,7 @@ export const useOriginalsStrings = defineStrings({
   ja: {
     title: "原本",
     show: "表示する状態",
-    views: {
-      overdue: "未着",
-      mismatch: "不一致",
-      none: "未投函",
-      posted: "投函済み",
-      received: "受領済み",
-      matched: "照合済み",
-      stored: "保管中",
-    },
+    overdue: "未着",
     overdueHint: `画像の登録から${DAYS_FOR_PAPER_TO_ARRIVE}日を過ぎても届いていない原本です。`,
     empty: "該当する原本はありません",
     uploaded: (day) => `${day}に登録`,
