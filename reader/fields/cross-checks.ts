@@ -26,6 +26,7 @@ export function crossChecks(entries: readonly Entry[]) {
   const taxSums = [...taxes, ...pairSums(taxes)];
   const parts = amounts("taxable", "exempt", "subtotal");
   const discounts = amounts("discount");
+  const otherPayments = amounts("voucher", "method");
   const subtotals = amounts("subtotal");
   const holdsPrintedTax = (gross: number) =>
     taxes.some((tax) => CHARGED_RATES.some((rate) => isTaxWithin(tax, gross, rate)));
@@ -54,7 +55,7 @@ export function crossChecks(entries: readonly Entry[]) {
     isBeforeTax: (value: number, larger: number) =>
       !holdsPrintedTax(value) && taxSums.includes(larger - value) && isLikelyTax(larger - value, value),
     /** True when points, a voucher or another means of payment covered the difference. */
-    isRemainderOf: (value: number, larger: number) => amounts("voucher", "method").includes(larger - value),
+    isRemainderOf: (value: number, larger: number) => otherPayments.includes(larger - value),
   };
 }
 

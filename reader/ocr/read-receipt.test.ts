@@ -46,6 +46,12 @@ describe("generated photos", () => {
   });
 });
 
+test("a till roll ten times as long as it is wide", async () => {
+  const { width, height } = await sharp(shop.bytes).metadata();
+  const strip = sharp(shop.bytes).extend({ top: 10 * width - height, background: "white" });
+  expect(await read(await strip.toBuffer())).toMatchObject(booked(shop.truth));
+});
+
 describe("orientation", () => {
   const upright = read(taxi.bytes);
 

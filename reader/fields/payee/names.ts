@@ -9,6 +9,9 @@ import { isAddress, isAddressee, isBoilerplate, isCompany, nameIn, withoutCompan
 /** Text that could name a business. `size` is its height over the receipt's usual. */
 export type Name = { text: string; shape: string; row: Row; cells: Cell[]; confidence: number; size: number };
 
+/** The seller is named near the top or the foot, however long the list between them. */
+const END_ROWS = 50;
+
 /** A row's cells in runs without a wide gap. Spaced-out letters stay together. */
 function phrasesOf(row: Row): Cell[][] {
   const phrases: Cell[][] = [];
@@ -38,7 +41,8 @@ function isAddressedTo([first]: readonly Cell[], row: Row, rows: readonly Row[])
 export function possibleNames(rows: readonly Row[], entries: readonly Entry[]): Name[] {
   const usualHeight = median(rows.map(({ height }) => height));
   const prices = entries.filter(({ marked, value }) => marked || value >= 100);
-  return rows.flatMap((row) =>
+  const ends = rows.filter(({ index }) => index < END_ROWS || index >= rows.length - END_ROWS);
+  return ends.flatMap((row) =>
     phrasesOf(row).flatMap((cells) => {
       const printed = cells.map(({ text }) => text).join(" ");
       const text = nameIn(printed);
