@@ -24,10 +24,11 @@ def dictionary(part):
 @cache
 def characters():
     """Every class but the blank: ASCII, kana, JIS level 1 kanji, and the rarer kanji that names use most."""
-    jis_rows = (bytes([row, cell]).decode("euc_jp", "ignore") for row in range(0xB0, 0xD0) for cell in range(0xA1, 0xFF))
+    level_1_codes = (bytes([row, cell]) for row in range(0xB0, 0xD0) for cell in range(0xA1, 0xFF))
+    level_1 = "".join(code.decode("euc_jp", "ignore") for code in level_1_codes)
     kana = map(chr, [*range(0x3041, 0x3094), *range(0x30A1, 0x30F7)])
     listed = "".join(words.TRADES + words.NOTICES)
-    known = {*string.printable[:95], *"¥ー、。「」【】『』×〇○△▲◎☆ﾞﾟ", *kana, *"".join(jis_rows), *listed} - {*"\\`^"}
+    known = {*string.printable[:95], *"¥ー、。「」【】『』×〇○△▲◎☆ﾞﾟ", *kana, *level_1, *listed} - {*"\\`^"}
     names = "".join("".join(dictionary(part)[0]) for part in ("Noun.name", "Noun.org", "Noun.place", "Noun.proper"))
     rare = Counter(character for character in names if character not in known and "一" <= character <= "龥")
     return sorted(known | {character for character, _ in rare.most_common(RARE_KANJI_COUNT)})
@@ -100,7 +101,8 @@ def date():
 
 
 def registration():
-    number = digits(13) if random() < 0.5 else f"{digits(2)}{choice(['0', digits(1)])}{digits(1)}0{choice('01')}{digits(7)}"
+    corporate = f"{digits(2)}{choice(['0', digits(1)])}{digits(1)}0{choice('01')}{digits(7)}"
+    number = choice([digits(13), corporate])
     if random() < 0.2:
         number = choice("- ").join([number[0], number[1:5], number[5:9], number[9:]])
     label = maybe(choice(words.REGISTRATION_LABELS) + choice(["", " ", ":"]))
@@ -119,7 +121,7 @@ def latin():
 
 
 def shop():
-    name = choice([word("Noun.org"), word("Noun.org"), word("Noun.name", "Noun.place", "Noun"), katakana(), katakana(), hiragana()])
+    name = choice([word("Noun.org"), katakana()] * 2 + [word("Noun.name", "Noun.place", "Noun"), hiragana()])
     name += maybe(choice(words.TRADES))
     name = choice(words.CHAINS) if random() < 0.1 else name
     form = choice(words.COMPANY_FORMS)

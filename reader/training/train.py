@@ -66,8 +66,8 @@ def ctc_loss(model, lines, labels):
     scores = model(lines).log_softmax(-1).transpose(0, 1)
     targets = torch.tensor([index for label in labels for index in label])
     lengths = [len(label) for label in labels]
-    total = functional.ctc_loss(scores, targets, [len(scores)] * len(labels), lengths, reduction="sum", zero_infinity=True)
-    return total / len(targets)
+    steps = [len(scores)] * len(labels)
+    return functional.ctc_loss(scores, targets, steps, lengths, reduction="sum", zero_infinity=True) / len(targets)
 
 
 def work(worker, model, options):
