@@ -4,7 +4,7 @@ import { readFile } from "node:fs/promises";
 
 import { createSmtpMailer } from "../backend/src/mail/smtp-mailer";
 import { exportedClaim, shelve } from "../backend/test/books-steps";
-import { ask, nightOf, REASON } from "../backend/test/privacy/steps";
+import { ask, complete, nightOf, REASON } from "../backend/test/privacy/steps";
 import { startMailServer } from "../backend/test/production/deployment";
 import { addItem, capture, confirmedReceipt, eventually, submittedClaim } from "../backend/test/steps";
 import { expect, screenshot, test as base } from "./support/fixtures";
@@ -115,6 +115,30 @@ for (const [own, admins] of [
       .not.toMatch(new RegExp(`Zqmarker|${applicant.id}|${applicant.email}|eyJ`));
   });
 }
+
+test("a phone keeps queued photos through a refused refresh, and wipes them when it learns of the erasure", async ({
+  open,
+  company,
+}) => {
+  const { admin, applicant } = company;
+  const page = await open("phone", applicant);
+  await page.route("**/receipts", (route) => (route.request().method() === "POST" ? route.abort() : route.continue()));
+  await press(page, "Capture");
+  await press(page, "Take a photo");
+  await press(page, "Done (1)");
+  await page.goto("/phone/privacy");
+  await seen(page, "1 photo on this phone not yet uploaded");
+
+  await admin.patch(`/users/${applicant.id}`, { active: false });
+  await page.reload();
+  await seen(page, "Your sign-in has ended");
+  expect(await deviceStorage(page)).toMatch(new RegExp(`phone.queue.${applicant.id}`));
+  expect(await deviceStorage(page)).toMatch(new RegExp(`${applicant.id}/[\\w-]+.jpg`));
+
+  await complete(company, await admin.post("/deletion-requests", { userId: applicant.id }));
+  await page.reload();
+  await expect.poll(() => deviceStorage(page)).not.toMatch(new RegExp(`${applicant.id}|eyJ`));
+});
 
 test("a request is cancelled, asked again and refused with a reason", async ({ open, company, mailTo }) => {
   const { applicant, admin } = company;

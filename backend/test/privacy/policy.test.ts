@@ -61,7 +61,7 @@ const policyTables = () =>
         ...places(FILE_POLICIES, (folder) => `Files in \`${folder}\``),
         ...places(SCHEMA_POLICIES, (schema) => `Schema \`${schema}\``),
         ...places(OTHER_POLICIES),
-        ...Object.values(DEVICE_POLICIES).map(({ place, note }) => [`Device: ${place}`, "Erased", note]),
+        ...places(DEVICE_POLICIES, (key) => `On the device: \`${key}\``),
       ],
     ),
   ].join("\n\n");

@@ -9,6 +9,7 @@ import Keyboard from "lucide-react-native/icons/keyboard";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import ScanBarcode from "lucide-react-native/icons/scan-barcode";
 import Settings from "lucide-react-native/icons/settings";
+import Shredder from "lucide-react-native/icons/shredder";
 import Stamp from "lucide-react-native/icons/stamp";
 
 import type { Glyph } from "@expense/common/components/Icon";
@@ -29,6 +30,8 @@ const DESTINATIONS: Destination[] = [
   { path: "/", icon: House, label: { en: "Home", ja: "ホーム" }, roles: ROLES, phone: "tab" },
 
   { path: "/desk", icon: Keyboard, label: { en: "Desk", ja: "入力デスク" }, roles: OPERATORS },
+
+  { path: "/admin/disposals", icon: Shredder, label: { en: "Disposal", ja: "原本の廃棄" }, roles: OPERATORS },
 
   { path: "/receipts", icon: ReceiptText, label: { en: "Receipts", ja: "領収書" }, roles: EMPLOYEES, phone: "tab" },
 

@@ -14,12 +14,6 @@ const keyOf = (userId: string) => storageKey("watch", userId);
 
 export const watchForErasure = ({ user, watchToken }: Session) => AsyncStorage.setItem(keyOf(user.id), watchToken);
 
-/** The watch token goes last, so a wipe that is cut short is made again. */
-export async function forgetPerson(userId: string) {
-  await wipeDeviceData(userId);
-  await AsyncStorage.removeItem(keyOf(userId));
-}
-
 /** Whoever is signed in learns of it from their own calls. */
 async function askAboutSignedOut() {
   const prefix = keyOf("");
@@ -28,7 +22,7 @@ async function askAboutSignedOut() {
     const userId = key.slice(prefix.length);
     if (!watchToken || userId === currentUser()?.id) continue;
     await callPublic(authApi.watch, { body: { watchToken } }).catch((error: unknown) =>
-      hasCode(error, "account_erased") ? forgetPerson(userId) : null,
+      hasCode(error, "account_erased") ? wipeDeviceData(userId) : null,
     );
   }
 }

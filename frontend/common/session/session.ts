@@ -6,8 +6,8 @@ import { closeCache, openSavedCache } from "@expense/common/api/saved-cache";
 import { callPublic, type CallOf } from "@expense/common/api/transport";
 import { CLIENT } from "@expense/common/client";
 
-import { removeCopies } from "./device-data";
-import { forgetPerson, watchForErasure } from "./erasure-watch";
+import { removeCopies, wipeDeviceData } from "./device-data";
+import { watchForErasure } from "./erasure-watch";
 import { readSavedSession, removeSavedSession, saveSession } from "./saved-session";
 import { useSession } from "./store";
 
@@ -34,7 +34,7 @@ async function end(ended: "signed_out" | "session_ended" | "account_erased") {
   session = null;
   useSession.setState({ user: null, ended: userId || ended === "account_erased" ? ended : null });
   closeCache();
-  if (userId) await (ended === "account_erased" ? forgetPerson(userId) : removeCopies(userId));
+  if (userId) await (ended === "account_erased" ? wipeDeviceData(userId) : removeCopies(userId));
   await removeSavedSession();
 }
 

@@ -1,5 +1,4 @@
 import { storageKey } from "@expense/common/client";
-import { onErasure } from "@expense/common/session/device-data";
 import { MAX_QUEUED_CAPTURES } from "@expense/domain/limits";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getDocumentAsync } from "expo-document-picker";
@@ -42,5 +41,3 @@ export async function takeInterruptedPick(userId: string): Promise<(OpenPick & {
   const pending = await getPendingResultAsync();
   return { ...(JSON.parse(note) as OpenPick), picked: (pending && "assets" in pending && pending.assets) || [] };
 }
-
-onErasure((userId) => AsyncStorage.removeItem(keyOf(userId)));
