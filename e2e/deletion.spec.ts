@@ -7,6 +7,7 @@ import { exportedClaim, shelve } from "../backend/test/books-steps";
 import { ask, complete, nightOf, REASON } from "../backend/test/privacy/steps";
 import { startMailServer } from "../backend/test/production/deployment";
 import { addItem, capture, confirmedReceipt, eventually, submittedClaim } from "../backend/test/steps";
+import { samplePath } from "./support/browser";
 import { expect, screenshot, test as base } from "./support/fixtures";
 
 const test = base.extend({
@@ -124,15 +125,16 @@ test("a phone keeps queued photos through a refused refresh, and wipes them when
   const page = await open("phone", applicant);
   await page.route("**/receipts", (route) => (route.request().method() === "POST" ? route.abort() : route.continue()));
   await press(page, "Capture");
-  await press(page, "Take a photo");
-  await press(page, "Done (1)");
+  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), press(page, "Choose from gallery")]);
+  await chooser.setFiles(samplePath("convenience-1.jpg"));
+  await expect.poll(() => deviceStorage(page)).toContain(`phone.queue.${applicant.id}`);
   await page.goto("/phone/privacy");
   await seen(page, "1 photo on this phone not yet uploaded");
 
   await admin.patch(`/users/${applicant.id}`, { active: false });
   await page.reload();
   await seen(page, "Your sign-in has ended");
-  expect(await deviceStorage(page)).toMatch(new RegExp(`phone.queue.${applicant.id}`));
+  expect(await deviceStorage(page)).toContain(`phone.queue.${applicant.id}`);
   expect(await deviceStorage(page)).toMatch(new RegExp(`${applicant.id}/[\\w-]+.jpg`));
 
   await complete(company, await admin.post("/deletion-requests", { userId: applicant.id }));
