@@ -112,6 +112,7 @@ export async function startBackend({ settings, read, ...parts }: Options = {}) {
     mails,
     logLines,
     reader,
+    realReader: workers.read,
     cardProvider,
     signedOut: createClient(url),
     signIn,
