@@ -17,7 +17,7 @@ export const useVerifyStrings = defineStrings({
     startedAt: "Started",
     entries: "Audit entries checked",
     files: "Files checked",
-    heads: "Stored chain heads compared",
+    heads: "Chain heads compared",
     more: (count: number) => `and ${count} more`,
   },
   ja: {
@@ -36,7 +36,7 @@ export const useVerifyStrings = defineStrings({
     startedAt: "開始日時",
     entries: "調べた監査記録",
     files: "調べたファイル",
-    heads: "照合した監査記録の控え",
+    heads: "照合した控え",
     more: (count) => `ほか${count}件`,
   },
 });
