@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { readFileSync } from "node:fs";
 import sharp from "sharp";
 
-import { approve, confirm, confirmedReceipt, draftClaim, eventually, proposalOf } from "../backend/test/steps";
+import { approve, capture, confirm, confirmedReceipt, draftClaim, eventually, proposalOf } from "../backend/test/steps";
 import { samplePath } from "./support/browser";
 import { expect, screenshot, test } from "./support/fixtures";
 
@@ -11,7 +11,7 @@ const seen = (page: Page, text: string | RegExp) => page.getByText(text).filter(
 
 async function openViewfinder(page: Page) {
   await button(page, "Capture").tap();
-  await page.waitForFunction(() => document.querySelector("video")?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA);
+  await expect(button(page, "Take a photo")).toBeEnabled();
 }
 
 async function chooseFromGallery(page: Page, ...files: { name: string; buffer: Buffer }[]) {
@@ -181,4 +181,23 @@ test("on the web, a receipt's category is suggested, its correction requested, a
   await dialog.getByRole("button", { name: "Discard" }).click();
   await expect(page.getByText("Receipt discarded")).toBeVisible();
   expect((await applicant.get("/receipts")).items).toHaveLength(1);
+});
+
+test("known fault 9: a receipt of the 1st, entered at 00:30 in Japan on a phone set to Los Angeles, is of the 1st", async ({
+  open,
+  company,
+  backend,
+}) => {
+  const moment = "2025-03-31T15:30:00Z";
+  backend.setClock(moment);
+  const { id } = await capture(company.applicant);
+  const page = await open("phone", company.applicant, { timezoneId: "America/Los_Angeles" });
+  await page.clock.setSystemTime(moment);
+  await page.goto(`/phone/receipts/${id}`);
+  await button(page, "Enter the values").tap();
+  await expect(page.getByLabel("Date")).toHaveAttribute("max", "2025-04-01");
+  await page.getByLabel("Date").fill("2025-04-01");
+  await page.getByRole("dialog").getByRole("button", { name: "Save" }).tap();
+  await expect(seen(page, "Tue, Apr 1, 2025")).toBeVisible();
+  expect((await company.applicant.get(`/receipts/${id}`)).best.date).toBe("2025-04-01");
 });

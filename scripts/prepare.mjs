@@ -62,6 +62,7 @@ export function buildClient(client) {
   whenChanged(["package-lock.json", ...sources], `dist/.${client}-built`, message, () =>
     run("npx", ["expo", "export", "--platform", "web", "--output-dir", join(root, "dist", client)], {
       cwd: join(root, "frontend", client),
+      env: { BROWSER_BUILD: "1" },
     }),
   );
 }

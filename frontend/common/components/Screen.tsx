@@ -86,7 +86,7 @@ export function Screen({
         </View>
       </View>
       {!online && (
-        <Text variant="small" role="status" className="bg-surface-container-high px-4 py-2 text-center">
+        <Text variant="small" role="status" className="mb-2 bg-surface-container-high px-4 py-2 text-center">
           {t.offline}
         </Text>
       )}

@@ -21,3 +21,8 @@ body .font-medium {
   font-family: RobotoMedium, "Hiragino Sans", "Yu Gothic UI", "Noto Sans CJK JP", system-ui, sans-serif;
   font-weight: 600;
 }
+
+/* A camera that does not say which way it faces is shown mirrored, which suits a face but not a receipt. */
+video {
+  transform: none !important;
+}

@@ -8,6 +8,7 @@ import { useReceiptStrings } from "@expense/common/receipts/strings";
 import { formatYen } from "@expense/domain/money";
 import Check from "lucide-react-native/icons/check";
 import Mailbox from "lucide-react-native/icons/mailbox";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { View } from "react-native";
 
 import { QueuedPhoto } from "../queue/QueuedPhoto";
@@ -31,7 +32,11 @@ export function ShotCard({ shot: { entry, receipt, warning, isPaper }, reminder,
   return (
     <View aria-live="polite" className="gap-2 rounded-card bg-surface p-3">
       <View className="flex-row items-center gap-3">
-        {entry ? <QueuedPhoto entry={entry} /> : <IconDisc icon={Check} tone="success" />}
+        {entry ? (
+          <QueuedPhoto entry={entry} />
+        ) : (
+          <IconDisc icon={fault ? TriangleAlert : Check} tone={fault ? "warning" : "success"} />
+        )}
         <View className="flex-1 gap-1">
           <Text variant="strong">{reading || (isBeingRead ? t.reading : t.savedOnly)}</Text>
           <View className="flex-row flex-wrap gap-1.5">

@@ -14,6 +14,19 @@ import { JPEG_QUALITY, pick, type PickSource } from "./pickers";
 import { useCaptureStrings } from "./strings";
 import { useShots } from "./use-shots";
 
+const WARM_UP = { tries: 20, pauseMs: 100 };
+
+/** A browser's camera calls itself ready a moment before its first frame. */
+async function takePhoto(camera: CameraView, triesLeft = WARM_UP.tries): Promise<Picked> {
+  try {
+    return await camera.takePictureAsync({ quality: JPEG_QUALITY, imageType: "jpg" });
+  } catch (error) {
+    if ((error as { code?: string }).code !== "ERR_CAMERA_NOT_READY" || triesLeft === 0) throw error;
+    await new Promise((resume) => setTimeout(resume, WARM_UP.pauseMs));
+    return takePhoto(camera, triesLeft - 1);
+  }
+}
+
 export function useCapture() {
   const t = useCaptureStrings();
   const me = useMe();
@@ -72,8 +85,7 @@ export function useCapture() {
     shoot: () =>
       save(async () => {
         impactAsync().catch(() => {});
-        const photo = await camera.current?.takePictureAsync({ quality: JPEG_QUALITY, imageType: "jpg" });
-        return photo ? [photo] : [];
+        return camera.current ? [await takePhoto(camera.current)] : [];
       }),
     choose: (source: PickSource) => save(() => pick(me.id, { source, retakeOf })),
     finish: () => leave(shots.length > 0 ? summary : undefined),

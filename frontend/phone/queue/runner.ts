@@ -19,12 +19,13 @@ async function read(userId: string, entry: QueueEntry) {
 async function upload(userId: string, entry: QueueEntry) {
   try {
     await sendEntry(userId, entry);
+    await removeEntry(userId, entry);
   } catch (error) {
-    if (isRefusal(error)) return updateEntry(userId, entry, { refusal: { code: error.code, message: error.message } });
     const attempts = entry.attempts + 1;
-    return updateEntry(userId, entry, { attempts, retryAt: Date.now() + uploadRetryDelayMs(attempts) });
+    if (!isRefusal(error))
+      return updateEntry(userId, entry, { attempts, retryAt: Date.now() + uploadRetryDelayMs(attempts) });
+    await updateEntry(userId, entry, { refusal: { code: error.code, message: error.message } });
   }
-  await removeEntry(userId, entry);
   void reloadData();
 }
 
