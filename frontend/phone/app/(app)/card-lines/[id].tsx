@@ -1,0 +1,1 @@
+export { CardLineScreen as default } from "@expense/common/cards/lines/CardLineScreen";

@@ -1,0 +1,1 @@
+export { CardLinesScreen as default } from "@expense/common/cards/lines/CardLinesScreen";
