@@ -52,7 +52,9 @@ for (const client of ["phone", "web"] as const) {
     await button(page, "Create").click();
 
     await expect(text(page, "No lines to sort")).toBeVisible();
-    expect((await company.applicant.get("/unclaimed")).items).toMatchObject([{ amountYen: 14_200, date: "2026-11-11" }]);
+    expect((await company.applicant.get("/unclaimed")).items).toMatchObject([
+      { amountYen: 14_200, date: "2026-11-11" },
+    ]);
     await page.goto(`/${client}/card-lines/${line.id}`);
     await expect(text(page, "cannot be matched again")).toBeVisible();
     await expect(button(page, "Make an expense")).toBeHidden();
@@ -106,7 +108,11 @@ test("a line is linked to its suggested receipt, in Japanese", async ({ open, co
   const receipt = await confirmedReceipt(company);
   await confirmedReceipt(company, { payee: "コモレビ文具店", amountYen: 1320, date: "2025-03-08" });
   const line = await importedLine(applicant, undefined, { label: "法人カード（営業部）", paidBy: "company" });
-  const rides = plainStatement("2025/03/10,霧ヶ原 → 風見台,178", "2025/03/09,風見台 → 霧ヶ原,178", "2025/03/09,払戻,-220");
+  const rides = plainStatement(
+    "2025/03/10,霧ヶ原 → 風見台,178",
+    "2025/03/09,風見台 → 霧ヶ原,178",
+    "2025/03/09,払戻,-220",
+  );
   await importInto(applicant, await addSource(applicant, { issuer: "pasmo" }), rides);
 
   const page = await open("phone", applicant, { locale: "ja-JP", colorScheme: "dark" });

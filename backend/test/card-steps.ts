@@ -22,11 +22,15 @@ export async function importedLine(owner: Person, row = `${PAST_DAY},ｷｯｻ�
   return (await linesOf(owner)).find(({ sourceId }) => sourceId === source.id);
 }
 
-/** Goes to the stand-in's consent page, follows a link there, and gives where the browser is sent in the end. */
-export async function visitConsentPage(owner: Person, details = {}, choice = "Allow") {
-  const { url } = await owner.post("/card-consents", { issuer: "rakuten-card", client: "app", ...details });
+/** Follows a link on the stand-in's consent page, and gives where the browser is sent in the end. */
+export async function answerConsentPage(url: string, choice = "Allow") {
   const link = new RegExp(`href="([^"]+)">[^<]*${choice}`).exec(await (await fetch(url)).text())[1];
-  const returnUrl = new URL((await fetch(link, { redirect: "manual" })).headers.get("location"), url);
+  return new URL((await fetch(link, { redirect: "manual" })).headers.get("location"), url).href;
+}
+
+export async function visitConsentPage(owner: Person, details = {}, choice?: string) {
+  const { url } = await owner.post("/card-consents", { issuer: "rakuten-card", client: "app", ...details });
+  const returnUrl = new URL(await answerConsentPage(url, choice));
   return { returnUrl, answer: Object.fromEntries(returnUrl.searchParams) };
 }
 

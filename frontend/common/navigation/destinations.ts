@@ -3,6 +3,7 @@ import type { Wording } from "@expense/domain/language";
 import { ADMINS, DECIDERS, EMPLOYEES, hasRole, OPERATORS, ROLES, type Role } from "@expense/domain/roles";
 import Bell from "lucide-react-native/icons/bell";
 import Briefcase from "lucide-react-native/icons/briefcase";
+import CreditCard from "lucide-react-native/icons/credit-card";
 import FileText from "lucide-react-native/icons/file-text";
 import House from "lucide-react-native/icons/house";
 import Keyboard from "lucide-react-native/icons/keyboard";
@@ -38,6 +39,8 @@ const DESTINATIONS: Destination[] = [
   { path: "/claims", icon: FileText, label: { en: "Claims", ja: "申請" }, roles: EMPLOYEES, phone: "tab", badge: "returnedClaims" },
 
   { path: "/approvals", icon: Stamp, label: { en: "Approvals", ja: "承認" }, roles: DECIDERS, phone: "tab", badge: "waitingApprovals" },
+
+  { path: "/card-lines", icon: CreditCard, label: { en: "Card lines", ja: "利用明細" }, roles: EMPLOYEES, phone: "settings" },
 
   { path: "/admin", icon: Briefcase, label: { en: "Admin", ja: "管理" }, roles: ADMINS, phone: "settings" },
 

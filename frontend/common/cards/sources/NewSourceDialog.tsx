@@ -22,7 +22,11 @@ type Props = { issuer: LinkableIssuer; provider: { name: string; standIn: boolea
 export function NewSourceDialog({ issuer, provider, onClose }: Props) {
   const t = useSourceStrings();
   const name = issuer.name[useLanguage()];
-  const form = useSchemaForm(schema, { label: name, method: issuer.byConsent ? "consent" : "file", isCompanyCard: false });
+  const form = useSchemaForm(schema, {
+    label: name,
+    method: issuer.byConsent ? "consent" : "file",
+    isCompanyCard: false,
+  });
   const { control } = form;
   const methods = (["consent", "file"] as const).map((value) => ({ value, label: t.methods[value] }));
   const consentHint = provider?.standIn ? t.standInHint : t.consentHint(provider?.name ?? "");

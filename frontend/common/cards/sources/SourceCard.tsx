@@ -48,7 +48,9 @@ export function SourceCard({ source }: { source: CardSource }) {
           ) : (
             <Button variant="text" label={t.unlink} onPress={unlink.mutate} />
           )}
-          {state !== "active" && <Button icon={Link} label={t.relink} busy={relink.isPending} onPress={relink.mutate} />}
+          {state !== "active" && (
+            <Button icon={Link} label={t.relink} busy={relink.isPending} onPress={relink.mutate} />
+          )}
           {state === "active" && method === "consent" && (
             <Button variant="tonal" icon={RefreshCw} label={t.sync} busy={sync.isPending} onPress={sync.mutate} />
           )}

@@ -1,0 +1,6 @@
+import * as cardSteps from "../../../../backend/test/card-steps";
+import * as coreSteps from "../../../../backend/test/steps";
+
+export { startBackend } from "../../../../backend/test/backend";
+
+export const steps = { ...coreSteps, ...cardSteps };

@@ -1,0 +1,19 @@
+import ReactNativeEnvironment from "@react-native/jest-preset/jest/react-native-env.js";
+import { tsImport } from "tsx/esm/api";
+
+let harness;
+
+/** Runs the real backend beside each test file, outside Jest's sandbox, and hands in Node's own networking. */
+export default class extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    const { startBackend, steps } = await (harness ??= tsImport("./backend-harness.mts", import.meta.url));
+    this.backend = await startBackend();
+    this.global.outside = { backend: this.backend, steps, fetch, FormData, Blob };
+  }
+
+  async teardown() {
+    await this.backend?.close();
+    await super.teardown();
+  }
+}

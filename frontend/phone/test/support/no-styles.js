@@ -1,0 +1,1 @@
+// Class names style nothing under Jest.
