@@ -12,6 +12,7 @@ import ScanBarcode from "lucide-react-native/icons/scan-barcode";
 import Settings from "lucide-react-native/icons/settings";
 import Shredder from "lucide-react-native/icons/shredder";
 import Stamp from "lucide-react-native/icons/stamp";
+import WalletCards from "lucide-react-native/icons/wallet-cards";
 
 import type { Glyph } from "@expense/common/components/Icon";
 
@@ -41,6 +42,7 @@ const DESTINATIONS: Destination[] = [
   { path: "/approvals", icon: Stamp, label: { en: "Approvals", ja: "承認" }, roles: DECIDERS, phone: "tab", badge: "waitingApprovals" },
 
   { path: "/card-lines", icon: CreditCard, label: { en: "Card lines", ja: "利用明細" }, roles: EMPLOYEES, phone: "settings" },
+  { path: "/sources", icon: WalletCards, label: { en: "Linked sources", ja: "カード・口座の連携" }, roles: EMPLOYEES, phone: "settings" },
 
   { path: "/admin", icon: Briefcase, label: { en: "Admin", ja: "管理" }, roles: ADMINS, phone: "settings" },
 

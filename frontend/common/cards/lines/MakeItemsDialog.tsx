@@ -1,11 +1,10 @@
 import type { CardLine } from "@expense/domain/api/cards";
-import { companyApi } from "@expense/domain/api/company";
 import { itemDetailsInput } from "@expense/domain/api/item-details";
 import { isPurposeEnough } from "@expense/domain/items";
 import { MAX_NOTE_LENGTH } from "@expense/domain/limits";
 import type { z } from "zod";
 
-import { useApiQuery } from "@expense/common/api/hooks";
+import { useCategories } from "@expense/common/categories/use-categories";
 import { ChoiceField } from "@expense/common/components/fields/ChoiceField";
 import { TextField } from "@expense/common/components/fields/TextField";
 import { Notice } from "@expense/common/components/Notice";
@@ -25,14 +24,19 @@ type Props = { lines: CardLine[]; onSubmit: (details: z.output<typeof schema>) =
 export function MakeItemsDialog({ lines, ...dialog }: Props) {
   const t = useLineStrings();
   const form = useSchemaForm(schema, { categoryId: null, purpose: "" });
-  const categories = (useApiQuery(companyApi.categories).data?.items ?? [])
-    .filter(({ active }) => active)
-    .map(({ id, name }) => ({ value: id, label: name }));
+  const categories = useCategories().options;
   return (
     <FormDialog title={t.makeItems(lines.length)} form={form} submitLabel={t.create} {...dialog}>
       {lines.some(({ hasLikelyReceipt }) => hasLikelyReceipt) && <Notice tone="warning" message={t.receiptWarning} />}
       <ChoiceField chips control={form.control} name="categoryId" label={t.category} options={categories} />
-      <TextField control={form.control} name="purpose" label={t.purpose} limit={MAX_NOTE_LENGTH} multiline />
+      <TextField
+        control={form.control}
+        name="purpose"
+        label={t.purpose}
+        hint={t.purposeHint}
+        limit={MAX_NOTE_LENGTH}
+        multiline
+      />
     </FormDialog>
   );
 }

@@ -1,4 +1,5 @@
 import { RECEIPT_MATCH_DAYS } from "@expense/domain/cards/sources";
+import { MIN_PURPOSE_WITHOUT_RECEIPT } from "@expense/domain/limits";
 
 import { counted, defineStrings } from "@expense/common/i18n/strings";
 
@@ -27,6 +28,7 @@ export const useLineStrings = defineStrings({
     itemsMade: (count: number) => `${counted(count, "expense")} ready to claim`,
     category: "Category",
     purpose: "Purpose",
+    purposeHint: `At least ${MIN_PURPOSE_WITHOUT_RECEIPT} characters, as there is no receipt`,
     receiptWarning: "You have a receipt for the same amount. If it is the same purchase, link it instead.",
     notClaimable: "Refunds, and lines above the limit for one item, cannot be claimed.",
     notReimbursed: "Paid by company card, so it is not reimbursed.",
@@ -67,6 +69,7 @@ export const useLineStrings = defineStrings({
     itemsMade: (count) => `${count}件を未申請の経費に追加しました`,
     category: "経費科目",
     purpose: "目的",
+    purposeHint: `領収書がないため、${MIN_PURPOSE_WITHOUT_RECEIPT}文字以上で入力してください`,
     receiptWarning: "同じ金額の領収書があります。同じ支払いなら、二重申請にならないよう領収書にひも付けてください。",
     notClaimable: "返金や上限額を超える明細は経費にできません。",
     notReimbursed: "法人カードの利用分のため、立替精算の対象になりません。",
