@@ -39,7 +39,19 @@ jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 
-Object.assign(globalThis, { fetch: phoneFetch, FormData: PhoneFormData });
+// `findBy…` polls without a pause once a search outlasts its interval, which starves the backend in this process.
+const { setInterval: every } = globalThis;
+function restfulInterval(tick: () => void, milliseconds: number) {
+  let restUntil = 0;
+  return every(() => {
+    const start = performance.now();
+    if (start < restUntil) return;
+    tick();
+    restUntil = 2 * performance.now() - start;
+  }, milliseconds);
+}
+
+Object.assign(globalThis, { fetch: phoneFetch, FormData: PhoneFormData, setInterval: restfulInterval });
 process.env.EXPO_PUBLIC_API_URL = outside.backend.url;
 
 beforeEach(async () => {
