@@ -106,6 +106,7 @@ describe("the payee", () => {
   test("a chain's misread logo is put right", () => {
     expect(payeeOf("#7セフンーイレプン\n青波2丁目店")).toBe("セブン-イレブン");
     expect(payeeOf("#FamiiyMarl\n青波駅前店")).toBe("FamilyMart");
+    expect(payeeOf("#MINJSTQP\n青波駅前店")).toBe("MINISTOP");
   });
 
   test("a clear name that only resembles a chain's is kept", () => {

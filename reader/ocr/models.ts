@@ -9,10 +9,12 @@ const FOLDER = new URL("../../reader/models/", import.meta.url);
 const OPTIONS = { intraOpNumThreads: 1, interOpNumThreads: 1, enableMemPattern: false, logSeverityLevel: 3 } as const;
 
 async function load() {
-  const open = (name: string) => InferenceSession.create(fileURLToPath(new URL(name, FOLDER)), OPTIONS);
+  const open = (name: string, enableCpuMemArena: boolean) =>
+    InferenceSession.create(fileURLToPath(new URL(name, FOLDER)), { ...OPTIONS, enableCpuMemArena });
   const [detector, recogniser, characters] = await Promise.all([
-    open("detector.onnx"),
-    open("recogniser.onnx"),
+    // An arena would keep for good the memory that the largest page needed.
+    open("detector.onnx", false),
+    open("recogniser.onnx", true),
     readFile(new URL("characters.txt", FOLDER), "utf8"),
   ]);
   // Class 0 is the blank between characters.

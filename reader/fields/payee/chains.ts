@@ -36,8 +36,9 @@ const BY_TRADE = {
   services: `日本郵便株式会社,ヤマト運輸株式会社,佐川急便株式会社,Amazon.co.jp|アマゾンジャパン合同会社,アスクル株式会社,株式会社MonotaRO`,
 };
 
-export const CHAINS: readonly string[][] = Object.values(BY_TRADE).flatMap((trade) =>
-  trade.split(",").map((chain) => chain.trim().split("|")),
+/** `everyday` chains issue so many of all receipts that a poor likeness to their logo is still likely to be them. */
+export const CHAINS = Object.entries(BY_TRADE).flatMap(([trade, chains]) =>
+  chains.split(",").map((chain) => ({ names: chain.trim().split("|"), everyday: trade === "convenience" })),
 );
 
 /** Where the name is only a logo, the chain's own goods, address on the web or set phrases still tell it. */

@@ -31,7 +31,8 @@ const isClearLogo = ({ size, confidence, shape }: Name) => size > 1.25 && confid
 
 function chainOf(name: Name, names: readonly Name[]) {
   const below = names.find((other) => name.row.index < 3 && isJustAbove(name, other));
-  const chain = matchChain(name.text) ?? (below ? matchChain(`${name.text} ${below.text}`) : null);
+  const isLogo = name.size > 1.2 && name.row.index < 2;
+  const chain = matchChain(name.text, isLogo) ?? (below ? matchChain(`${name.text} ${below.text}`, false) : null);
   // A clearly read name that is merely like a chain's is another shop.
   const clear = /[一-鿿]/.test(name.text) ? 0.95 : name.size > 1.3 ? 0.995 : 0.97;
   return chain && (chain.exact || name.confidence < clear) ? chain : null;

@@ -2,8 +2,8 @@ import { editsToFind, skeleton } from "../text";
 import { CHAINS } from "./chains";
 import { withoutCompanyForm } from "./wording";
 
-const NAMES = CHAINS.flatMap((names, chain) =>
-  names.map((name) => ({ name, chain, shape: skeleton(withoutCompanyForm(name)) })),
+const NAMES = CHAINS.flatMap(({ names, everyday }, chain) =>
+  names.map((name) => ({ name, chain, everyday, shape: skeleton(withoutCompanyForm(name)) })),
 );
 
 /** After a chain's name these words make it a mall, a card or a landmark, not the seller. */
@@ -17,12 +17,13 @@ function allowedEdits(shape: string) {
 export type ChainMatch = { name: string; exact: boolean };
 
 /** The chain whose name the text starts with, allowing for misreading and for an emblem read as a character or two. */
-export function matchChain(text: string): ChainMatch | null {
+export function matchChain(text: string, isLogo: boolean): ChainMatch | null {
   const bare = withoutCompanyForm(text);
   const shape = skeleton(bare);
   const letters = new Set(shape);
   const matches = NAMES.flatMap((known) => {
-    const allowed = allowedEdits(known.shape);
+    const isLikely = isLogo && known.everyday && known.shape.length >= 6 && shape.length <= known.shape.length + 3;
+    const allowed = allowedEdits(known.shape) + (isLikely ? 1 : 0);
     if ([...known.shape].filter((letter) => !letters.has(letter)).length > allowed) return [];
     if (NOT_THE_SELLER.test(bare) && !NOT_THE_SELLER.test(known.name)) return [];
     if (allowed === 0) {
