@@ -1,4 +1,4 @@
-"""Writes recogniser.onnx and characters.txt from trained weights."""
+"""Writes recogniser.onnx and characters.txt from the weights that the two stages of training left."""
 
 import argparse
 from pathlib import Path
@@ -9,13 +9,18 @@ from torch import nn
 from network import LINE_HEIGHT, Recogniser, Shift, Stock
 from phrases import characters
 
+# The second stage alone reads rendered lines best, but real logos worse. A blend keeps some of both.
+FIRST_STAGE_SHARE = 0.3
+
 parser = argparse.ArgumentParser(description=__doc__)
-parser.add_argument("weights", type=Path)
+parser.add_argument("first_stage", type=Path)
+parser.add_argument("second_stage", type=Path)
 parser.add_argument("folder", type=Path)
 options = parser.parse_args()
 
 model = Recogniser(Stock(), len(characters()) + 1)
-model.load_state_dict(torch.load(options.weights))
+first, second = torch.load(options.first_stage), torch.load(options.second_stage)
+model.load_state_dict({name: second[name].lerp(first[name], FIRST_STAGE_SHARE) for name in first})
 for block in model.blocks:
     for name, layer in list(block.named_children()):
         if isinstance(layer, Shift):
