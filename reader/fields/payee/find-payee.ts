@@ -81,6 +81,16 @@ type Scored = ReturnType<typeof scoreNames>[number];
 /** A name set on two lines, or a logo with its branch. */
 function wholeName(best: Scored, names: readonly Scored[]): Name[] {
   if (best.chain || isCompany(best.text)) return [best];
+  // A logo is often read only in part. Plain print that starts the same way has the rest.
+  const fuller = names.find(
+    ({ shape, confidence, byContact, row }) =>
+      (byContact || row.index < 4) &&
+      confidence > 0.9 &&
+      shape !== best.shape &&
+      shape.startsWith(best.shape) &&
+      shape.length - best.shape.length <= LONGEST_BRANCH,
+  );
+  if (fuller && best.shape.length > 1 && !isBranch(fuller.text)) return [fuller];
   const others = names.filter((other) => !isRepeatedIn(best, other) && !isRepeatedIn(other, best));
   if (isBareBranch(best.text)) {
     const logos = others.filter(({ row, confidence }) => row.index < best.row.index && confidence > 0.35);
@@ -123,6 +133,8 @@ export function findPayee(rows: readonly Row[], entries: readonly Entry[], regNo
     value: !chain || isCleanChain ? parts.map((part) => part.text).join(" ") : chain.name,
     lines: parts.flatMap(({ cells }) => linesOf(cells)),
     score,
-    sure: chain ? chain.exact && score >= 10 : confidence >= 0.99 && best.isRepeated && score >= 7,
+    sure: chain
+      ? chain.exact && score >= 10
+      : parts.every((part) => part.confidence >= 0.99) && best.isRepeated && score >= 7,
   };
 }
