@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { router } from "expo-router";
 import { openAuthSessionAsync } from "expo-web-browser";
@@ -31,8 +31,8 @@ test("consent goes out through the system browser and comes back by deep link", 
 
   await renderApp(applicant, "/sources");
   await press("Add a source");
-  await press(/Rakuten Card/);
-  await press("Continue");
+  fireEvent.press(await screen.findByText("Rakuten Card"));
+  fireEvent.press(await screen.findByText("Continue"));
   await screen.findByText(/Last synced/);
   expect(network.sent.filter((request) => request === "POST /card-consents/answers")).toHaveLength(1);
   expect((await steps.linesOf(applicant)).length).toBeGreaterThan(10);
