@@ -68,6 +68,7 @@ export async function buildApp(context: Context, routes: readonly Route[], trans
 
   await serveOpenApi(app);
   for (const route of routes) registerRoute(app, context, route);
-  await serveClients(app);
+  // The phone app's browser build is for trying it out: a browser has no keychain for its tokens.
+  await serveClients(app, transport ? ["web"] : ["web", "phone"]);
   return app;
 }

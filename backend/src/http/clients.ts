@@ -4,12 +4,11 @@ import { join } from "node:path";
 
 import { packagePath } from "../paths";
 
-const CLIENTS = ["web", "phone"];
 const BUILT_FILE = /^\/\w+\/(_expo|assets)\//;
 
 /** Serves the browser builds. Each is a single page, so a path that is no file is one of its screens. */
-export async function serveClients(app: FastifyInstance) {
-  for (const client of CLIENTS) {
+export async function serveClients(app: FastifyInstance, clients: string[]) {
+  for (const client of clients) {
     const root = packagePath(join("dist", client));
     await app.register(
       async (scope) => {

@@ -53,13 +53,13 @@ let stopSaving = () => {};
 
 /** Restores this person's lists, and saves them from then on. */
 export async function openSavedCache(userId: string) {
-  let stored: string | null;
+  let entries: Entry[];
   try {
-    stored = await AsyncStorage.getItem(keyOf(userId));
+    entries = JSON.parse((await AsyncStorage.getItem(keyOf(userId))) ?? "[]");
   } catch {
     return; // What could not be read is not written over.
   }
-  for (const { key, data, updatedAt } of JSON.parse(stored ?? "[]") as Entry[]) {
+  for (const { key, data, updatedAt } of entries) {
     queryClient.setQueryData(key, data, { updatedAt });
   }
   let timer: ReturnType<typeof setTimeout> | undefined;

@@ -1,7 +1,10 @@
 import { queryClient } from "@expense/common/api/query-client";
 import { signIn, signOut } from "@expense/common/session/session";
-import { cleanup, configure, fireEvent, screen } from "@testing-library/react-native";
-import { getMockContext, renderRouter } from "expo-router/testing-library";
+import { cleanup, configure, fireEvent, render, screen } from "@testing-library/react-native";
+import { getMockContext } from "expo-router/testing-library";
+import { ExpoRoot } from "expo-router";
+import { store } from "expo-router/build/global-state/router-store";
+import { createElement } from "react";
 
 export { disk } from "./file-system";
 export { network } from "./network";
@@ -9,6 +12,7 @@ export { network } from "./network";
 /** The backend of this test file, and the steps of `backend/test`. */
 export const { backend, steps } = outside;
 
+process.env.EXPO_ROUTER_IMPORT_MODE = "sync";
 // Compiling the app for the first time takes longer than a test may.
 const routes = getMockContext("./app");
 routes.keys().forEach(routes);
@@ -23,11 +27,11 @@ queryClient.setDefaultOptions({
 /** Opens the whole app at `path`. With no person it starts from what the phone has saved. */
 export async function renderApp(person: { email: string } | null, path = "/") {
   if (person) await signIn({ email: person.email, code: "000000" });
-  const app = renderRouter("./app", { initialUrl: path });
-  jest.useRealTimers();
+  // Not `renderRouter`: it fakes the timers, and clearing a fake immediate later stops Node's real ones, and so React.
+  const app = render(createElement(ExpoRoot, { context: routes, location: path }));
   // Replies from a real backend arrive when they arrive, outside any act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  return app;
+  return { ...app, getPathname: () => store.getRouteInfo().pathname };
 }
 
 export const press = async (name: string | RegExp, role = "button") =>
