@@ -3,28 +3,19 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { disk } from "./file-system";
 import { network, phoneFetch, PhoneFormData } from "./network";
+import { system } from "./notifications";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
 jest.mock("@react-native-community/netinfo", () => require("./network").netInfo);
-jest.mock("expo-background-task", () => ({ registerTaskAsync: async () => {}, unregisterTaskAsync: async () => {} }));
+jest.mock("expo-background-task", () => require("./notifications").backgroundTask);
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-file-system", () => require("./file-system"));
 jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ languageTag: "en-US" }]) }));
-jest.mock("expo-notifications", () => ({
-  AndroidImportance: {},
-  setNotificationHandler() {},
-  setNotificationChannelAsync: async () => {},
-  useLastNotificationResponse: jest.fn(() => null),
-  clearLastNotificationResponse() {},
-  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  scheduleNotificationAsync: jest.fn(async () => ""),
-  dismissAllNotificationsAsync: async () => {},
-}));
+jest.mock("expo-notifications", () => require("./notifications").notifications);
 jest.mock("expo-secure-store", () => {
   const keychain = new Map();
   return {
@@ -34,7 +25,7 @@ jest.mock("expo-secure-store", () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
-jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock("expo-task-manager", () => require("./notifications").taskManager);
 jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
@@ -57,6 +48,7 @@ process.env.EXPO_PUBLIC_API_URL = outside.backend.url;
 beforeEach(async () => {
   network.reset();
   disk.reset();
+  system.reset();
   outside.backend.setClock();
   require("expo-secure-store").keychain.clear();
   await AsyncStorage.clear();
