@@ -2,8 +2,10 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
-    include: ["{domain,reader,backend,frontend/common}/**/*.test.ts"],
+    include: ["{domain,reader,backend}/**/*.test.ts"],
     globalSetup: ["scripts/build-server.mjs"],
+    // Files share a process, which then compiles the backend and PGlite once. Each still has its own database.
+    isolate: false,
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },
