@@ -4,6 +4,7 @@ import { languageOf } from "@expense/domain/language";
 import { hasRole } from "@expense/domain/roles";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { Readable } from "node:stream";
+import { buffer } from "node:stream/consumers";
 import { z } from "zod";
 
 import type { Actor } from "../actor";
@@ -27,9 +28,10 @@ async function readUpload(request: FastifyRequest, field: string | undefined, ma
   if (Number(request.headers["content-length"]) > maxBytes + FORM_OVERHEAD_BYTES) throw new Refusal(tooLarge);
   const part = request.isMultipart() ? await request.file({ limits: { fileSize: maxBytes } }) : undefined;
   if (!part || part.fieldname !== field) throw Refusal.ofField(field ?? "", "file_missing");
-  return part.toBuffer().catch((error: unknown) => {
-    throw part.file.truncated ? new Refusal(tooLarge) : error;
-  });
+  // Not `toBuffer`, which misses a cut that falls between two chunks and returns the cut file.
+  const bytes = await buffer(part.file);
+  if (part.file.truncated) throw new Refusal(tooLarge);
+  return bytes;
 }
 
 function sendFile(reply: FastifyReply, { content, mediaType, fileName }: FileReply) {
