@@ -7,17 +7,19 @@ import { bestValues } from "@expense/domain/receipts";
 
 import type { Employee } from "../actor";
 import type { Change } from "../audit/change";
-import { findLine } from "../cards/line-repository";
+import { findLine, updateLine } from "../cards/line-repository";
 import { checkAgainstLine, freeLine, matchLine } from "../cards/match";
 import { retotalClaim } from "../claims/save";
 import { foundIf } from "../claims/visibility";
 import { findCategory } from "../companies/repository";
+import type { ItemRow } from "../database/schema/claims";
 import type { ReceiptRow } from "../database/schema/receipts";
 import { ownReceipt } from "../receipts/access";
 import { receiptRows } from "../receipts/repository";
-import { findItem, itemRows } from "./repository";
+import { followedValues } from "./follow-receipt";
+import { findItem, itemRows, type LoadedItem } from "./repository";
 
-type ItemInput = Partial<ItemDetails & { date: Day; amountYen: number }>;
+type ItemInput = Partial<ItemDetails & { date: Day; amountYen: number } & Pick<ItemRow, "receiptId" | "cardLineId">>;
 
 export function refuseFutureDate(change: Change, date: Day | null | undefined) {
   if (date && date > change.today) throw Refusal.ofField("date", "date_in_future");
@@ -41,9 +43,13 @@ function ownValues(change: Change, { date, amountYen }: ItemInput, receipt: Rece
   };
 }
 
-type NewItem = ItemInput & { receiptId?: string | null; cardLineId?: string | null };
+async function freeReceipt(change: Change, owner: Employee, id: string) {
+  const { receipt, item } = await ownReceipt(change.tx, owner, id);
+  if (item) throw Refusal.ofField("receiptId", "receipt_in_use");
+  return receipt;
+}
 
-export async function createItem(change: Change, owner: Employee, given: NewItem) {
+export async function createItem(change: Change, owner: Employee, given: ItemInput) {
   if (!given.cardLineId) return insertItem(change, owner, given);
   const line = await freeLine(change, owner, given.cardLineId);
   const fromLine = given.receiptId ? {} : { date: line.date, amountYen: line.amountYen };
@@ -53,10 +59,9 @@ export async function createItem(change: Change, owner: Employee, given: NewItem
   return item;
 }
 
-async function insertItem(change: Change, owner: Employee, input: NewItem) {
-  const loaded = input.receiptId ? await ownReceipt(change.tx, owner, input.receiptId) : null;
-  if (loaded?.item) throw Refusal.ofField("receiptId", "receipt_in_use");
-  const missing = loaded ? [] : (["date", "amountYen"] as const).filter((field) => input[field] === undefined);
+async function insertItem(change: Change, owner: Employee, input: ItemInput) {
+  const receipt = input.receiptId ? await freeReceipt(change, owner, input.receiptId) : null;
+  const missing = receipt ? [] : (["date", "amountYen"] as const).filter((field) => input[field] === undefined);
   if (missing.length > 0)
     throw new Refusal(
       "invalid_request",
@@ -64,7 +69,6 @@ async function insertItem(change: Change, owner: Employee, input: NewItem) {
     );
   await checkCategory(change, input.categoryId);
 
-  const receipt = loaded?.receipt ?? null;
   const best = receipt && bestValues(receipt);
   return itemRows.insert(change, {
     ...input,
@@ -82,11 +86,36 @@ async function editableItem(change: Change, owner: Employee, id: string) {
   return loaded;
 }
 
+/** Gives the item's receipt from here on. */
+async function exchangeReceipt(change: Change, owner: Employee, { item, receipt }: LoadedItem, id: string | null) {
+  const next = id ? await freeReceipt(change, owner, id) : null;
+  if (receipt) await receiptRows.update(change, receipt, "unclaimed", { claimId: null });
+  return next && receiptRows.update(change, next, "claimed", { claimId: item.claimId });
+}
+
+/** Gives what the item takes from its new line. */
+async function exchangeLine(change: Change, owner: Employee, item: ItemRow, id: string | null) {
+  if (item.cardLineId) await updateLine(change.tx, change, item.cardLineId, { itemId: null });
+  if (!id) return {};
+  const line = await freeLine(change, owner, id);
+  await matchLine(change, line, item);
+  return { paidBy: line.paidBy };
+}
+
 export async function updateItem(change: Change, owner: Employee, id: string, input: ItemInput) {
-  const { item, claim, receipt } = await editableItem(change, owner, id);
+  const loaded = await editableItem(change, owner, id);
+  const { item, claim } = loaded;
+  const { receiptId = item.receiptId, cardLineId = item.cardLineId } = input;
   if (input.categoryId !== item.categoryId) await checkCategory(change, input.categoryId);
-  const edited = await itemRows.update(change, item, "edited", { ...input, ...ownValues(change, input, receipt) });
-  const line = item.cardLineId && (await findLine(change.tx, owner, item.cardLineId));
+  const sameReceipt = receiptId === item.receiptId;
+  const receipt = sameReceipt ? loaded.receipt : await exchangeReceipt(change, owner, loaded, receiptId);
+  const edited = await itemRows.update(change, item, "edited", {
+    ...(receipt && !sameReceipt && followedValues(item, receipt)),
+    ...(cardLineId !== item.cardLineId && (await exchangeLine(change, owner, item, cardLineId))),
+    ...input,
+    ...ownValues(change, input, receipt),
+  });
+  const line = cardLineId && (await findLine(change.tx, owner, cardLineId));
   if (line) checkAgainstLine(edited, line);
   if (claim) await retotalClaim(change, claim);
 }

@@ -48,7 +48,10 @@ export const unclaimedSchema = z.object({
 });
 export type Unclaimed = z.infer<typeof unclaimedSchema>;
 
-const itemInput = z.strictObject({ ...itemDetailsInput.shape, date: dayInput, amountYen: yenInput }).partial();
+const itemInput = z
+  .strictObject({ ...itemDetailsInput.shape, date: dayInput, amountYen: yenInput })
+  .extend({ receiptId: idSchema.nullable(), cardLineId: idSchema.nullable() })
+  .partial();
 
 export const itemsApi = {
   unclaimed: endpoint({
@@ -63,7 +66,7 @@ export const itemsApi = {
     path: "/items",
     summary: "Add an expense. Date and amount follow the receipt, else the card line, and are required with neither.",
     access: EMPLOYEES,
-    body: itemInput.extend({ receiptId: idSchema.nullish(), cardLineId: idSchema.nullish() }),
+    body: itemInput,
     reply: itemSchema,
     status: 201,
   }),
@@ -78,7 +81,7 @@ export const itemsApi = {
   update: endpoint({
     method: "PATCH",
     path: "/items/:id",
-    summary: "Edit an item that is not in a submitted claim",
+    summary: "Edit an item that is not in a submitted claim. A receipt or card line that it gives up is free again.",
     access: EMPLOYEES,
     params: byId,
     body: itemInput,
