@@ -71,6 +71,10 @@ describe("upload", () => {
     const id = await announce(applicant);
     expect((await upload(applicant, id, await photo(), "file")).body.code).toBe("file_missing");
     expect(await applicant.refusal("PUT", `/receipts/${id}/image`, {})).toBe("400 file_missing");
+    for (const type of ["multipart/form-data", "multipart/form-data; boundary=other"]) {
+      const { body } = await applicant.send("PUT", `/receipts/${id}/image`, "no form", { "content-type": type });
+      expect(body.code).toBe("file_missing");
+    }
   });
 
   test("known fault 13: location is removed, and a turned photo is shown upright with its pixels unchanged", async () => {

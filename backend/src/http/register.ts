@@ -26,7 +26,8 @@ const SIGN_IN_SHARE_OF_RATE = 0.1;
 async function readUpload(request: FastifyRequest, field: string | undefined, maxBytes: number, tooLarge: ErrorCode) {
   const FORM_OVERHEAD_BYTES = 64 * 1024;
   if (Number(request.headers["content-length"]) > maxBytes + FORM_OVERHEAD_BYTES) throw new Refusal(tooLarge);
-  const part = request.isMultipart() ? await request.file({ limits: { fileSize: maxBytes } }) : undefined;
+  // A body that is no form, or a form that cannot be read, such as one without its boundary, brings no file.
+  const part = await request.file({ limits: { fileSize: maxBytes } }).catch(() => undefined);
   if (!part || part.fieldname !== field) throw Refusal.ofField(field ?? "", "file_missing");
   // Not `toBuffer`, which misses a cut that falls between two chunks and returns the cut file.
   const bytes = await buffer(part.file);
