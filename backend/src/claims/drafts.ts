@@ -8,6 +8,7 @@ import { MAX_CLAIM_ITEMS } from "@expense/domain/limits";
 import type { Employee } from "../actor";
 import type { Change } from "../audit/change";
 import type { ClaimRow } from "../database/schema/claims";
+import { isPersonHeld } from "../deletion/holds-repository";
 import { findOwnItems, itemRows, listItemsOfClaim, type LoadedItem } from "../items/repository";
 import { createItem } from "../items/service";
 import { listUnclaimed } from "../items/unclaimed";
@@ -118,6 +119,7 @@ export async function updateClaim(
 
 export async function removeClaim(change: Change, owner: Employee, id: string) {
   const claim = await editableClaim(change, owner, id);
+  if (await isPersonHeld(change.tx, owner)) throw new Refusal("record_held");
   await moveItems(change, await listItemsOfClaim(change.tx, change, id), null);
   await claimRows.remove(change, [claim], "deleted");
 }

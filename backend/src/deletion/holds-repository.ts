@@ -7,7 +7,7 @@ import { paged } from "../database/paging";
 import { firstRow, onlyRow } from "../database/rows";
 import { legalHolds } from "../database/schema/deletion";
 import { users } from "../database/schema/people";
-import { within, type Scope } from "../database/scope";
+import { within, type Owner, type Scope } from "../database/scope";
 
 type Hold = Pick<typeof legalHolds.$inferSelect, "id" | "userId" | "receiptId" | "reason">;
 
@@ -69,3 +69,6 @@ export const listHolds = (db: Database, scope: Scope, query: PageQuery & { userI
 
 export const isHeld = async (db: Database, receipt: { id: string; ownerId: string; companyId: string }) =>
   (await db.$count(legalHolds, matching(receipt, { userId: receipt.ownerId, receiptId: receipt.id }))) > 0;
+
+export const isPersonHeld = async (db: Database, person: Owner) =>
+  (await db.$count(legalHolds, matching(person, { userId: person.id }, isNull(legalHolds.receiptId)))) > 0;

@@ -14,6 +14,7 @@ import { foundIf } from "../claims/visibility";
 import { findCategory } from "../companies/repository";
 import type { ItemRow } from "../database/schema/claims";
 import type { ReceiptRow } from "../database/schema/receipts";
+import { isHeld, isPersonHeld } from "../deletion/holds-repository";
 import { ownReceipt } from "../receipts/access";
 import { receiptRows } from "../receipts/repository";
 import { followedValues } from "./follow-receipt";
@@ -88,6 +89,7 @@ async function editableItem(change: Change, owner: Employee, id: string) {
 
 /** Gives the item's receipt from here on. */
 async function exchangeReceipt(change: Change, owner: Employee, { item, receipt }: LoadedItem, id: string | null) {
+  if (receipt && (await isHeld(change.tx, receipt))) throw new Refusal("record_held");
   const next = id ? await freeReceipt(change, owner, id) : null;
   if (receipt) await receiptRows.update(change, receipt, "unclaimed", { claimId: null });
   return next && receiptRows.update(change, next, "claimed", { claimId: item.claimId });
@@ -131,6 +133,7 @@ export async function attachCardLine(change: Change, owner: Employee, id: string
 
 export async function removeItem(change: Change, owner: Employee, id: string) {
   const { item, claim, receipt } = await editableItem(change, owner, id);
+  if (await (receipt ? isHeld(change.tx, receipt) : isPersonHeld(change.tx, owner))) throw new Refusal("record_held");
   await itemRows.remove(change, [item], "deleted");
   if (receipt) await receiptRows.update(change, receipt, "unclaimed", { claimId: null });
   if (claim) await retotalClaim(change, claim);

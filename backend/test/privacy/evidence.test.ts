@@ -5,7 +5,17 @@ import { reviewKeptEvidence } from "../../src/deletion/jobs";
 import { verifyCompany } from "../../src/verify/verify-company";
 import { exportedClaim, mismatch, moveOriginal, receive, runExport, shelve } from "../books-steps";
 import { importedLine } from "../card-steps";
-import { addItem, approvedClaim, capture, confirm, confirmedReceipt, eventually, photo, proposalOf } from "../steps";
+import {
+  addItem,
+  approvedClaim,
+  capture,
+  confirm,
+  confirmedReceipt,
+  draftClaim,
+  eventually,
+  photo,
+  proposalOf,
+} from "../steps";
 import { useBackend } from "../use-backend";
 import { dumpDatabase } from "./dump";
 import { erase, filesOf, hold, nightOf, previewOf, setDay, statusOf } from "./steps";
@@ -160,6 +170,29 @@ describe("when retention ends", () => {
     expect([await isThere(company, late), await isThere(company, shelved)]).toEqual([false, true]);
     expect(await paperOf(company)).toMatchObject([{ boxCode: null, barcode: expect.any(String) }]);
   });
+});
+
+test("the owner cannot delete the items and claims that a hold keeps", async () => {
+  const company = await backend.addCompany();
+  const { applicant, admin } = company;
+  const receipt = await confirmedReceipt(company);
+  const [backed, bare, spare] = [
+    await addItem(company, { receiptId: receipt.id }),
+    await addItem(company),
+    await addItem(company),
+  ];
+  const claim = await draftClaim(applicant, [backed, bare]);
+
+  await hold(company, receipt);
+  expect(await applicant.refusal("DELETE", `/items/${backed.id}`)).toBe("409 record_held");
+  expect(await applicant.refusal("PATCH", `/items/${backed.id}`, { receiptId: null })).toBe("409 record_held");
+  await applicant.delete(`/items/${spare.id}`);
+
+  const onPerson = await hold(company);
+  expect(await applicant.refusal("DELETE", `/items/${bare.id}`)).toBe("409 record_held");
+  expect(await applicant.refusal("DELETE", `/claims/${claim.id}`)).toBe("409 record_held");
+  await admin.delete(`/legal-holds/${onPerson.id}`);
+  await applicant.delete(`/claims/${claim.id}`);
 });
 
 test("a hold blocks a discard, and an admin cannot lift their own", async () => {

@@ -53,4 +53,9 @@ export const PRIVACY_ERRORS = {
     ja: "この領収書は会社が保全しているため、破棄できません。",
     en: "This receipt is under a legal hold, so it cannot be discarded.",
   },
+  record_held: {
+    status: 409,
+    ja: "この記録は会社が保全しているため、削除できません。",
+    en: "This record is under a legal hold, so it cannot be deleted.",
+  },
 } as const satisfies ErrorCodes;
