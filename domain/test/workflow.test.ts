@@ -46,7 +46,9 @@ test("a receipt is confirmed only by an operator after its upload, and stays con
 test("a route never holds the owner, one person twice, or someone who cannot decide", () => {
   const person = fc.constantFrom("a", "b", "c", "d", "e");
   const named = fc.option(person);
-  const deciders = fc.uniqueArray(fc.record({ id: person, isAdmin: fc.boolean() }), { selector: ({ id }) => id });
+  const deciders = fc.uniqueArray(fc.record({ id: person, role: fc.constantFrom("approver", "admin") }), {
+    selector: ({ id }) => id,
+  });
   fc.assert(
     fc.property(
       fc.record({ ownerId: person, ownApproverId: named, defaultApproverId: named, secondApproverId: named, deciders }),
@@ -54,7 +56,7 @@ test("a route never holds the owner, one person twice, or someone who cannot dec
         const route = approvalRoute(choices);
         const eligible = choices.deciders.filter(({ id }) => id !== choices.ownerId);
         expect(route).toEqual([...new Set(route)].filter((id) => eligible.some((decider) => decider.id === id)));
-        if (eligible.filter(({ isAdmin }) => isAdmin).length >= 2)
+        if (eligible.filter(({ role }) => role === "admin").length >= 2)
           expect(route).toHaveLength(choices.secondApproverId ? 2 : 1);
         if (eligible.some(({ id }) => id === choices.ownApproverId)) expect(route[0]).toBe(choices.ownApproverId);
       },

@@ -8,7 +8,7 @@ export function Touchable({ className, ...props }: PressableProps) {
     <Pressable
       role="button"
       {...props}
-      className={classes("min-h-11 active:opacity-60 web:-outline-offset-2 web:hover:opacity-80", className)}
+      className={classes("min-h-11 active:opacity-60 web:-outline-offset-2 web:hover:opacity-90", className)}
     />
   );
 }

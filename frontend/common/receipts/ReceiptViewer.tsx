@@ -73,7 +73,7 @@ export function ReceiptViewer({ receipt: { id, image, proposal }, className }: P
               <Animated.View style={[{ flex: 1, alignItems: "center", justifyContent: "center" }, style]}>
                 <Image
                   accessible
-                  alt={t.image}
+                  aria-label={t.image}
                   source={{ uri }}
                   resizeMode="contain"
                   resizeMethod="none"

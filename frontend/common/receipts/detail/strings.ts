@@ -60,7 +60,7 @@ export const useDetailStrings = defineStrings({
     taxOf: (tax, gross) => `${tax}（対象 ${gross}）`,
     notRead: "未確定",
     provisionalNote: "オペレーターが内容を確認して確定します。",
-    lockedNote: "オペレーターが確定済みのため、変更できません。",
+    lockedNote: "確定済みのため変更できません。",
     editValues: "値を入力",
     requestCorrection: "修正を依頼",
     editRequest: "依頼する値を変更",
