@@ -199,6 +199,17 @@ describe("card lines", () => {
     }
   });
 
+  test("a company card's line cannot swallow the part of a receipt that the employee paid", async () => {
+    const company = await backend.addCompany();
+    const { applicant } = company;
+    const { id, receiptId } = await addItem(company, { receiptId: (await confirmedReceipt(company)).id });
+    const link = `/card-lines/${(await importedLine(applicant, FARE, { paidBy: "company" })).id}/receipt`;
+    expect(await applicant.refusal("POST", link, { receiptId })).toBe("400 amount_over_company_card");
+    await applicant.patch(`/items/${id}`, { amountYen: 178 });
+    await applicant.post(link, { receiptId });
+    expect(await applicant.get(`/items/${id}`)).toMatchObject({ amountYen: 178, paidBy: "company" });
+  });
+
   test("a dismissed line stays dismissed through an import, and can be brought back", async () => {
     const { applicant } = await backend.addCompany();
     const { id, sourceId } = await importedLine(applicant, FARE);

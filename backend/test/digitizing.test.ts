@@ -189,7 +189,10 @@ describe("entry", () => {
       best: { amountYen: 880 },
     });
     expect((await applicant.send("GET", `/receipts/${id}/image?version=1`)).bytes).toEqual(first);
-    await operator.put(`/operator/receipts/${(await next(operator)).id}`, ENTRY);
+    expect(await operator.refusal("PUT", `/operator/receipts/${id}`, { ...ENTRY, imageVersion: 1 })).toBe(
+      "409 stale_version",
+    );
+    await operator.put(`/operator/receipts/${(await next(operator)).id}`, { ...ENTRY, imageVersion: 2 });
     expect(await applicant.refusal("POST", `/receipts/${id}/retakes`, fileForm("image", await photo()))).toBe(
       "409 retake_not_allowed",
     );

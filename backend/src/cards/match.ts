@@ -17,10 +17,10 @@ export async function freeLine(change: Change, owner: Owner, id: string) {
 export const matchLine = (change: Change, line: LoadedLine, item: ItemRow) =>
   updateLine(change.tx, change, line.id, { itemId: item.id, dismissed: false });
 
-/** A receipt may be for more than its line, when the rest was paid another way. */
+/** A receipt may be for more than its line, when the rest was paid another way. On a company card that rest would go unpaid. */
 export function checkAgainstLine(item: ItemRow, line: Pick<LoadedLine, "amountYen" | "paidBy">) {
   if (line.paidBy === "company" && item.paidBy !== "company") throw Refusal.ofField("paidBy", "paid_by_company_card");
-  if (!item.receiptId && (item.amountYen ?? 0) > line.amountYen) {
-    throw Refusal.ofField("amountYen", "amount_over_card_line");
-  }
+  if ((item.amountYen ?? 0) <= line.amountYen) return;
+  if (!item.receiptId) throw Refusal.ofField("amountYen", "amount_over_card_line");
+  if (line.paidBy === "company") throw Refusal.ofField("amountYen", "amount_over_company_card");
 }

@@ -126,7 +126,7 @@ export async function attachCardLine(change: Change, owner: Employee, id: string
   const line = await freeLine(change, owner, cardLineId);
   const { item, claim } = await editableItem(change, owner, id);
   if (item.cardLineId) throw Refusal.ofField("receiptId", "receipt_has_card_line");
-  await itemRows.update(change, item, "matched_card_line", { cardLineId, paidBy: line.paidBy });
+  checkAgainstLine(await itemRows.update(change, item, "matched_card_line", { cardLineId, paidBy: line.paidBy }), line);
   await matchLine(change, line, item);
   if (claim) await retotalClaim(change, claim);
 }

@@ -37,6 +37,8 @@ export async function confirmReceipt(change: Change, receipt: ReceiptRow, entry:
   const status = reopened
     ? receipt.status
     : statusAfter(receipt, "confirm", receipt.status === "digitized" ? "receipt_locked" : "receipt_not_uploaded");
+  if (entry.imageVersion !== undefined && entry.imageVersion !== receipt.imageVersion)
+    throw new Refusal("stale_version");
   refuseFutureDate(change, entry.date);
 
   const { proposal } = receipt;

@@ -25,6 +25,8 @@ export const confirmationInput = receiptValuesInput.extend({
   taxRate: taxRateSchema,
   taxLines: z.array(taxLineSchema).min(1).max(5).optional(),
   payeeRegNo: orBlank(regNoInput).optional(),
+  /** The image that the operator saw. A retake since then makes the entry 409. */
+  imageVersion: z.int().optional(),
 });
 export type Confirmation = z.output<typeof confirmationInput>;
 

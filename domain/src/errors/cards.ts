@@ -105,6 +105,11 @@ export const CARD_ERRORS = {
     ja: "この領収書には別の利用明細がひも付いています。",
     en: "This receipt is already matched to another card line.",
   },
+  amount_over_company_card: {
+    status: 400,
+    ja: "会社のカードで支払った額を超えています。金額をカード明細に合わせ、立て替えた分は別の経費として追加してください。",
+    en: "This is more than the company card paid. Lower the item to the card's amount, and add what you paid as a separate expense.",
+  },
   amount_over_card_line: {
     status: 400,
     ja: "利用明細の金額を超えて申請することはできません。",

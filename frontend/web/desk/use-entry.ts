@@ -61,11 +61,14 @@ export function useEntry({ receipt, isLost, onDone, onSkip }: EntryProps) {
   const { submit, busy } = useSubmit(
     form,
     async (body) => {
-      await call(operatorApi.confirm, { params: { id: receipt.id }, body });
+      await call(operatorApi.confirm, {
+        params: { id: receipt.id },
+        body: { ...body, imageVersion: receipt.image?.version },
+      });
       onDone(t.confirmed(`${body.payee} ${formatYen(body.amountYen)}`));
     },
     (error) =>
-      ["receipt_leased", "receipt_locked", "not_found"].some((code) => hasCode(error, code))
+      ["receipt_leased", "receipt_locked", "stale_version", "not_found"].some((code) => hasCode(error, code))
         ? setRefused(true)
         : showFailure(error),
   );
