@@ -1,13 +1,15 @@
 // Bundles the backend and the reader into dist/server. Also vitest's global set-up, as tests start the worker from there.
 import { build } from "esbuild";
-import { readFileSync } from "node:fs";
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import { dirname } from "node:path";
 import { fileURLToPath } from "node:url";
 
 const root = fileURLToPath(new URL("..", import.meta.url));
 const { dependencies } = JSON.parse(readFileSync(new URL("../package.json", import.meta.url), "utf8"));
 
 export default async function buildServer() {
-  await build({
+  const { outputFiles } = await build({
+    write: false,
     absWorkingDir: root,
     entryPoints: {
       cli: "backend/src/cli.ts",
@@ -23,6 +25,12 @@ export default async function buildServer() {
     external: Object.keys(dependencies),
     logLevel: "warning",
   });
+  // An unchanged file is left alone, since a running server or test may be about to load it.
+  for (const { path, contents } of outputFiles) {
+    if (existsSync(path) && readFileSync(path).equals(contents)) continue;
+    mkdirSync(dirname(path), { recursive: true });
+    writeFileSync(path, contents, { mode: 0o755 });
+  }
 }
 
 if (process.argv[1] === fileURLToPath(import.meta.url)) await buildServer();
