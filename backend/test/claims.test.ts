@@ -195,6 +195,19 @@ describe("approval", () => {
     });
   });
 
+  test("a receipt added to a returned claim is hidden from its approver until it is submitted", async () => {
+    const company = await backend.addCompany();
+    const { applicant, approver } = company;
+    const { id, version } = await submittedClaim(company);
+    await approver.post(`/claims/${id}/decisions`, { action: "reject", reason: "wrong period", version });
+    const added = await addItem(company, { receiptId: (await confirmedReceipt(company)).id });
+    await applicant.patch(`/claims/${id}`, { receiptIds: [added.receiptId] });
+    for (const path of [`/claims/${id}`, `/receipts/${added.receiptId}`])
+      expect(await approver.refusal("GET", path)).toBe("404 not_found");
+    await applicant.post(`/claims/${id}/submit`);
+    expect((await approver.get(`/claims/${id}`)).itemCount).toBe(2);
+  });
+
   test("acceptance check 6: on a two-step route the first approval passes the claim on", async () => {
     const company = await backend.addCompany();
     const { admin, approver, approver2 } = company;

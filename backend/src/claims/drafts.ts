@@ -80,6 +80,7 @@ async function setContents(change: Change, owner: Employee, claim: ClaimRow, { i
     null,
   );
   await moveItems(change, wanted, claim.id);
+  return { gainedItems: wanted.some(({ item }) => item.claimId === null) };
 }
 
 export async function createClaim(change: Change, owner: Employee, { itemIds, receiptIds, ...head }: Head & Contents) {
@@ -113,8 +114,10 @@ export async function updateClaim(
   const claim = await editableClaim(change, owner, id);
   if (version !== undefined && version !== claim.version) throw new Refusal("stale_version");
   checkPeriod({ ...claim, ...head });
-  await setContents(change, owner, claim, { itemIds, receiptIds });
-  return saveClaim(change, claim, "edited", { ...head, ...(await totalsOf(change, id)) });
+  const { gainedItems } = await setContents(change, owner, claim, { itemIds, receiptIds });
+  // What is added to a returned claim has not been submitted, so its former approvers stop seeing the claim.
+  const approverIds = gainedItems ? [] : claim.approverIds;
+  return saveClaim(change, claim, "edited", { ...head, approverIds, ...(await totalsOf(change, id)) });
 }
 
 export async function removeClaim(change: Change, owner: Employee, id: string) {
