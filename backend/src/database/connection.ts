@@ -9,6 +9,8 @@ export type Connection = {
   db: Database;
   /** Plain SQL, for the job queue. Without values it may hold several statements. */
   executeSql: (text: string, values?: unknown[]) => Promise<{ rows: unknown[] }>;
+  /** Runs set-up that processes starting together must do one at a time. */
+  inTurn: (work: () => Promise<void>) => Promise<void>;
   close: () => Promise<void>;
 };
 

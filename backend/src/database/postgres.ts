@@ -14,17 +14,18 @@ export async function openPostgres(connectionString: string, log: FastifyBaseLog
   const reportLost = (err: Error) => log.warn({ err }, "lost a database connection");
   pool.on("error", reportLost).on("connect", (client) => client.on("error", reportLost));
 
-  const migrator = await pool.connect();
-  try {
-    // Processes that start together migrate one at a time. The lock ends with the connection.
-    await migrator.query("select pg_advisory_lock(hashtext('migrations'))");
-    await migrate(drizzle(migrator, DRIZZLE_OPTIONS), MIGRATIONS);
-  } finally {
-    migrator.release(true);
+  async function inTurn(work: () => Promise<void>) {
+    const holder = await pool.connect();
+    try {
+      await holder.query("select pg_advisory_lock(hashtext('set-up'))");
+      await work();
+    } finally {
+      // The lock ends with its connection.
+      holder.release(true);
+    }
   }
-  return {
-    db: drizzle(pool, DRIZZLE_OPTIONS),
-    executeSql: (text, values) => pool.query(text, values),
-    close: () => pool.end(),
-  };
+
+  const db = drizzle(pool, DRIZZLE_OPTIONS);
+  await inTurn(() => migrate(db, MIGRATIONS));
+  return { db, executeSql: (text, values) => pool.query(text, values), inTurn, close: () => pool.end() };
 }

@@ -45,11 +45,14 @@ export async function startJobQueue(connection: Connection, kinds: readonly JobK
     deleteAfterDays: 1,
   });
   boss.on("error", (err) => log.error({ err }, "job queue error"));
-  await boss.start();
-  for (const { name, cron } of kinds) {
-    await boss.createQueue(name);
-    if (cron) await boss.schedule(name, cron, {}, { tz: "Asia/Tokyo", ...RETRIES });
-  }
+  // Two processes that create the same queue at once deadlock.
+  await connection.inTurn(async () => {
+    await boss.start();
+    for (const { name, cron } of kinds) {
+      await boss.createQueue(name);
+      if (cron) await boss.schedule(name, cron, {}, { tz: "Asia/Tokyo", ...RETRIES });
+    }
+  });
 
   const workerIds = new Map<string, string[]>();
   const wake = ({ name }: JobKind) => workerIds.get(name)?.forEach((id) => boss.notifyWorker(id));
