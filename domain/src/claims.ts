@@ -1,4 +1,4 @@
-import { dayParts, endOfMonth, startOfMonth, type Day } from "./dates";
+import { MONTH_NAMES, dayParts, endOfMonth, startOfMonth, type Day } from "./dates";
 import type { Language } from "./language";
 import type { ReceiptStatus } from "./receipts";
 
@@ -38,8 +38,6 @@ export const waitsForOperator = (
 ): boolean =>
   claimAfter(claim, "approve", claim.approverIds.length)?.status === "approved" &&
   receipts.some(({ status }) => status !== "digitized");
-
-const MONTH_NAMES = ["Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec"];
 
 function monthName(day: Day, language: Language) {
   const { year, month } = dayParts(day);

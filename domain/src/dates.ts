@@ -11,6 +11,8 @@ const FORMAT = "YYYY-MM-DD";
 const TOKYO_OFFSET_HOURS = 9;
 const ERA_YEAR_ZERO: Record<string, number> = { 令和: 2018, R: 2018, 平成: 1988, H: 1988 };
 
+export const MONTH_NAMES = ["Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec"];
+
 const inTokyo = (instant: Date | string) => dayjs.utc(instant).add(TOKYO_OFFSET_HOURS, "hour");
 
 export const tokyoDay = (instant: Date | string): Day => inTokyo(instant).format(FORMAT);

@@ -1,4 +1,4 @@
-import { makeDay, parseDay, type Day } from "@expense/domain/dates";
+import { MONTH_NAMES, makeDay, parseDay, type Day } from "@expense/domain/dates";
 
 export type PrintedDate = {
   /** What it can mean, likeliest first: `6.10.3` is in 令和6年 or, much less likely, 平成6年. */
@@ -15,7 +15,7 @@ export type PrintedDate = {
 
 const WEEKDAYS = "日月火水木金土";
 const ENGLISH_WEEKDAYS = ["sun", "mon", "tue", "wed", "thu", "fri", "sat"];
-const MONTHS = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"];
+const MONTHS = MONTH_NAMES.map((name) => name.toLowerCase());
 
 const ERA = String.raw`令\s*和|平\s*成|(?<![A-Za-z])[RH]\.?|[令和]`;
 const YEAR = String.raw`2 ?0 ?[0-3] ?\d|(?<=(?<!\d)0)[12]\d(?=年)|(?<![\d,¥.:/-])(?:\d ?)?\d|元`;

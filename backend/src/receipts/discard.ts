@@ -11,10 +11,8 @@ import { removeItem } from "../items/service";
 import { handleJob } from "../jobs/handler";
 import type { JobKind } from "../jobs/queue";
 import { ownReceipt } from "./access";
-import { receiptFolder } from "./file-keys";
+import { receiptFolder, type ReceiptPlace } from "./file-keys";
 import { listImages, receiptRows } from "./repository";
-
-type ReceiptPlace = { ownerId: string; id: string };
 
 const REMOVE_FILES: JobKind<ReceiptPlace> = { name: "remove-receipt-files", timeoutSeconds: 120 };
 

@@ -1,4 +1,4 @@
-type ReceiptPlace = { ownerId: string; id: string };
+export type ReceiptPlace = { ownerId: string; id: string };
 
 /** All of a person's images lie below one folder, so that even a file that no row names can be found and erased. */
 export const ownerFolder = (ownerId: string) => `receipts/${ownerId}/`;

@@ -135,4 +135,3 @@ export async function createDeployment(databaseUrl: string, overrides: Variables
     },
   };
 }
-export type Deployment = Awaited<ReturnType<typeof createDeployment>>;

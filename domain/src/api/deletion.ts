@@ -40,7 +40,6 @@ export const hasOpenMatters = ({ submitted, unpaid, waitingApprovals, lastAdmin 
   submitted.count + unpaid.count + waitingApprovals > 0 || lastAdmin;
 
 const previewSchema = inventorySchema.extend({ matters: mattersSchema });
-export type DeletionPreview = z.infer<typeof previewSchema>;
 
 const requestSchema = z.object({
   id: z.string(),

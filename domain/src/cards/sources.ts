@@ -4,7 +4,6 @@ export const LINK_METHODS = ["file", "consent"] as const;
 
 /** Why the last sync stopped early. Its lines stay. */
 export const SYNC_PROBLEMS = ["unavailable", "rate_limited"] as const;
-export type SyncProblem = (typeof SYNC_PROBLEMS)[number];
 
 /** Where the browser goes after consent: the installed app, or one of the two browser builds. */
 export const CONSENT_CLIENTS = ["app", "phone", "web"] as const;

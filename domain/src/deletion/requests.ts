@@ -1,7 +1,6 @@
 import { addToDay, tokyoDay, type Day } from "../dates";
 
 export const REQUEST_STATES = ["open", "done", "refused", "cancelled"] as const;
-export type RequestState = (typeof REQUEST_STATES)[number];
 
 export const DAYS_TO_ANSWER = 14;
 

@@ -1,8 +1,7 @@
-import { dayParts, tokyoDay, tokyoTime, weekdayOf, type Day } from "@expense/domain/dates";
+import { MONTH_NAMES, dayParts, tokyoDay, tokyoTime, weekdayOf, type Day } from "@expense/domain/dates";
 
 import { defineStrings } from "./strings";
 
-const MONTHS = ["Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec"];
 const WEEKDAYS = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
 
 export const today = (): Day => tokyoDay(new Date());
@@ -22,7 +21,7 @@ function formats(
 
 export const useFormat = defineStrings({
   en: formats(
-    ({ year, month, date }) => `${MONTHS[month - 1]} ${date}, ${year}`,
+    ({ year, month, date }) => `${MONTH_NAMES[month - 1]} ${date}, ${year}`,
     (text, weekday) => `${WEEKDAYS[weekday]}, ${text}`,
   ),
   ja: formats(

@@ -1,7 +1,7 @@
-import { addToDay, dayParts, makeDay, parseDay, tokyoDay, type Day } from "@expense/domain/dates";
+import { MONTH_NAMES, addToDay, dayParts, makeDay, parseDay, tokyoDay, type Day } from "@expense/domain/dates";
 import { Refusal } from "@expense/domain/errors";
 
-const MONTHS = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"];
+const MONTHS = MONTH_NAMES.map((name) => name.toLowerCase());
 const MONTH_NAME = new RegExp(`(${MONTHS.join("|")})[a-z]*`, "i");
 const WEEKDAY = / ?\([^)]{1,3}\)/;
 const TIME = /[ T]\d{1,2}[:時]\d{2}.*$/;
