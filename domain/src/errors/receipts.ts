@@ -41,6 +41,11 @@ export const RECEIPT_ERRORS = {
     ja: `アップロード待ちが${MAX_QUEUED_CAPTURES}枚に達しました。通信できる場所で送信してから撮影してください。`,
     en: `${MAX_QUEUED_CAPTURES} photos are waiting to upload. Connect to send them before you take more.`,
   },
+  queue_too_new: {
+    status: 409,
+    ja: "この端末の写真は新しいバージョンのアプリで保存されています。アプリを更新すると送信されます。",
+    en: "The photos on this phone were saved by a newer version of the app. Update the app to send them.",
+  },
   photo_lost: {
     status: 400,
     ja: "端末から写真が見つかりません。もう一度撮影してください。",

@@ -14,13 +14,18 @@ export async function send<Result>(
   userId = currentUser()?.id,
 ) {
   if (endpoint.access === "public") return exchange(endpoint, request, null, read);
+  async function exchangeAsUser() {
+    const result = await exchange(endpoint, request, accessTokenOf(userId), read);
+    accessTokenOf(userId); // Throws once they have signed out, so that a late reply reaches nobody else.
+    return result;
+  }
   const token = accessTokenOf(userId);
   try {
-    return await exchange(endpoint, request, token, read);
+    return await exchangeAsUser();
   } catch (error) {
     if (!hasCode(error, "unauthenticated")) throw error;
     if (accessTokenOf(userId) === token) await refreshSession();
-    return exchange(endpoint, request, accessTokenOf(userId), read);
+    return exchangeAsUser();
   }
 }
 

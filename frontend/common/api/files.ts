@@ -1,7 +1,7 @@
 import type { Endpoint } from "@expense/domain/api/endpoint";
 import { queryOptions } from "@tanstack/react-query";
 
-import { handOver, keepImage, keptImage, releaseImage } from "@expense/common/device/files";
+import { keepImage, keptImage, receiveFile, releaseImage } from "@expense/common/device/files";
 import { currentUser } from "@expense/common/session/store";
 
 import { send } from "./call";
@@ -17,7 +17,8 @@ const readFile = async (response: Response) => ({
 
 /** A browser saves the file. A phone opens its share sheet. */
 export async function download<E extends Endpoint>(endpoint: E, request: CallOf<E>, fileName: string) {
-  await handOver(fileName, await send(endpoint, request as LooseCall, readFile));
+  const handOver = await send(endpoint, request as LooseCall, (response) => receiveFile(fileName, response));
+  await handOver();
 }
 
 /** For `useQuery` or `prefetchQuery`: a local address for an image that needs a sign-in and never changes. */

@@ -101,7 +101,9 @@ export function Screen({
             </View>
           </KeyboardAwareScrollView>
         ) : (
-          <View className={classes(column, "flex-1")}>{children}</View>
+          <View className={classes(column, "flex-1")} style={{ paddingBottom: footer ? 0 : bottom }}>
+            {children}
+          </View>
         )}
         {!!floating && (
           <View

@@ -9,29 +9,37 @@ const imageFolder = (userId: string) => new Directory(Paths.cache, "images", use
 const imageFile = (userId: string, path: string) => new File(imageFolder(userId), path.replace(/\W/g, "_"));
 const downloadFolder = () => new Directory(Paths.cache, "downloads");
 
-function write(file: File, { bytes }: FileContent) {
+function emptied(file: File) {
   file.create({ intermediates: true, overwrite: true });
-  file.write(bytes);
-  return file.uri;
+  return file;
 }
 
 export function keptImage(userId: string, path: string): string | null {
   const file = imageFile(userId, path);
-  return file.exists ? file.uri : null;
+  // A full disk leaves an empty one.
+  return file.exists && file.size > 0 ? file.uri : null;
 }
 
-export const keepImage = (userId: string, path: string, content: FileContent) =>
-  write(imageFile(userId, path), content);
+export function keepImage(userId: string, path: string, { bytes }: FileContent) {
+  const file = emptied(imageFile(userId, path));
+  file.write(bytes);
+  return file.uri;
+}
 
 /** The file stays for offline use, until the system needs the room. */
 export function releaseImage(_uri: string) {}
 
 export function removeKeptFiles(userId: string) {
-  for (const folder of [imageFolder(userId), downloadFolder()]) if (folder.exists) folder.delete();
+  const pickedCopies = new Directory(Paths.cache, "DocumentPicker");
+  for (const folder of [imageFolder(userId), downloadFolder(), pickedCopies]) if (folder.exists) folder.delete();
 }
 
-export const handOver = (name: string, content: FileContent) =>
-  shareAsync(write(new File(downloadFolder(), name), content), { mimeType: content.type.split(";")[0] });
+/** Stores a download, and gives the step that hands it to the person. A zip of photos may not fit in memory. */
+export async function receiveFile(name: string, response: Response): Promise<() => unknown> {
+  const file = emptied(new File(downloadFolder(), name));
+  await response.body?.pipeTo(file.writableStream());
+  return () => shareAsync(file.uri, { mimeType: response.headers.get("content-type")?.split(";")[0] });
+}
 
 /** Empty when the person cancels. */
 export async function pickFiles(options: { type?: string[]; multiple?: boolean } = {}): Promise<PickedFile[]> {

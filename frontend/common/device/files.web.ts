@@ -4,20 +4,22 @@ import type * as Native from "./files";
 
 const DOWNLOAD_START_MS = 60_000;
 
-const addressOf = ({ bytes, type }: Native.FileContent) => URL.createObjectURL(new Blob([bytes], { type }));
-
 export const keptImage: typeof Native.keptImage = () => null;
 
-export const keepImage: typeof Native.keepImage = (_userId, _path, content) => addressOf(content);
+export const keepImage: typeof Native.keepImage = (_userId, _path, { bytes, type }) =>
+  URL.createObjectURL(new Blob([bytes], { type }));
 
 export const releaseImage: typeof Native.releaseImage = (uri) => URL.revokeObjectURL(uri);
 
 export const removeKeptFiles: typeof Native.removeKeptFiles = () => {};
 
-export const handOver: typeof Native.handOver = async (name, content) => {
-  const href = addressOf(content);
-  Object.assign(document.createElement("a"), { href, download: name }).click();
-  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+export const receiveFile: typeof Native.receiveFile = async (name, response) => {
+  const content = await response.blob();
+  return () => {
+    const href = URL.createObjectURL(content);
+    Object.assign(document.createElement("a"), { href, download: name }).click();
+    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+  };
 };
 
 export const pickFiles: typeof Native.pickFiles = async (options) => {

@@ -34,8 +34,11 @@ async function end(ended: "signed_out" | "session_ended" | "account_erased") {
   session = null;
   useSession.setState({ user: null, ended: userId || ended === "account_erased" ? ended : null });
   closeCache();
-  if (userId) await (ended === "account_erased" ? wipeDeviceData(userId) : removeCopies(userId));
-  await removeSavedSession();
+  try {
+    if (userId) await (ended === "account_erased" ? wipeDeviceData(userId) : removeCopies(userId));
+  } finally {
+    await removeSavedSession();
+  }
 }
 
 export function accessTokenOf(userId: string | undefined) {

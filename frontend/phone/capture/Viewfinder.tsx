@@ -45,6 +45,7 @@ export function Viewfinder({ capture, onMountError, children }: Props) {
   const [torch, setTorch] = useState(false);
   const [ready, setReady] = useState(false);
   const { count, isRetaking } = capture;
+  const canShoot = ready && !capture.progress;
 
   return (
     <View role="main" className="flex-1 bg-black" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
@@ -93,11 +94,11 @@ export function Viewfinder({ capture, onMountError, children }: Props) {
         </View>
         <Touchable
           aria-label={t.shutter}
-          disabled={!ready}
+          disabled={!canShoot}
           onPress={capture.shoot}
           className="h-20 w-20 rounded-full border-4 border-white p-1"
         >
-          <View className={`flex-1 rounded-full ${ready ? "bg-white" : "bg-white/40"}`} />
+          <View className={`flex-1 rounded-full ${canShoot ? "bg-white" : "bg-white/40"}`} />
         </Touchable>
         <View className="flex-1 items-end">
           <Touchable

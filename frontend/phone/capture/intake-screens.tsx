@@ -11,7 +11,9 @@ import { useQueue } from "../queue/store";
 import { useCaptureStrings } from "./strings";
 
 function CaptureButton() {
-  return <FloatingButton icon={Camera} label={useCaptureStrings().capture} onPress={() => router.push("/capture")} />;
+  return (
+    <FloatingButton icon={Camera} label={useCaptureStrings().capture} onPress={() => router.navigate("/capture")} />
+  );
 }
 
 const SLOTS = { header: <QueuedCaptures className="mx-4 mb-2" />, floating: <CaptureButton /> };

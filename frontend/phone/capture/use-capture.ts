@@ -7,7 +7,8 @@ import { Refusal } from "@expense/domain/errors";
 import type { CameraView } from "expo-camera";
 import { impactAsync } from "expo-haptics";
 import { useLocalSearchParams } from "expo-router";
-import { useRef, useState } from "react";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { enqueue, type Picked } from "../queue/enqueue";
 import { JPEG_QUALITY, pick, type PickSource } from "./pickers";
@@ -37,6 +38,7 @@ export function useCapture() {
   const [retakeOf, setRetakeOf] = useState(openedToRetake);
   const [progress, setProgress] = useState<{ number: number; count: number } | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
+  const [wantsOut, setWantsOut] = useState(false);
 
   /** Waits for the disk, and never for the network or the reading. */
   async function save(take: () => Promise<Picked[]>) {
@@ -47,30 +49,37 @@ export function useCapture() {
       const all = await take();
       for (const [index, picked] of all.entries()) {
         setProgress({ number: index + 1, count: all.length });
-        await enqueue(me.id, picked, retakeOf).then(
-          (entry) => {
-            add(entry);
-            setRetakeOf(undefined);
-            if (openedToRetake) leave(t.savedOnly);
-          },
-          (error: unknown) => setProblem(error instanceof Refusal ? failureMessage(error) : t.notSaved),
-        );
+        await enqueue(me.id, picked, retakeOf).then((entry) => {
+          add(entry);
+          setRetakeOf(undefined);
+          if (openedToRetake) setWantsOut(true);
+        }, fail);
       }
-    } catch {
-      setProblem(t.notSaved);
+    } catch (error) {
+      fail(error);
     } finally {
       working.current = false;
       setProgress(null);
     }
   }
 
-  function leave(message?: string) {
-    if (message) showSuccess(message);
-    goBack();
+  function fail(error: unknown) {
+    setProblem(error instanceof Refusal ? failureMessage(error) : t.notSaved);
+    setWantsOut(false);
   }
 
   const reminder = useReceiptStrings().postPaper(me.company?.mailbox ?? "");
-  const summary = [t.saved(shots.length), ...(shots.some(({ isPaper }) => isPaper) ? [reminder] : [])].join("\n");
+  const leave = useEffectEvent(() => {
+    const hasNewPaper = !openedToRetake && shots.some(({ isPaper }) => isPaper);
+    if (shots.length > 0) showSuccess([t.saved(shots.length), ...(hasNewPaper ? [reminder] : [])].join("\n"));
+    goBack();
+  });
+  // A camera that is closed drops the photo it is still developing, so every way out waits for the save.
+  const isSaving = progress !== null;
+  const finish = () => setWantsOut(true);
+  usePreventRemove(isSaving && !wantsOut, finish);
+  useEffect(() => void (wantsOut && !isSaving && leave()), [wantsOut, isSaving]);
+
   return {
     camera,
     count: shots.length,
@@ -81,14 +90,15 @@ export function useCapture() {
     isRetaking: retakeOf !== undefined,
     keep,
     startRetake: setRetakeOf,
-    cancelRetake: () => (openedToRetake ? leave() : setRetakeOf(undefined)),
+    cancelRetake: () => (openedToRetake ? finish() : setRetakeOf(undefined)),
     shoot: () =>
       save(async () => {
+        setProgress({ number: 1, count: 1 });
         impactAsync().catch(() => {});
         return camera.current ? [await takePhoto(camera.current)] : [];
       }),
     choose: (source: PickSource) => save(() => pick(me.id, { source, retakeOf })),
-    finish: () => leave(shots.length > 0 ? summary : undefined),
+    finish,
   };
 }
 export type CaptureController = ReturnType<typeof useCapture>;

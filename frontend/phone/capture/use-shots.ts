@@ -3,7 +3,8 @@ import type { Receipt } from "@expense/domain/api/receipts";
 import type { ReadingWarning } from "@expense/domain/reading";
 import { useState } from "react";
 
-import { useQueue, type QueueEntry } from "../queue/store";
+import { isPdf, type QueueEntry } from "../queue/entry";
+import { useQueue } from "../queue/store";
 
 /** A receipt saved on this visit: on the phone (`entry`), or with the server (`receipt`). */
 export type Shot = {
@@ -25,7 +26,7 @@ export function useShots() {
     const entry = queue.find((waiting) => waiting.fileName === fileName);
     const receipt = entry ? undefined : rows?.find(({ id }) => id === receiptId);
     const warning = kept.includes(fileName) ? undefined : (entry ?? receipt?.proposal)?.warnings[0];
-    return { receiptId, entry, receipt, warning, isPaper: !fileName.endsWith(".pdf") };
+    return { receiptId, entry, receipt, warning, isPaper: !isPdf({ fileName }) };
   });
 
   return {

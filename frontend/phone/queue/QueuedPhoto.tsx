@@ -5,8 +5,8 @@ import { Image } from "expo-image";
 import FileText from "lucide-react-native/icons/file-text";
 import { StyleSheet, View } from "react-native";
 
+import { isPdf, type QueueEntry } from "./entry";
 import { photoUri } from "./photo-files";
-import type { QueueEntry } from "./store";
 
 /** The icon shows through where there is no picture, as for a PDF. */
 export function QueuedPhoto({ entry: { fileName } }: { entry: QueueEntry }) {
@@ -14,7 +14,7 @@ export function QueuedPhoto({ entry: { fileName } }: { entry: QueueEntry }) {
   const { data: uri } = useQuery({
     queryKey: ["queued photo", fileName],
     queryFn: () => photoUri(id, fileName),
-    enabled: !fileName.endsWith(".pdf"),
+    enabled: !isPdf({ fileName }),
   });
   return (
     <View

@@ -3,8 +3,9 @@ import { MAX_FILE_BYTES, MAX_QUEUED_CAPTURES, MIN_RECEIPT_WIDTH, MIN_UPLOAD_PIXE
 import { randomUUID } from "expo-crypto";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 
+import { newEntry, type QueueEntry } from "./entry";
 import { keepPhoto, releaseSource, removePhoto } from "./photo-files";
-import { editQueue, entriesOf, type QueueEntry } from "./store";
+import { editQueue, entriesOf } from "./store";
 
 /** A photo or a PDF, where the camera or a picker left it. A size of 0 is unknown. */
 export type Picked = { uri: string; width?: number; height?: number; fileSize?: number; isPdf?: boolean };
@@ -19,24 +20,24 @@ async function withinLimits({ uri, width = 0, height = 0, fileSize = 0 }: Picked
     return uri;
   }
   const smaller = { width: Math.round(width * Math.sqrt(SHRINK_TO_PIXELS / (width * height))) };
-  const image = await ImageManipulator.manipulate(uri).resize(smaller).renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.9 })).uri;
+  const context = ImageManipulator.manipulate(uri).resize(smaller);
+  const image = await context.renderAsync();
+  // Their bitmaps would otherwise stay until the next collection, and a pick can hold a hundred.
+  const release = () => [context, image].forEach((held) => held.release());
+  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.9 }).finally(release)).uri;
 }
 
 /** Resolves once both the file and its entry are on disk. A retake replaces any waiting photo of its receipt. */
 export async function enqueue(userId: string, picked: Picked, retakeOf?: string): Promise<QueueEntry> {
   const shortSide = Math.min(picked.width ?? 0, picked.height ?? 0);
   const entry: QueueEntry = {
-    fileName: `${randomUUID()}.${picked.isPdf ? "pdf" : "jpg"}`,
-    receiptId: retakeOf ?? randomUUID(),
-    isRetake: retakeOf !== undefined,
-    capturedAt: new Date().toISOString(),
-    read: picked.isPdf === true,
-    provisional: null,
+    ...newEntry({
+      receiptId: retakeOf ?? randomUUID(),
+      isRetake: retakeOf !== undefined,
+      at: Date.now(),
+      extension: picked.isPdf ? "pdf" : "jpg",
+    }),
     warnings: shortSide > 0 && shortSide < MIN_RECEIPT_WIDTH ? ["too_small"] : [],
-    attempts: 0,
-    retryAt: 0,
-    refusal: null,
   };
   const uri = await withinLimits(picked);
   await editQueue(userId, async (entries) => {

@@ -21,7 +21,15 @@ export async function openPhoto(userId: string, name: string): Promise<Blob | nu
   return file.exists ? file : null;
 }
 
-export const photoUri = async (userId: string, name: string): Promise<string | null> => fileOf(userId, name).uri;
+export async function photoUri(userId: string, name: string): Promise<string | null> {
+  const file = fileOf(userId, name);
+  return file.exists ? file.uri : null;
+}
+
+export async function listPhotos(userId: string) {
+  const folder = folderOf(userId);
+  return folder.exists ? folder.list().map(({ name }) => name) : [];
+}
 
 export async function removePhoto(userId: string, name: string) {
   const file = fileOf(userId, name);

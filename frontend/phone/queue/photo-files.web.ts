@@ -1,4 +1,4 @@
-import { createStore, del, delMany, get, keys, set } from "idb-keyval";
+import { createStore, del, get, keys, set } from "idb-keyval";
 
 import type * as Native from "./photo-files";
 
@@ -31,8 +31,11 @@ export const removePhoto: typeof Native.removePhoto = (userId, name) => {
   return del(keyOf(userId, name), store);
 };
 
+export const listPhotos: typeof Native.listPhotos = async (userId) => {
+  const folder = keyOf(userId, "");
+  return (await keys<string>(store)).filter((key) => key.startsWith(folder)).map((key) => key.slice(folder.length));
+};
+
 export const removeAllPhotos: typeof Native.removeAllPhotos = async (userId) => {
-  const theirs = (await keys<string>(store)).filter((key) => key.startsWith(keyOf(userId, "")));
-  theirs.forEach(forgetAddress);
-  await delMany(theirs, store);
+  for (const name of await listPhotos(userId)) await removePhoto(userId, name);
 };

@@ -2,7 +2,7 @@ import { today } from "@expense/common/i18n/format";
 import { cornersOf, extractFields, type TextLine } from "@expense/reader/fields/index";
 import TextRecognition, { TextRecognitionScript } from "@react-native-ml-kit/text-recognition";
 
-import type { QueueEntry } from "./store";
+import type { QueueEntry } from "./entry";
 
 export type RoughReading = Pick<QueueEntry, "provisional" | "warnings">;
 

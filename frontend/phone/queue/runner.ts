@@ -4,16 +4,18 @@ import { showFailure } from "@expense/common/components/toast";
 import { uploadRetryDelayMs } from "@expense/domain/upload-retry";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 
+import type { QueueEntry } from "./entry";
 import { photoUri } from "./photo-files";
 import { readOnDevice } from "./read-on-device";
 import { sendEntry } from "./send-entry";
-import { editQueue, entriesOf, removeEntry, updateEntry, useQueues, type QueueEntry } from "./store";
+import { editQueue, entriesOf, removeEntry, updateEntry, useQueues } from "./store";
 
 async function read(userId: string, entry: QueueEntry) {
+  // Marked first: on iOS a file that is no image ends the app inside ML Kit, and must not do so at every start.
+  await updateEntry(userId, entry, { read: true });
   const uri = await photoUri(userId, entry.fileName);
-  const reading = uri ? await readOnDevice(uri) : null;
-  const warnings = [...entry.warnings, ...(reading?.warnings ?? [])];
-  await updateEntry(userId, entry, { read: true, provisional: reading?.provisional ?? null, warnings });
+  const reading = uri && (await readOnDevice(uri));
+  if (reading) await updateEntry(userId, entry, { ...reading, warnings: [...entry.warnings, ...reading.warnings] });
 }
 
 async function upload(userId: string, entry: QueueEntry) {
@@ -36,16 +38,17 @@ export const retryNow = (userId: string) =>
 /** Reads and uploads this person's photos until the returned function is called. */
 export function runQueue(userId: string) {
   let stopped = false;
+  let beingRead: string | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   /** One entry at a time. A failure of the phone's own storage ends the round. */
-  function lane(next: () => QueueEntry | undefined, work: (userId: string, entry: QueueEntry) => Promise<void>) {
+  function lane(next: () => QueueEntry | undefined, work: (entry: QueueEntry) => Promise<void>) {
     let busy = false;
     return async () => {
       if (busy) return;
       busy = true;
       try {
-        for (let entry; !stopped && (entry = next());) await work(userId, entry);
+        for (let entry; !stopped && (entry = next());) await work(entry);
       } catch (error) {
         showFailure(error);
       } finally {
@@ -54,7 +57,13 @@ export function runQueue(userId: string) {
     };
   }
 
-  const sendable = () => entriesOf(userId).filter((entry) => entry.read && !entry.refusal);
+  async function readThenRelease(entry: QueueEntry) {
+    beingRead = entry.fileName;
+    await read(userId, entry).finally(() => (beingRead = undefined));
+    advance();
+  }
+
+  const sendable = () => entriesOf(userId).filter((one) => one.read && one.fileName !== beingRead && !one.refusal);
 
   function nextDue() {
     clearTimeout(timer);
@@ -66,7 +75,10 @@ export function runQueue(userId: string) {
   }
 
   // Apart, so that a slow upload never holds up the warning that a photo needs retaking.
-  const lanes = [lane(() => entriesOf(userId).find((entry) => !entry.read), read), lane(nextDue, upload)];
+  const lanes = [
+    lane(() => entriesOf(userId).find((entry) => !entry.read), readThenRelease),
+    lane(nextDue, (entry) => upload(userId, entry)),
+  ];
   const advance = () => lanes.forEach((run) => void run());
   const resume = (present = true) => void (present && retryNow(userId).catch(showFailure));
 

@@ -2,8 +2,8 @@ import { call } from "@expense/common/api/call";
 import { ApiError, isRefusal } from "@expense/common/api/errors";
 import { receiptsApi } from "@expense/domain/api/receipts";
 
+import type { QueueEntry } from "./entry";
 import { openPhoto } from "./photo-files";
-import type { QueueEntry } from "./store";
 
 /** Every step can be repeated, so a lost reply costs only a retry. */
 export async function sendEntry(

@@ -2,31 +2,15 @@
 import { storageKey } from "@expense/common/client";
 import { onErasure } from "@expense/common/session/device-data";
 import { useMe } from "@expense/common/session/store";
-import type { Day } from "@expense/domain/dates";
-import type { ReadingWarning } from "@expense/domain/reading";
+import { Refusal } from "@expense/domain/errors";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { z } from "zod";
 import { create } from "zustand";
 
-import { removeAllPhotos, removePhoto } from "./photo-files";
+import { entryOfFile, entrySchema, type QueueEntry } from "./entry";
+import { listPhotos, removeAllPhotos, removePhoto } from "./photo-files";
 
-export type QueueEntry = {
-  /** Its file's name, which no other entry has. */
-  fileName: string;
-  receiptId: string;
-  /** A new photo of a receipt that the server may already have. */
-  isRetake: boolean;
-  capturedAt: string;
-  /** False until the phone has tried to read it. */
-  read: boolean;
-  provisional: { date: Day | null; amountYen: number | null } | null;
-  warnings: ReadingWarning[];
-  attempts: number;
-  /** Milliseconds since 1970. */
-  retryAt: number;
-  /** Why the server refused it. It then waits for its owner. */
-  refusal: { code: string; message: string } | null;
-};
-
+/** Raise it when the stored form changes, and go on reading the forms under `test/released`. */
 const FORMAT = 1;
 const EMPTY: QueueEntry[] = [];
 
@@ -49,11 +33,32 @@ function inTurn<Result>(work: () => Promise<Result>) {
   return turn;
 }
 
+const recordSchema = z.object({ format: z.number(), entries: z.array(z.unknown()).catch([]) });
+
+function readRecord(stored: string | null) {
+  try {
+    return recordSchema.parse(JSON.parse(stored ?? ""));
+  } catch {
+    return { format: FORMAT, entries: [] };
+  }
+}
+
+/**
+ * A photo whose entry is damaged or missing is queued again from its file. An iPhone restored from a backup has only
+ * the files, because AsyncStorage is left out of backups.
+ */
+async function loadQueue(userId: string) {
+  const record = readRecord(await AsyncStorage.getItem(keyOf(userId)));
+  if (record.format > FORMAT) throw new Refusal("queue_too_new");
+  const recorded = record.entries.flatMap((entry) => entrySchema.safeParse(entry).data ?? []);
+  const unrecorded = (await listPhotos(userId)).filter((name) => !recorded.some(({ fileName }) => fileName === name));
+  return [...unrecorded.sort().flatMap((name) => entryOfFile(name) ?? []), ...recorded];
+}
+
 /** Starts from what is on disk each time, so a failed read throws and is never saved back as an empty queue. */
 export const editQueue = (userId: string, edit: (entries: QueueEntry[]) => QueueEntry[] | Promise<QueueEntry[]>) =>
   inTurn(async () => {
-    const stored = await AsyncStorage.getItem(keyOf(userId));
-    const before = stored === null ? EMPTY : (JSON.parse(stored) as { entries: QueueEntry[] }).entries;
+    const before = await loadQueue(userId);
     const entries = await edit(before);
     if (entries.length === 0) await AsyncStorage.removeItem(keyOf(userId));
     else await AsyncStorage.setItem(keyOf(userId), JSON.stringify({ format: FORMAT, entries }));

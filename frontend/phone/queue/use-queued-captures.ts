@@ -3,8 +3,9 @@ import { confirm } from "@expense/common/components/confirm";
 import { useMe } from "@expense/common/session/store";
 import { useState } from "react";
 
+import type { QueueEntry } from "./entry";
 import { retryNow } from "./runner";
-import { removeEntry, updateEntry, useQueue, type QueueEntry } from "./store";
+import { removeEntry, updateEntry, useQueue } from "./store";
 import { useQueueStrings } from "./strings";
 
 const SHOWN_AT_FIRST = 3;

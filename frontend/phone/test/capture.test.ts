@@ -1,61 +1,23 @@
 import { call } from "@expense/common/api/call";
 import { meApi } from "@expense/domain/api/me";
 import { queryClient } from "@expense/common/api/query-client";
-import { restoreSession, signOut } from "@expense/common/session/session";
+import { restoreSession, signIn, signOut } from "@expense/common/session/session";
 import { useSession } from "@expense/common/session/store";
 import { uploadRetryDelayMs } from "@expense/domain/upload-retry";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import TextRecognition from "@react-native-ml-kit/text-recognition";
 import { cleanup, screen } from "@testing-library/react-native";
 import * as ImagePicker from "expo-image-picker";
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
 import { Platform } from "react-native";
 
 import configure from "../app.config";
 import { enqueue } from "../queue/enqueue";
 import { entriesOf, useQueues } from "../queue/store";
 import { backend, disk, network, press, renderApp, steps } from "./support/app";
-
-const mockCamera = { takePictureAsync: jest.fn() };
-jest.mock("expo-camera", () => {
-  const { useEffect, useImperativeHandle } = require("react");
-  return {
-    CameraView({ ref, onCameraReady }) {
-      useImperativeHandle(ref, () => mockCamera);
-      useEffect(onCameraReady, [onCameraReady]);
-      return null;
-    },
-  };
-});
-jest.mock("expo-image-picker", () => ({
-  requestCameraPermissionsAsync: jest.fn(),
-  getCameraPermissionsAsync: jest.fn(),
-  launchImageLibraryAsync: jest.fn(),
-  getPendingResultAsync: jest.fn(),
-}));
-jest.mock("@react-native-ml-kit/text-recognition", () => ({
-  __esModule: true,
-  default: { recognize: jest.fn() },
-  TextRecognitionScript: { JAPANESE: "Japanese" },
-}));
-
-beforeEach(() => {
-  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
-  TextRecognition.recognize.mockRejectedValue(new Error("not linked"));
-});
-
-let photoNumber = 0;
-async function photoInCache() {
-  const bytes = await steps.photo();
-  return { bytes, uri: disk.drop(`${++photoNumber}.jpg`, bytes), width: 3024, height: 4032 };
-}
-
-async function shoot() {
-  const photo = await photoInCache();
-  mockCamera.takePictureAsync.mockResolvedValueOnce(photo);
-  await screen.findByRole("button", { name: "Take a photo", disabled: false });
-  await press("Take a photo");
-  return photo;
-}
+import { RECEIPT_TEXT, recognised } from "./support/camera";
+import { photoInCache, shoot } from "./support/capturing";
 
 /** Forgets all that was only in memory, and starts again from the disk. */
 async function killAndReopen(whileClosed = () => {}) {
@@ -74,17 +36,6 @@ const uploaded = (person, count = 1) =>
     return entriesOf(person.id).length === 0 && receipts.filter(({ image }) => image).length === count && receipts;
   });
 const storedBytes = async (person, { id }) => (await person.send("GET", `/receipts/${id}/image`)).bytes;
-
-/** In the shape of the ML Kit wrapper's TextRecognitionResult. */
-function recognised(rows: string[][]) {
-  const blocks = rows.flatMap((cells, row) =>
-    cells.map((text, column) => {
-      const frame = { left: 100 + column * 600, top: 100 + row * 90, width: 40 * text.length, height: 60 };
-      return { text, frame, recognizedLanguages: [], lines: [{ text, frame, elements: [], recognizedLanguages: [] }] };
-    }),
-  );
-  return { text: blocks.map(({ text }) => text).join("\n"), blocks };
-}
 
 test("acceptance check 1: Home shows zero counts and the first-receipt prompt", async () => {
   await renderApp((await backend.addCompany()).applicant);
@@ -152,18 +103,77 @@ test("ML Kit's text becomes the provisional that the backend receives, and the s
   await renderApp(applicant, "/capture");
   await shoot();
   await screen.findByRole("button", { name: "Done (1)" });
-  finishReading(
-    recognised([
-      ["領収書"],
-      ["令和7年3月10日(月) 12:30"],
-      ["おにぎり", "¥246"],
-      ["合計", "¥246"],
-      ["お預り", "¥500"],
-      ["お釣", "¥254"],
-    ]),
-  );
+  finishReading(recognised(RECEIPT_TEXT));
   expect((await uploaded(applicant))[0].provisional).toEqual({ date: "2025-03-10", amountYen: 246 });
   expect(TextRecognition.recognize).toHaveBeenLastCalledWith(expect.stringContaining("documents/queue"), "Japanese");
+});
+
+test("Done straight after the shutter waits for the photo", async () => {
+  const { applicant } = await backend.addCompany();
+  const app = await renderApp(applicant);
+  await press("Capture");
+  let develop;
+  await shoot(new Promise((resolve) => (develop = resolve)));
+  await press("Done");
+  await steps.eventually(() => queryClient.isFetching() === 0);
+  expect(app.getPathname()).toBe("/capture");
+  develop();
+  await screen.findByText(/1 receipt saved/);
+  await uploaded(applicant);
+  expect(app.getPathname()).toBe("/");
+});
+
+test("a photo whose reading ended the app is not read again, and still goes up", async () => {
+  const { applicant } = await backend.addCompany();
+  TextRecognition.recognize.mockReturnValue(new Promise(() => {}));
+  await enqueue(applicant.id, await photoInCache());
+  await renderApp(applicant);
+  await steps.eventually(() => TextRecognition.recognize.mock.calls.length > 0);
+  await killAndReopen();
+  await uploaded(applicant);
+  expect(TextRecognition.recognize).toHaveBeenCalledTimes(1);
+});
+
+const RELEASED = join(__dirname, "released");
+const releases = readdirSync(RELEASED).filter((name) => /^\d/.test(name));
+
+test.each(releases)("every capture that release %s left on a phone arrives whole", async (release) => {
+  const { applicant } = await backend.addCompany();
+  const read = (path: string) => readFileSync(join(RELEASED, release, path));
+  const { userId, captures } = JSON.parse(read("expected.json").toString());
+  backend.setClock(captures.at(-1).receipt.capturedAt);
+  // The person who recorded it is not on this backend, so this one takes their place.
+  const inherited = (text: string) => text.replaceAll(userId, applicant.id);
+  await AsyncStorage.multiSet(Object.entries(JSON.parse(inherited(read("storage.json").toString()))));
+  for (const { file } of captures) disk.install(`file:///${inherited(file)}`, read(file));
+
+  await signIn({ email: applicant.email, code: "000000" });
+  network.setOnline(false);
+  await renderApp(null);
+  await screen.findByText(`${captures.length} photos on this phone`);
+  network.setOnline(true);
+  await steps.eventually(() => entriesOf(applicant.id).every(({ refusal }) => refusal));
+  await screen.findByText("Upload failed");
+  await press("Try again");
+  await uploaded(applicant, captures.length);
+  for (const { receipt, file } of captures) {
+    expect(await applicant.get(`/receipts/${receipt.id}`)).toMatchObject({ ...receipt, status: "digitizing" });
+    expect((await storedBytes(applicant, receipt)).equals(read(file))).toBe(true);
+  }
+});
+
+test("photos outlive a damaged or missing record, and a newer release's record is left alone", async () => {
+  const { applicant } = await backend.addCompany();
+  const key = `phone.queue.${applicant.id}`;
+  const entries = [await enqueue(applicant.id, await photoInCache())];
+  for (const damaged of ['{"format":1,"entr', '{"format":1,"entries":[{"fileName":7}]}', null]) {
+    await (damaged ? AsyncStorage.setItem(key, damaged) : AsyncStorage.removeItem(key));
+    entries.push(await enqueue(applicant.id, await photoInCache()));
+    expect(JSON.parse(await AsyncStorage.getItem(key))).toEqual({ format: 1, entries });
+  }
+  await AsyncStorage.setItem(key, '{"format":2}');
+  await expect(enqueue(applicant.id, await photoInCache())).rejects.toMatchObject({ code: "queue_too_new" });
+  expect(await AsyncStorage.getItem(key)).toBe('{"format":2}');
 });
 
 test("known fault 2: a colleague neither sees nor sends another person's queue", async () => {
@@ -176,7 +186,9 @@ test("known fault 2: a colleague neither sees nor sends another person's queue",
     network.sent.filter((request) => request === "POST /receipts"),
   ]).toEqual([null, []]);
   cleanup();
+  const lateReply = call(meApi.get).catch((error) => error);
   await signOut();
+  expect(await lateReply).toMatchObject({ code: "session_ended" });
   await renderApp(applicant);
   await uploaded(applicant);
   expect(await receiptsOf(colleague)).toEqual([]);

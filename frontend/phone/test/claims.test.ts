@@ -1,5 +1,7 @@
 import { signOut } from "@expense/common/session/session";
-import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { backend, fill, press, renderApp, steps } from "./support/app";
 
@@ -35,9 +37,21 @@ test("acceptance check 5: a rejected claim shows its reason, is edited and resub
   await press(/3月の経費/);
   await screen.findAllByText("wrong period");
   await fill("Title", "March, corrected");
+  await press("From");
+  const pickDay = (picker, day) => act(() => void picker.onValueChange({}, new Date(2025, 1, day, 12)));
+  if (Platform.OS === "android") pickDay(DateTimePickerAndroid.open.mock.lastCall[0], 20);
+  else {
+    // The first is a turn of the month wheel, which must leave the calendar open.
+    for (const day of [1, 20]) pickDay(screen.UNSAFE_getByType("DateTimePicker").props, day);
+    await press("Done");
+  }
   await press("Resubmit");
   await screen.findByText("Waiting for 鈴木 一郎");
-  expect(await applicant.get(`/claims/${id}`)).toMatchObject({ status: "submitted", title: "March, corrected" });
+  expect(await applicant.get(`/claims/${id}`)).toMatchObject({
+    status: "submitted",
+    title: "March, corrected",
+    periodFrom: "2025-02-20",
+  });
 });
 
 test("acceptance check 6: after the first of two approvals the claim waits for the second approver", async () => {

@@ -4,8 +4,8 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { keychain } from "expo-secure-store";
 import { shareAsync } from "expo-sharing";
 
-import { editQueue } from "../queue/store";
-import { keepPhoto } from "../queue/photo-files";
+import { enqueue } from "../queue/enqueue";
+import { updateEntry } from "../queue/store";
 import { backend, disk, network, press, renderApp, steps } from "./support/app";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
@@ -20,16 +20,11 @@ const onDevice = async () =>
 
 /** A photo that the server refused, which waits for its owner. */
 async function queuePhoto({ id }) {
-  await keepPhoto(id, "waiting.jpg", disk.drop("shot.jpg", Buffer.from("photo")));
-  const entry = {
-    fileName: "waiting.jpg",
-    receiptId: id,
-    capturedAt: new Date().toISOString(),
-    read: true,
-    warnings: [],
-  };
-  await editQueue(id, () => [{ ...entry, refusal: { code: "file_damaged", message: "" } }]);
+  const entry = await enqueue(id, { uri: disk.drop("shot.jpg", Buffer.from("photo")) });
+  await updateEntry(id, entry, { refusal: { code: "file_damaged", message: "" } });
 }
+
+const photoOf = ({ id }) => new RegExp(`queue/${id}/[^"]+\\.jpg`);
 
 function reconnect() {
   act(() => network.setOnline(false));
@@ -44,7 +39,10 @@ test("a person downloads their data and asks; once it is done, the phone holds n
   await screen.findByText(/1 photo on this phone not yet uploaded/);
   await press("Download my data");
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-  expect(await onDevice()).toMatch(/my-data_.*zip/);
+  const zip = disk.entries.get(shareAsync.mock.lastCall[0]).toString("latin1");
+  expect([zip.slice(0, 2), zip.slice(-22, -18)]).toEqual(["PK", "PK\x05\x06"]);
+  disk.entries.set(`${disk.roots.cache}DocumentPicker/`, null);
+  disk.drop("DocumentPicker/my-statement.csv", Buffer.from("lines"));
   await press("Request deletion");
   await press("Send request");
   await screen.findByText(/Your request was sent/);
@@ -53,7 +51,9 @@ test("a person downloads their data and asks; once it is done, the phone holds n
   reconnect();
   await screen.findByText("This account's data has been erased.");
   await waitFor(async () =>
-    expect(await onDevice()).not.toMatch(new RegExp(`${applicant.id}|${applicant.email}|佐藤|my-data|eyJ`)),
+    expect(await onDevice()).not.toMatch(
+      new RegExp(`${applicant.id}|${applicant.email}|佐藤|my-data|my-statement|eyJ`),
+    ),
   );
 });
 
@@ -64,10 +64,10 @@ test("a signed-out phone wipes an erased person's queue, and keeps a colleague's
   await renderApp(applicant, "/settings");
   await screen.findByText("佐藤 花子");
   await act(signOut);
-  expect(await onDevice()).toContain(`queue/${applicant.id}/waiting.jpg`);
+  expect(await onDevice()).toMatch(photoOf(applicant));
 
   await steps.erase(company);
   reconnect();
   await waitFor(async () => expect(await onDevice()).not.toContain(applicant.id));
-  expect(await onDevice()).toContain(`queue/${colleague.id}/waiting.jpg`);
+  expect(await onDevice()).toMatch(photoOf(colleague));
 });

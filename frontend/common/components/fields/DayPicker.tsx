@@ -1,5 +1,5 @@
 import { dayParts, makeDay, type Day } from "@expense/domain/dates";
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import Calendar from "lucide-react-native/icons/calendar";
 import { useState } from "react";
 import { Platform } from "react-native";
@@ -8,6 +8,7 @@ import { Button } from "@expense/common/components/Button";
 import { useCommonStrings } from "@expense/common/i18n/common-strings";
 import { today, useFormat } from "@expense/common/i18n/format";
 import { useLanguage } from "@expense/common/i18n/language";
+import { useColors } from "@expense/common/theme/theme";
 
 import { PickerButton } from "./PickerButton";
 
@@ -23,11 +24,20 @@ export function DayPicker({ label, value, max, disabled, onChange }: DayPickerPr
   const t = useCommonStrings();
   const format = useFormat();
   const language = useLanguage();
+  const { primary } = useColors();
   const [open, setOpen] = useState(false);
   const shown = value || today();
-  function pick(day: Day) {
+  const calendar = {
+    mode: "date",
+    value: localNoon(shown),
+    maximumDate: max ? localNoon(max) : undefined,
+    onValueChange: (_event: unknown, date: Date) =>
+      onChange(makeDay(date.getFullYear(), date.getMonth() + 1, date.getDate()) ?? ""),
+  } as const;
+  // iOS reports a turn of its month wheel as a choice, and no tap on the day that is already marked: hence Done.
+  function done() {
     setOpen(false);
-    onChange(day);
+    onChange(shown);
   }
   return (
     <>
@@ -36,21 +46,15 @@ export function DayPicker({ label, value, max, disabled, onChange }: DayPickerPr
         text={value ? format.day(value) : undefined}
         icon={Calendar}
         disabled={disabled}
-        onPress={() => setOpen(!open)}
+        // As a component, Android's dialog would jump back to `value` each time the screen is drawn again.
+        onPress={() => (Platform.OS === "android" ? DateTimePickerAndroid.open(calendar) : setOpen(!open))}
       />
       {open && (
-        <DateTimePicker
-          mode="date"
-          display={Platform.OS === "ios" ? "inline" : "default"}
-          locale={language}
-          value={localNoon(shown)}
-          maximumDate={max ? localNoon(max) : undefined}
-          onValueChange={(_event, date) => pick(makeDay(date.getFullYear(), date.getMonth() + 1, date.getDate()) ?? "")}
-          onDismiss={() => setOpen(false)}
-        />
+        <>
+          <DateTimePicker {...calendar} display="inline" locale={language} accentColor={primary} />
+          <Button variant="text" label={t.done} onPress={done} />
+        </>
       )}
-      {/* iOS reports no tap on the day that is already marked. */}
-      {open && Platform.OS === "ios" && <Button variant="text" label={t.done} onPress={() => pick(shown)} />}
     </>
   );
 }

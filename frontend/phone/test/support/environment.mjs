@@ -9,7 +9,7 @@ export default class extends ReactNativeEnvironment {
     await super.setup();
     const { startBackend, steps } = await import("./backend-harness.mts");
     this.backend = await startBackend();
-    this.global.outside = { backend: this.backend, steps, fetch, FormData, Blob };
+    this.global.outside = { backend: this.backend, steps, fetch, FormData, Blob, WritableStream };
   }
 
   async teardown() {

@@ -14,6 +14,12 @@ export const disk = {
     disk.entries.set(disk.roots.cache + name, bytes);
     return disk.roots.cache + name;
   },
+  /** Puts a file in place, with its folders. */
+  install(uri: string, bytes: Uint8Array) {
+    const file = new File(uri);
+    file.create({ intermediates: true });
+    file.write(bytes);
+  },
 };
 disk.reset();
 
@@ -76,26 +82,17 @@ export class File extends Entry {
   write(content: string | Uint8Array) {
     this.store(Buffer.from(content));
   }
+  writableStream = () =>
+    new outside.WritableStream({ write: (chunk) => this.store(Buffer.concat([this.bytesSync(), chunk])) });
   bytesSync() {
     need(this.exists, `${this.uri} does not exist`);
     return disk.entries.get(this.uri);
   }
-  textSync = () => Buffer.from(this.bytesSync()).toString();
   bytes = async () => this.bytesSync();
-  text = async () => this.textSync();
-  copySync(destination: File | Directory, { overwrite = false } = {}) {
-    const copy = destination instanceof Directory ? new File(destination, this.name) : destination;
-    need(!copy.exists || overwrite, `${copy.uri} exists`);
-    copy.store(this.bytesSync());
-    return copy;
+  async copy(destination: File) {
+    need(!destination.exists, `${destination.uri} exists`);
+    destination.store(this.bytesSync());
   }
-  moveSync(destination: File | Directory, options?) {
-    const { uri } = this.copySync(destination, options);
-    this.delete();
-    this.uri = uri;
-  }
-  copy = async (destination, options?) => void this.copySync(destination, options);
-  move = async (destination, options?) => this.moveSync(destination, options);
 }
 
 export const Paths = {

@@ -7,11 +7,13 @@ export const network = {
   sent: [] as string[],
   /** The server acts on the next request that matches, and its reply never arrives. */
   loseReplyTo: null as RegExp | null,
+  /** A proxy answers the requests that match with its own 413 page. */
+  tooLargeForProxy: null as RegExp | null,
   setOnline(online: boolean) {
     network.online = online;
     listeners.forEach((listener) => listener(state()));
   },
-  reset: () => Object.assign(network, { online: true, sent: [], loseReplyTo: null }),
+  reset: () => Object.assign(network, { online: true, sent: [], loseReplyTo: null, tooLargeForProxy: null }),
 };
 
 export const netInfo = {
@@ -45,6 +47,7 @@ export async function phoneFetch(url, init = {}) {
   if (!network.online) throw new TypeError("Network request failed");
   const request = `${init.method ?? "GET"} ${new URL(url).pathname}`;
   network.sent.push(request);
+  if (network.tooLargeForProxy?.test(request)) return { ok: false, status: 413, headers: new Map() };
   const isLost = network.loseReplyTo?.test(request);
   if (isLost) network.loseReplyTo = null;
   const body = init.body instanceof PhoneFormData ? await encode(init.body) : init.body;

@@ -8,12 +8,28 @@ import { system } from "./notifications";
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
-jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("@react-native-community/netinfo", () => require("./network").netInfo);
+jest.mock("@react-native-ml-kit/text-recognition", () => ({
+  __esModule: true,
+  default: { recognize: jest.fn() },
+  TextRecognitionScript: { JAPANESE: "Japanese" },
+}));
 jest.mock("expo-background-task", () => require("./notifications").backgroundTask);
+jest.mock("expo-camera", () => require("./camera"));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-file-system", () => require("./file-system"));
+jest.mock("expo-image-picker", () => ({
+  requestCameraPermissionsAsync: jest.fn(),
+  getCameraPermissionsAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
+}));
 jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ languageTag: "en-US" }]) }));
 jest.mock("expo-notifications", () => require("./notifications").notifications);
 jest.mock("expo-secure-store", () => {
