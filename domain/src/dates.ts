@@ -43,12 +43,12 @@ export function dayParts(day: Day) {
 /** Null when the calendar has no such day. */
 export function makeDay(year: number, month: number, date: number): Day | null {
   const day = `${year}-${String(month).padStart(2, "0")}-${String(date).padStart(2, "0")}`;
-  return year >= 1900 && dayjs.utc(day).format(FORMAT) === day ? day : null;
+  return year >= 1900 && year <= 9999 && dayjs.utc(day).format(FORMAT) === day ? day : null;
 }
 
 /** Reads a date as people type it, year first: `2027/1/6`, `20270106`, `27.1.6`, `2027年1月6日(水)`, `R9.1.6`. */
 export function parseDay(typed: string): Day | null {
-  const text = typed.normalize("NFKC").trim().toUpperCase().replace("元年", "1年");
+  const text = typed.normalize("NFKC").replace(/\s+/g, " ").trim().toUpperCase().replace("元年", "1年");
   const match =
     /^(令和|平成|[RH])?\s*(\d{4}|\d{1,2})\s*[-/.年・ー ]\s*(\d{1,2})\s*[-/.月・ー ]\s*(\d{1,2})\s*日?\s*(?:\(.{1,3}\))?$/.exec(
       text,

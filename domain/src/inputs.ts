@@ -14,10 +14,16 @@ export const lengthOf = (text: string): number => [...text.trim()].length;
 const storable = (text: string) =>
   [...text].filter((character) => character !== "\0" && !/^[\ud800-\udfff]$/.test(character)).join("");
 
+/** Far more than any field takes. Normalising a megabyte of combining marks would hold the server for minutes. */
+const LONGEST_TYPED = 5000;
+
+/** The start of every text field: what is too long is refused before anything works on it. */
+export const typedInput = z.string("required").max(LONGEST_TYPED, { error: "too_long", abort: true });
+
 function readWith<T>(parse: (typed: string) => T | null, code: ErrorCode) {
   return (typed: string | number, context: z.RefinementCtx) => {
     const text = String(typed).trim();
-    const value = parse(text);
+    const value = text.length > LONGEST_TYPED ? null : parse(text);
     if (value !== null) return value;
     context.addIssue({ code: "custom", message: text === "" ? "required" : code });
     return z.NEVER;
@@ -25,8 +31,7 @@ function readWith<T>(parse: (typed: string) => T | null, code: ErrorCode) {
 }
 
 export const textInput = (maxLength: number) =>
-  z
-    .string("required")
+  typedInput
     .overwrite(storable)
     .trim()
     .refine((text) => lengthOf(text) <= maxLength, "too_long");
@@ -37,8 +42,7 @@ export const noteInput = textInput(MAX_NOTE_LENGTH);
 
 export const reasonInput = noteInput.refine((text) => lengthOf(text) >= MIN_REASON_LENGTH, "reason_too_short");
 
-export const emailInput = z
-  .string("required")
+export const emailInput = typedInput
   .normalize("NFKC")
   .trim()
   .toLowerCase()
@@ -63,7 +67,7 @@ export const orBlank = <Value>(schema: z.ZodType<Value, string>) =>
   z
     .string()
     .nullable()
-    .transform((typed) => (typed?.trim() ? typed : null))
+    .transform((typed) => (typed && storable(typed).trim() ? typed : null))
     .pipe(schema.nullable());
 
 export const idSchema = z.uuid("required").toLowerCase();

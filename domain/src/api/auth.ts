@@ -1,12 +1,11 @@
 import { z } from "zod";
 
-import { emailInput } from "../inputs";
+import { emailInput, typedInput } from "../inputs";
 import { endpoint } from "./endpoint";
 import { meSchema } from "./me";
 import { assertionSchema, requestOptionsSchema } from "./passkeys";
 
-export const codeInput = z
-  .string("required")
+export const codeInput = typedInput
   .normalize("NFKC")
   .overwrite((typed) => typed.replace(/[\s-]/g, ""))
   .regex(/^\d{6}$/, "code_invalid");

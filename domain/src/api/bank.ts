@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { ErrorCode } from "../errors";
-import { nameInput } from "../inputs";
+import { nameInput, typedInput } from "../inputs";
 import { EMPLOYEES } from "../roles";
 import { endpoint } from "./endpoint";
 
@@ -11,8 +11,7 @@ export const ACCOUNT_TYPES = ["ordinary", "current", "savings"] as const;
 const HIRAGANA_TO_KATAKANA = 0x60;
 
 const digitsInput = (pattern: RegExp, code: ErrorCode) =>
-  z
-    .string("required")
+  typedInput
     .normalize("NFKC")
     .overwrite((typed) => typed.replace(/[\s-]/g, ""))
     .min(1, { error: "required", abort: true })

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { idSchema, nameInput, orBlank, regNoInput, textInput } from "../inputs";
+import { idSchema, nameInput, orBlank, regNoInput, textInput, typedInput } from "../inputs";
 import { MAX_NAME_LENGTH, MAX_RETENTION_YEARS, MIN_RETENTION_YEARS } from "../limits";
 import { ADMINS, EMPLOYEES } from "../roles";
 import { taxRateSchema } from "../tax";
@@ -16,8 +16,7 @@ export const categorySchema = z.object({
 });
 export type Category = z.infer<typeof categorySchema>;
 
-const accountCodeInput = z
-  .string("required")
+const accountCodeInput = typedInput
   .normalize("NFKC")
   .trim()
   .overwrite((typed) => typed.replace(/[‐−ー]/g, "-"))

@@ -1,6 +1,16 @@
 import { z } from "zod";
 
-import { dayInput, idSchema, nameInput, noteInput, orBlank, reasonInput, textInput, yenInput } from "../inputs";
+import {
+  dayInput,
+  idSchema,
+  nameInput,
+  noteInput,
+  orBlank,
+  reasonInput,
+  textInput,
+  typedInput,
+  yenInput,
+} from "../inputs";
 import { MAX_LABELS } from "../limits";
 import { ADMINS, OPERATORS } from "../roles";
 import { byId, endpoint, instant, pageOf, pageQuery } from "./endpoint";
@@ -8,11 +18,16 @@ import { evidenceSchema } from "./evidence";
 import { deskReceiptSchema } from "./operator";
 
 /** A barcode or a box code. A scanner types it, perhaps in full width or with Caps Lock on. */
-export const labelInput = textInput(64)
-  .min(1, "required")
-  .overwrite((text) => text.normalize("NFKC").replace(/[ー−‐]/g, "-"));
+export const labelInput = typedInput
+  .overwrite((text) => text.normalize("NFKC").replace(/[ー−‐]/g, "-"))
+  .pipe(textInput(64).min(1, "required"));
 
-export const barcodeInput = labelInput.toUpperCase().regex(/^[ -~]*$/, "label_invalid");
+export const barcodeInput = labelInput.pipe(
+  z
+    .string()
+    .regex(/^[ -~]*$/, "label_invalid")
+    .toUpperCase(),
+);
 
 export const mismatchNoteInput = noteInput.min(1, "required");
 
