@@ -7,6 +7,8 @@ import Encoding from "encoding-japanese";
 export type Row = { line: number; cells: string[] };
 
 const LINE_BREAK = /\r\n|\r|\n/;
+/** No statement nears these. What lies beyond them is not read, as tidying a cell can take quadratic time. */
+const [MOST_COLUMNS, LONGEST_CELL] = [200, 2 * MAX_NOTE_LENGTH];
 
 export function decodeStatement(bytes: Uint8Array): string {
   const from = Encoding.detect(bytes, ["UTF16", "UTF8", "SJIS"]);
@@ -35,11 +37,17 @@ export function splitRows(text: string, delimiter: string, limit?: number): Row[
   return parseRecords(text, delimiter, limit).map((record) => {
     const line = next;
     next += record.join().split(LINE_BREAK).length;
-    return { line, cells: record.map(tidy) };
+    return {
+      line,
+      cells: record.slice(0, MOST_COLUMNS).map((cell) => tidy(cell.slice(0, LONGEST_CELL)).slice(0, LONGEST_CELL)),
+    };
   });
 }
 
 function parseRecords(text: string, delimiter: string, limit?: number) {
+  // csv-parse makes an error for each row that is not as wide as the first. Their stacks cost as much as parsing.
+  const { stackTraceLimit } = Error;
+  Error.stackTraceLimit = 0;
   try {
     return parse(text, {
       delimiter,
@@ -54,5 +62,7 @@ function parseRecords(text: string, delimiter: string, limit?: number) {
     });
   } catch (error) {
     throw error instanceof CsvError ? new Refusal("statement_quote_unclosed") : error;
+  } finally {
+    Error.stackTraceLimit = stackTraceLimit;
   }
 }
