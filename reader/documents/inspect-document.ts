@@ -1,8 +1,7 @@
 import { Refusal } from "@expense/domain/errors";
 import { MAX_FILE_BYTES, MAX_IMAGE_PIXELS, MAX_PDF_PAGES } from "@expense/domain/limits";
-import sharp from "sharp";
 
-import { refusingDamage } from "./damage";
+import { imageHeader } from "./image-header";
 import { mediaTypeOf, type MediaType } from "./media-type";
 import { openPdf } from "./pdf";
 
@@ -16,9 +15,7 @@ export async function inspectDocument(bytes: Uint8Array): Promise<DocumentFacts>
   if (mediaType === "application/pdf") return { mediaType, pageCount: await countPdfPages(bytes) };
   if (mediaType === "image/heic" && endsInsideABox(bytes)) throw new Refusal("file_damaged");
 
-  // libheif's default limits turn away the tiled photos that iPhones take.
-  const header = sharp(bytes, { limitInputPixels: false, unlimited: mediaType === "image/heic" });
-  const { width, height } = await refusingDamage(() => header.metadata());
+  const { width, height } = await imageHeader(bytes, mediaType);
   if (width * height > MAX_IMAGE_PIXELS) throw new Refusal("image_too_large");
   return { mediaType, pageCount: 1 };
 }
@@ -40,7 +37,7 @@ function endsInsideABox(bytes: Uint8Array) {
     const length = stated === 1 ? Number(view.getBigUint64(at + 8)) : stated;
     // Some phones append data of their own after the pixels, which is not a box.
     const isBox = /^\w{4}$/.test(String.fromCharCode(...bytes.subarray(at + 4, at + 8)));
-    if (length === 0 || !isBox) return false;
+    if (length < 8 || !isBox) return false;
     at += length;
     if (at > bytes.length) return true;
   }

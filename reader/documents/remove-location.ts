@@ -1,3 +1,4 @@
+import { imageHeader } from "./image-header";
 import { blankExifLocation } from "./location/exif";
 import { removePngLocation } from "./location/png";
 import { blankVideoLocation } from "./location/video";
@@ -15,7 +16,7 @@ export async function removeLocation(bytes: Uint8Array): Promise<Buffer> {
   if (mediaType === "image/png") return removePngLocation(file);
 
   // Searching the whole file also reaches the thumbnails, gain maps and motion clips that phones put in or after it.
-  blankExifLocation(file);
+  blankExifLocation(file, mediaType === "image/heic" ? (await imageHeader(bytes, mediaType)).exif : undefined);
   blankXmpLocation(file);
   blankVideoLocation(file);
   return file;

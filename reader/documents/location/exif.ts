@@ -1,17 +1,29 @@
+import { Refusal } from "@expense/domain/errors";
+
 import { occurrences } from "./occurrences";
 
 const GPS_DIRECTORY_TAG = 0x8825;
-const POINTER_TYPES = [4, 13];
 const BYTES_BY_TYPE = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8, 4];
 const TIFF_HEADER_BYTES = 8;
 const ENTRY_BYTES = 12;
-const MAX_ENTRIES = 512;
+/** Far above what cameras write. They bound the work that a made-up file can cause. */
+const [MAX_BLOCKS, MAX_ENTRIES, MAX_POINTERS, MAX_VALUE_BYTES] = [100, 512, 4, 0xffff];
 const JPEG_EXIF_MARKER = 0xffe1;
 
-/** Empties, in place, the GPS directory of every EXIF block in `bytes`. Nothing moves, so all offsets stay right. */
-export function blankExifLocation(bytes: Buffer) {
+/**
+ * Empties, in place, the GPS directory of every EXIF block in `bytes`. Nothing moves, so all offsets stay right.
+ * `known` is a copy of a block whose length only the container's index tells.
+ */
+export function blankExifLocation(bytes: Buffer, known?: Buffer) {
+  const knownStart = known ? bytes.indexOf(known) : -1;
+  const knownEnd = known && knownStart >= 0 ? knownStart + known.length : 0;
+  let blocks = 0;
   for (const header of ["II*\0", "MM\0*"]) {
-    for (const start of occurrences(bytes, header)) blankGpsDirectory(bytes.subarray(start, blockEnd(bytes, start)));
+    for (const start of occurrences(bytes, header)) {
+      if (++blocks > MAX_BLOCKS) throw new Refusal("file_damaged");
+      const end = start >= knownStart && start < knownEnd ? knownEnd : blockEnd(bytes, start);
+      blankGpsDirectories(bytes.subarray(start, end));
+    }
   }
 }
 
@@ -25,7 +37,7 @@ function blockEnd(bytes: Buffer, start: number) {
   return bytes.length;
 }
 
-function blankGpsDirectory(tiff: Buffer) {
+function blankGpsDirectories(tiff: Buffer) {
   if (tiff.length < TIFF_HEADER_BYTES) return;
   const littleEndian = tiff.toString("latin1", 0, 2) === "II";
   const read = (at: number, size: 2 | 4) => (littleEndian ? tiff.readUIntLE(at, size) : tiff.readUIntBE(at, size));
@@ -39,17 +51,15 @@ function blankGpsDirectory(tiff: Buffer) {
     });
   }
 
-  // These eight exact bytes also tell a real block from compressed pixels that happen to look like its header.
-  const pointer = entriesAt(read(4, 4)).find(
-    ({ tag, type, count }) => tag === GPS_DIRECTORY_TAG && POINTER_TYPES.includes(type) && count === 1,
-  );
-  const entries = pointer ? entriesAt(pointer.value) : [];
-  if (!pointer || entries.length === 0) return;
-
-  for (const { type, count, value } of entries) {
-    const size = (BYTES_BY_TYPE[type] ?? 0) * count;
-    const storedApart = size > 4 && value >= TIFF_HEADER_BYTES && value + size <= tiff.length;
-    if (storedApart) tiff.fill(0, value, value + size);
+  // Readers follow a pointer whatever type and count it states, so those are not checked.
+  const pointers = entriesAt(read(4, 4)).filter(({ tag }) => tag === GPS_DIRECTORY_TAG);
+  for (const { value: directory } of pointers.slice(0, MAX_POINTERS)) {
+    const entries = entriesAt(directory);
+    for (const { type, count, value } of entries) {
+      const size = Math.min((BYTES_BY_TYPE[type] ?? 0) * count, MAX_VALUE_BYTES);
+      const storedApart = size > 4 && value >= TIFF_HEADER_BYTES && value + size <= tiff.length;
+      if (storedApart) tiff.fill(0, value, value + size);
+    }
+    if (entries.length > 0) tiff.fill(0, directory, directory + 2 + entries.length * ENTRY_BYTES);
   }
-  tiff.fill(0, pointer.value, pointer.value + 2 + entries.length * ENTRY_BYTES);
 }

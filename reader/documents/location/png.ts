@@ -1,51 +1,60 @@
-import { MAX_FILE_BYTES } from "@expense/domain/limits";
 import { crc32, inflateSync } from "node:zlib";
 
-import { refusingDamage } from "../damage";
 import { blankExifLocation } from "./exif";
 import { blankXmpLocation } from "./xmp";
 
 const SIGNATURE_BYTES = 8;
 /** Length, type and checksum. */
 const FRAME_BYTES = 12;
+const TEXT_TYPES = ["tEXt", "zTXt", "iTXt"];
 const XMP_KEYWORD = "XML:com.adobe.xmp";
+// ImageMagick and GIMP keep whole blocks as hex under a name and a length, and single tags as text.
+const HEX_KEYWORD = /^Raw profile type (exif|APP1|xmp)$/;
+const TAG_KEYWORD = /^exif:GPS/;
+const LONGEST_KEYWORD = 79;
+/** Metadata past these limits, which no camera nears, is dropped unread. */
+const [MAX_BLOCKS, MAX_TEXT_BYTES] = [8, 1024 * 1024];
+const DROPPED = Buffer.alloc(0);
 
 /** A PNG checksums each chunk and may compress its metadata, so a chunk that held a location is written anew. */
-export function removePngLocation(file: Buffer): Promise<Buffer> {
-  return refusingDamage(async () => {
-    const parts = [file.subarray(0, SIGNATURE_BYTES)];
-    let at = SIGNATURE_BYTES;
-    while (at + FRAME_BYTES <= file.length) {
-      const end = at + FRAME_BYTES + file.readUInt32BE(at);
-      if (end > file.length) break;
-      const rewritten = withoutLocation(file.toString("latin1", at + 4, at + 8), file.subarray(at + 8, end - 4));
-      parts.push(rewritten ?? file.subarray(at, end));
-      at = end;
+export function removePngLocation(file: Buffer): Buffer {
+  const parts: Buffer[] = [];
+  let [copied, at, blocks] = [0, SIGNATURE_BYTES, 0];
+  while (at + FRAME_BYTES <= file.length) {
+    const end = at + FRAME_BYTES + file.readUInt32BE(at);
+    if (end > file.length) break;
+    const type = file.toString("latin1", at + 4, at + 8);
+    const data = file.subarray(at + 8, end - 4);
+    const keyword = TEXT_TYPES.includes(type) ? data.toString("latin1", 0, LONGEST_KEYWORD).split("\0", 1)[0]! : "";
+    const isBlock = type === "eXIf" || keyword === XMP_KEYWORD || HEX_KEYWORD.test(keyword);
+    const isDropped = isBlock ? ++blocks > MAX_BLOCKS : TAG_KEYWORD.test(keyword);
+    const replacement = isDropped ? DROPPED : isBlock ? withoutLocation(type, keyword, data) : undefined;
+    if (replacement) {
+      parts.push(...[file.subarray(copied, at), replacement].filter(({ length }) => length > 0));
+      copied = end;
     }
-    return Buffer.concat([...parts, file.subarray(at)]);
-  });
+    at = end;
+    if (type === "IEND") break;
+  }
+  const trailer = file.subarray(at);
+  return Buffer.concat([...parts, file.subarray(copied, at), blanked(trailer) ?? trailer]);
 }
 
 /** What replaces the chunk, or undefined when it holds no location. */
-function withoutLocation(type: string, data: Buffer): Buffer | undefined {
+function withoutLocation(type: string, keyword: string, data: Buffer): Buffer | undefined {
   if (type === "eXIf") {
     const exif = blanked(data);
     return exif && chunk(type, exif);
   }
-  if (!["tEXt", "zTXt", "iTXt"].includes(type)) return;
-
-  const keyword = data.toString("latin1", 0, data.indexOf(0));
+  const text = textOf(type, data);
+  if (!text) return DROPPED;
   if (keyword === XMP_KEYWORD) {
-    const xmp = blanked(textOf(type, data));
+    const xmp = blanked(text);
     return xmp && chunk("iTXt", Buffer.concat([Buffer.from(`${keyword}\0\0\0\0\0`), xmp]));
   }
-  // ImageMagick and GIMP keep whole blocks as hex under a name and a length, and single tags as text.
-  if (/^Raw profile type (exif|APP1|xmp)$/.test(keyword)) {
-    const [, heading = "", hex = ""] = /^(\n.*\n *\d+\n)([^]*)$/.exec(textOf(type, data).toString("latin1")) ?? [];
-    const block = blanked(Buffer.from(hex.replace(/\s/g, ""), "hex"));
-    return block && chunk("tEXt", Buffer.from(`${keyword}\0${heading}${block.toString("hex")}\n`, "latin1"));
-  }
-  if (/^exif:GPS/.test(keyword)) return Buffer.alloc(0);
+  const [, heading = "", hex = ""] = /^(\n.*\n *\d+\n)([^]*)$/.exec(text.toString("latin1")) ?? [];
+  const block = blanked(Buffer.from(hex.replace(/\s/g, ""), "hex"));
+  return block && chunk("tEXt", Buffer.from(`${keyword}\0${heading}${block.toString("hex")}\n`, "latin1"));
 }
 
 function blanked(metadata: Buffer) {
@@ -55,8 +64,16 @@ function blanked(metadata: Buffer) {
   return copy.equals(metadata) ? undefined : copy;
 }
 
+/** Undefined when the text is corrupt or too long, which need not cost the picture. */
+function inflate(compressed: Buffer) {
+  try {
+    return inflateSync(compressed, { maxOutputLength: MAX_TEXT_BYTES });
+  } catch {
+    return undefined;
+  }
+}
+
 function textOf(type: string, data: Buffer) {
-  const inflate = (compressed: Buffer) => inflateSync(compressed, { maxOutputLength: MAX_FILE_BYTES });
   const body = data.subarray(data.indexOf(0) + 1);
   if (type === "tEXt") return body;
   if (type === "zTXt") return inflate(body.subarray(1));
