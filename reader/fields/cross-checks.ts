@@ -9,7 +9,7 @@ export const isTaxWithin = (tax: number, gross: number, rate: number): boolean =
 export const isTaxOnTop = (tax: number, net: number, rate: number): boolean => Math.abs(tax - (net * rate) / 100) < 1;
 
 // A receipt has only a few amounts of each kind. The cap keeps a long invoice from making every sum possible.
-const MOST_OF_A_KIND = 8;
+export const MOST_OF_A_KIND = 8;
 
 const pairSums = (values: readonly number[]) => values.flatMap((a, index) => values.slice(index + 1).map((b) => a + b));
 
@@ -36,18 +36,20 @@ export function crossChecks(entries: readonly Entry[]) {
 
   const firstSum = entries.findIndex(({ role }) => ["subtotal", "total", "grandTotal"].includes(role));
   const items = withRole(entries.slice(0, Math.max(firstSum, 0)), "item", "charge", "unlabelled", "discount");
-  const prices = items.filter(({ marked }) => marked || !items.some((item) => item.marked));
+  const prices = items.some(({ marked }) => marked) ? items.filter(({ marked }) => marked) : items;
   const itemSum = sum(prices.map(({ value, negative, role }) => (negative || role === "discount" ? -value : value)));
+  const sumsOfParts = [
+    ...pairSums(amounts("taxable", "exempt")),
+    ...discounted,
+    ...(prices.length > 1 ? [itemSum] : []),
+  ];
 
   return {
     /** Tendered less change, when there was change. */
     paid: paid.filter((value) => value > 0),
     isNetPlusTax: (total: number) =>
       [...nets, ...discounted].some((net) => taxSums.includes(total - net) && isLikelyTax(total - net, net)),
-    isSumOfParts: (total: number) =>
-      pairSums(amounts("taxable", "exempt")).includes(total) ||
-      discounted.includes(total) ||
-      (prices.length > 1 && itemSum === total),
+    isSumOfParts: (total: number) => sumsOfParts.includes(total),
     holdsPrintedTax,
     hasTax: taxes.length > 0,
     hasVoucher: amounts("voucher").length > 0,

@@ -1,7 +1,7 @@
 import { addToDay, weekdayOf, type Day } from "@expense/domain/dates";
 
 import { cellsBetween, linesOf, type Row } from "./layout";
-import { distinct, ranked } from "./numbers";
+import { groupedByValue, ranked } from "./numbers";
 import { printedDates, type PrintedDate } from "./printed-dates";
 import { asWords } from "./text";
 import { digitConfidenceOf, type Finding } from "./text-line";
@@ -83,8 +83,8 @@ export function findDate(rows: readonly Row[], today: Day): Finding<Day> | null 
   );
 
   const [best, rival] = ranked(
-    distinct(sightings.map(({ value }) => value)).map((value) => {
-      const [first, ...repeats] = ranked(sightings.filter((sighting) => sighting.value === value));
+    [...groupedByValue(sightings).values()].map((same) => {
+      const [first, ...repeats] = ranked(same);
       return { ...first!, score: first!.score + Math.min(repeats.length, 2), repeated: repeats.length > 0 };
     }),
   );

@@ -48,12 +48,15 @@ function labelAmounts(row: Row): Labelled[] {
 const isMoneyLabel = (words: string) =>
   words.length <= 16 && !isLegend(words) && !["item", "unlabelled"].includes(roleOf(words, true));
 
+/** Each row that has no amount, at its index. */
+type BareRows = readonly (Row | undefined)[];
+
 /** The label of an amount that has a row to itself: a column heading above it, or a lone label on a row nearby. */
-function borrowedLabel({ cells: [cell], marked }: Labelled, row: Row, bareRows: readonly Row[]): string | undefined {
+function borrowedLabel({ cells: [cell], marked }: Labelled, row: Row, bareRows: BareRows): string | undefined {
   if (!cell) return undefined;
   const distanceTo = (other: Row) => Math.abs(other.y - row.y) / Math.max(row.height, other.height);
-  const [above, below] = [-1, 1].map((step) =>
-    bareRows.find((other) => other.index === row.index + step && other.page === row.page),
+  const [above, below] = [bareRows[row.index - 1], bareRows[row.index + 1]].map((other) =>
+    other?.page === row.page ? other : undefined,
   );
   if (below && distanceTo(below) < Math.min(0.9, above ? distanceTo(above) : 1) && isMoneyLabel(below.words)) {
     return below.words;
@@ -63,7 +66,7 @@ function borrowedLabel({ cells: [cell], marked }: Labelled, row: Row, bareRows: 
   const heading = headings.length > 1 ? headings.find((other) => overlapOf(other, cell) > -cell.height) : undefined;
   // Over a whole column of amounts, 金額 heads the items' prices.
   const label = heading ? asWords(heading.text) : above.words;
-  const headsColumn = label === "金額" && !bareRows.some(({ index }) => index === row.index + 1) && !marked;
+  const headsColumn = label === "金額" && !bareRows[row.index + 1] && !marked;
   return isMoneyLabel(label) && !headsColumn ? label : undefined;
 }
 
@@ -73,7 +76,9 @@ const characterArea = ({ left, right, height, text }: Cell) =>
 /** Every amount on the receipt, in reading order. */
 export function readEntries(rows: readonly Row[]): Entry[] {
   const labelled = rows.map(labelAmounts);
-  const bareRows = rows.filter(({ index }) => labelled[index]!.every(({ marked, value }) => !marked && value < 10));
+  const bareRows = rows.map((row) =>
+    labelled[row.index]!.some(({ marked, value }) => marked || value >= 10) ? undefined : row,
+  );
   const usualArea = median(rows.flatMap(({ cells }) => cells.filter(({ text }) => /\d/.test(text)).map(characterArea)));
   const entries: Entry[] = [];
 

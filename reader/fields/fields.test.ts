@@ -1,15 +1,14 @@
 import { describe, expect, test } from "vitest";
 
-import { extractFields } from "./index";
+import { cornersOf, extractFields } from "./index";
 import { printed, read, TODAY } from "./test/printed";
-import { TILL_RECEIPTS } from "./test/till-receipts";
-import { TRAVEL_RECEIPTS } from "./test/travel-receipts";
+import { SAMPLES } from "./test/samples";
 
 const dateOf = (line: string) => read(`領収書\n${line}\n合計  ¥500`).date;
 const regNoOf = (line: string) => read(`領収書\n合計  ¥500\n${line}`).payeeRegNo;
 
 describe("layouts", () => {
-  test.each([...TILL_RECEIPTS, ...TRAVEL_RECEIPTS])("%s", (_name, print, fields) => {
+  test.each(SAMPLES)("%s", (_name, print, fields) => {
     expect(read(print)).toMatchObject(fields);
   });
 });
@@ -132,8 +131,32 @@ describe("what is no yen receipt", () => {
   });
 });
 
+describe("what only a PDF's text layer gives", () => {
+  const receipt = printed("#まるや\n2026年3月5日\n#合計  ¥500");
+  const below = (text, index) => ({
+    text,
+    corners: cornersOf({ left: 0, top: 200 + 30 * index, width: 200, height: 20 }),
+  });
+  const readWith = (lines) => extractFields([...receipt, ...lines], { today: TODAY });
+
+  test("the total is found among thousands of prices, and a book is no receipt", () => {
+    const prices = (count) => Array.from({ length: count }, (_, index) => below(`品 ¥${1000 + index}`, index));
+    expect(readWith(prices(3000)).amountYen).toBe(500);
+    expect(readWith(prices(20_000)).warnings).toEqual(["not_receipt"]);
+  });
+
+  test("an endless line, and one that is nowhere, change nothing", () => {
+    const nowhere = { text: "合計 ¥900", corners: [{ x: NaN, y: Infinity }] };
+    expect(readWith([below("1".repeat(1_000_000), 0), nowhere])).toEqual(readWith([]));
+  });
+
+  test("a glyph without a character stays out of the payee, which must be stored", () => {
+    expect(read("#まる\0や\ud800商店\n合計  ¥500").payee).toBe("まる や 商店");
+  });
+});
+
 test("lines with no stated confidence give the same values", () => {
-  const [, print, fields] = TILL_RECEIPTS[0]!;
+  const [, print, fields] = SAMPLES[0]!;
   const lines = printed(print).map(({ text, corners }) => ({ text, corners }));
   expect(extractFields(lines, { today: TODAY })).toMatchObject(fields);
 });

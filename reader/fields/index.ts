@@ -4,11 +4,13 @@ import { READING_FIELDS, type Proposal, type ReadingWarning } from "@expense/dom
 import { findDate } from "./date";
 import { isInForeignCurrency, looksLikeReceipt } from "./document-kind";
 import { readEntries, withRole } from "./entries";
-import { arrangeRows } from "./layout";
+import { arrangeRows, LONGEST_ROW } from "./layout";
+import { sum } from "./numbers";
 import { findPayee } from "./payee/find-payee";
 import { findPhone } from "./phone";
 import { findRegistrationNumber } from "./registration";
 import { findTaxes, type Taxes } from "./tax";
+import { tidy } from "./text";
 import type { Finding, TextLine } from "./text-line";
 import { findTotal } from "./total";
 
@@ -27,17 +29,28 @@ export type Findings = {
 export type ReceiptFields = Omit<Proposal, "boxes" | "rotation">;
 
 const NOTHING = { date: null, amountYen: null, payee: null, taxRates: null, payeeRegNo: null, payeePhone: null };
+const NOT_A_RECEIPT: Findings = { ...NOTHING, warnings: ["not_receipt"] };
 
-/** Specks, patterns and ornaments come out as a doubtful character or two. */
-const isText = ({ text, confidence = 1 }: TextLine) => text.trim().length > (confidence < 0.35 ? 2 : 0);
+/** Twenty pages of close tables stay under these. A PDF's text layer has no limit of its own. */
+const [MOST_LINES, MOST_CHARACTERS] = [15_000, 150_000];
+
+/** Specks and ornaments come out as a doubtful character or two, and a PDF may hold text that is nowhere. */
+const isText = ({ text, corners, confidence = 1 }: TextLine) =>
+  text.length <= LONGEST_ROW &&
+  tidy(text).length <= LONGEST_ROW &&
+  text.trim().length > (confidence < 0.35 ? 2 : 0) &&
+  corners.every(({ x, y }) => Math.hypot(x, y) < Number.MAX_SAFE_INTEGER);
 
 /** Each field with its evidence, for a reader that may look again. */
 export function findFields(lines: readonly TextLine[], today: Day): Findings {
-  const rows = arrangeRows(lines.filter(isText));
+  if (lines.length > MOST_LINES) return NOT_A_RECEIPT;
+  const texts = lines.filter(isText);
+  if (sum(texts.map(({ text }) => text.length)) > MOST_CHARACTERS) return NOT_A_RECEIPT;
+  const rows = arrangeRows(texts);
   const entries = readEntries(rows);
   const date = findDate(rows, today);
   const isForeign = isInForeignCurrency(rows);
-  if (!looksLikeReceipt(rows, entries, date !== null)) return { ...NOTHING, warnings: ["not_receipt"] };
+  if (!looksLikeReceipt(rows, entries, date !== null)) return NOT_A_RECEIPT;
 
   const amountYen = isForeign ? null : findTotal(rows, entries);
   const endsAmongItems = !amountYen && withRole(entries, "item", "subtotal").filter(({ marked }) => marked).length > 1;

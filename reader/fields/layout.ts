@@ -16,6 +16,10 @@ export type Row = {
   height: number;
 };
 
+/** A full A4 row in small print is about 150 characters. Longer rows would only make every search of them slow. */
+export const LONGEST_ROW = 300;
+const MOST_GUIDES = 200;
+
 const ORIGIN: Point = { x: 0, y: 0 };
 
 function measure(line: TextLine) {
@@ -47,7 +51,8 @@ function placeCells(lines: readonly TextLine[]): Cell[] {
     y: centre.y * cos - centre.x * sin,
     tilt: turnBetween(direction, angle),
   }));
-  const guides = upright.filter(({ tilt, width, height }) => Math.abs(tilt) < 0.3 && width > 3 * height);
+  const long = upright.filter(({ tilt, width, height }) => Math.abs(tilt) < 0.3 && width > 3 * height);
+  const guides = long.filter((_, index) => index % Math.ceil(long.length / MOST_GUIDES) === 0);
   const middle = sum(guides.map(({ x }) => x)) / (guides.length || 1);
 
   return upright.map(({ line, x, y, width, height }) => {
@@ -74,7 +79,7 @@ function groupCells(cells: Cell[]): Cell[][] {
     .sort((first, second) => first.offset - second.offset);
   for (const { a, b } of pairs) {
     const [first, second] = [groupOf.get(a)!, groupOf.get(b)!];
-    if (first === second) continue;
+    if (first === second || sum([...first, ...second].map(({ text }) => text.length + 1)) > LONGEST_ROW) continue;
     if (first.some((one) => second.some((other) => areStacked(one, other) || offsetOf(one, other) > 0.9))) continue;
     first.push(...second);
     for (const cell of second) groupOf.set(cell, first);

@@ -5,6 +5,13 @@ export const median = (values: readonly number[]): number =>
 
 export const distinct = <T>(values: readonly T[]): T[] => [...new Set(values)];
 
+/** The items that share each value, in order of first appearance. */
+export function groupedByValue<T extends { value: unknown }>(items: readonly T[]): Map<T["value"], T[]> {
+  const groups = new Map<T["value"], T[]>(items.map(({ value }) => [value, []]));
+  for (const item of items) groups.get(item.value)!.push(item);
+  return groups;
+}
+
 /** Highest first. Equal scores keep their order. */
 export const ranked = <T extends { score: number }>(items: readonly T[]): T[] =>
   items

@@ -1,7 +1,7 @@
 import type { Day } from "@expense/domain/dates";
 import { includedTax, taxRatesOn, type TaxLine } from "@expense/domain/tax";
 
-import { isTaxOnTop, isTaxWithin } from "./cross-checks";
+import { isTaxOnTop, isTaxWithin, MOST_OF_A_KIND } from "./cross-checks";
 import { valuesOf, withRole, type Entry } from "./entries";
 import { linesOf, type Row } from "./layout";
 import { distinct, sum } from "./numbers";
@@ -28,6 +28,7 @@ function lineFor(bill: Bill, rate: number, grossYen: number): TaxLine {
 function possibleParts(bill: Bill, rate: number, amounts: readonly number[]): TaxLine[] {
   return distinct(amounts)
     .filter((amount) => amount > 0)
+    .slice(-MOST_OF_A_KIND)
     .flatMap((amount) => {
       const taxYen = bill.taxes.find((tax) => isTaxOnTop(tax, amount, rate)) ?? Math.floor((amount * rate) / 100);
       return [lineFor(bill, rate, amount), { rate, grossYen: amount + taxYen, taxYen }];
@@ -46,12 +47,12 @@ const impliedParts = (bill: Bill, rate: number) =>
 /** One part for each rate, or for some of them, that adds up to the total with whatever is exempt. */
 function splitOfTotal(bill: Bill, partsAt: (rate: number) => TaxLine[]): TaxLine[] | undefined {
   const exempt = distinct(valuesOf(withRole(bill.entries, "exempt")));
-  const exemptParts = distinct([...exempt, sum(exempt)])
+  const exemptParts = distinct([...exempt.slice(-MOST_OF_A_KIND), sum(exempt)])
     .filter((grossYen) => grossYen > 0)
     .map((grossYen) => ({ rate: 0, grossYen, taxYen: 0 }));
   return [...bill.rates.map(partsAt), exemptParts]
     .reduce<TaxLine[][]>(
-      (splits, parts) => splits.flatMap((split) => [...parts.slice(0, 8).map((part) => [...split, part]), split]),
+      (splits, parts) => splits.flatMap((split) => [...parts.map((part) => [...split, part]), split]),
       [[]],
     )
     .find((split) => sum(split.map(({ grossYen }) => grossYen)) === bill.total);

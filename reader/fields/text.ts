@@ -7,7 +7,7 @@ export function tidy(printed: string): string {
     .replace(/゜/g, "\u309a")
     .normalize("NFKC")
     .replace(/[\u3099\u309a]/g, "")
-    .replace(/\s+/g, " ")
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, " ")
     .replace(/\\/g, "¥")
     .replace(/[‐‑‒–—―−]/g, "-")
     .replace(/(?<=\d ?)[ー一](?= ?\d| ?$)/g, "-")

@@ -2,7 +2,7 @@ import { crossChecks, type CrossChecks } from "./cross-checks";
 import { TICKET } from "./document-kind";
 import { withRole, type Entry } from "./entries";
 import { linesOf, type Row } from "./layout";
-import { distinct, ranked } from "./numbers";
+import { distinct, groupedByValue, ranked, sum } from "./numbers";
 import { roleOf, type Role } from "./roles";
 import { digitConfidenceOf, type Finding } from "./text-line";
 
@@ -19,6 +19,8 @@ const WEIGHT_BY_ROLE: Partial<Record<Role, number>> = {
   item: 0,
 };
 const NAMES_THE_TOTAL = 2.5;
+/** A long statement has thousands of amounts. Only those with the best labels are weighed. */
+const MOST_READINGS = 400;
 const FORMAL_RECEIPT = /領収|受領|receipt|利用証明|利用明細|上記|^但|様$/;
 
 /** One way to read a printed amount. `doubt` is above zero when it is not what the recogniser saw. */
@@ -66,8 +68,9 @@ const differInOneDigit = (a: string, b: string) =>
 /** A total that is one digit away from a sum printed twice elsewhere may be that sum, misread. */
 function slipsOf(readings: readonly Reading[]): Reading[] {
   const sums = readings.filter(({ weight, doubt }) => weight > 0 && !doubt);
-  const count = (value: number) => sums.filter((reading) => reading.value === value).length;
-  const repeated = distinct(sums.map(({ value }) => value)).filter((value) => count(value) > 1);
+  const byValue = groupedByValue(sums);
+  const count = (value: number) => byValue.get(value)!.length;
+  const repeated = [...byValue.keys()].filter((value) => count(value) > 1);
   return sums
     .filter(
       ({ weight, value, entry }) => weight >= 5 && count(value) === 1 && digitConfidenceOf(linesOf(entry.cells)) < 0.99,
@@ -79,13 +82,16 @@ function slipsOf(readings: readonly Reading[]): Reading[] {
     );
 }
 
-function assess(value: number, readings: readonly Reading[], checks: CrossChecks) {
-  const own = ranked(
-    readings
-      .filter((reading) => reading.value === value)
-      .map((reading) => ({ ...reading, score: reading.weight - reading.doubt + (reading.entry.large ? 0.8 : 0) })),
-  );
+const scored = (reading: Reading) => ({
+  ...reading,
+  score: reading.weight - reading.doubt + (reading.entry.large ? 0.8 : 0),
+});
+
+/** Weighs the readings of one value. `named` are all those whose label names a total. */
+function assess(same: readonly Reading[], named: readonly Reading[], checks: CrossChecks) {
+  const own = ranked(same.map(scored));
   const best = own[0]!;
+  const { value } = best;
   const echoes = own.slice(1).filter(({ weight, entry }) => weight > 0 && entry.row !== best.entry.row).length;
   const proofs = [
     checks.paid.includes(value) ? 3 : 0,
@@ -93,7 +99,6 @@ function assess(value: number, readings: readonly Reading[], checks: CrossChecks
     checks.isSumOfParts(value) ? 2 : 0,
     checks.holdsPrintedTax(value) ? 2 : 0,
   ];
-  const named = readings.filter(({ weight, doubt }) => weight >= NAMES_THE_TOTAL && !doubt);
   const isOutranked = named.some(
     (other) =>
       checks.isBeforeTax(value, other.value) ||
@@ -105,7 +110,7 @@ function assess(value: number, readings: readonly Reading[], checks: CrossChecks
   const score =
     best.score +
     Math.min(echoes, 3) * 1.1 +
-    proofs.reduce((total, proof) => total + proof) +
+    sum(proofs) +
     (best.entry.marked ? 0.5 : 0) +
     (named.every((other) => other.value <= value) ? 0.4 : 0) -
     (isOutranked ? 4 : 0) -
@@ -146,9 +151,13 @@ export function findTotal(rows: readonly Row[], entries: readonly Entry[]): Find
   };
   const isRefund = says(/返品|返金|取消|払い?戻/) && withRole(entries, "total").some(({ negative }) => negative);
   if (isRefund) return null;
-  const asPrinted = entries.flatMap((entry) => readingsOf(entry, kind));
+  const all = entries.flatMap((entry) => readingsOf(entry, kind));
+  // Among equals the later are kept, as totals follow their items.
+  const asPrinted = all.length > MOST_READINGS ? all.sort((a, b) => a.weight - b.weight).slice(-MOST_READINGS) : all;
   const readings = [...asPrinted, ...slipsOf(asPrinted)];
+  const named = asPrinted.filter(({ weight, doubt }) => weight >= NAMES_THE_TOTAL && !doubt);
   const totalRow = rows.find(({ words }) => ["total", "grandTotal"].includes(roleOf(words, false)));
+  const isAcknowledged = says(/上記|いたしました/);
   const reachesPayment = Boolean(totalRow) || withRole(entries, "tendered", "change", "method", "due").length > 0;
   const markedValues = distinct(
     entries.filter(({ marked, role }) => marked && role !== "tax").map(({ value }) => value),
@@ -161,14 +170,12 @@ export function findTotal(rows: readonly Row[], entries: readonly Entry[]): Find
     if (reachesPayment || (weight > 0 && exactProofs > 1 && holdsTax))
       return holdsTax || exactProofs > 0 || (entry.large && entry.role !== "tendered");
     if (entry.role === "subtotal") return false;
-    const isPrice = entry.role === "unlabelled" || isTicket || says(/上記|いたしました/);
+    const isPrice = entry.role === "unlabelled" || isTicket || isAcknowledged;
     return holdsTax || (isPrice && markedValues.length <= 1 && (entry.marked || entry.large));
   };
 
   const [best, rival] = ranked(
-    distinct(readings.map(({ value }) => value))
-      .map((value) => assess(value, readings, checks))
-      .filter(isCredible),
+    [...groupedByValue(readings).values()].map((same) => assess(same, named, checks)).filter(isCredible),
   );
   const derived = checks.paid.find((value) => checks.holdsPrintedTax(value) || checks.isNetPlusTax(value));
   if (totalRow && derived && !readings.some(({ value }) => value === derived) && !best?.exactProofs) {

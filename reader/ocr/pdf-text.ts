@@ -34,6 +34,8 @@ export async function readTextLayer(page: PDFPageProxy): Promise<{ lines: TextLi
     const [[x, y], [aheadX, aheadY]] = [shown(e, f), shown(e + a, f + b)];
     const angle = Math.atan2(aheadY - y, aheadX - x);
     const baseline = { x, y, width: item.width, height: Math.hypot(c, d), angle, bow: 0 };
+    // Text of no size is not shown.
+    if (!(baseline.height > 0)) return [];
     return [{ text: item.str, region: { ...baseline, ...pointIn(baseline, item.width / 2, -0.35 * baseline.height) } }];
   });
   const lines = joinRuns(runs).map(({ text, region }) => ({

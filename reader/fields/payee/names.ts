@@ -11,6 +11,10 @@ export type Name = { text: string; shape: string; row: Row; cells: Cell[]; confi
 
 /** The seller is named near the top or the foot, however long the list between them. */
 const END_ROWS = 50;
+const END_PHRASES = 150;
+
+const atEnds = <T>(items: readonly T[], count: number) =>
+  items.filter((_, index) => index < count || index >= items.length - count);
 
 /** A row's cells in runs without a wide gap. Spaced-out letters stay together. */
 function phrasesOf(row: Row): Cell[][] {
@@ -41,31 +45,29 @@ function isAddressedTo([first]: readonly Cell[], row: Row, rows: readonly Row[])
 export function possibleNames(rows: readonly Row[], entries: readonly Entry[]): Name[] {
   const usualHeight = median(rows.map(({ height }) => height));
   const prices = entries.filter(({ marked, value }) => marked || value >= 100);
-  const ends = rows.filter(({ index }) => index < END_ROWS || index >= rows.length - END_ROWS);
-  return ends.flatMap((row) =>
-    phrasesOf(row).flatMap((cells) => {
-      const printed = cells.map(({ text }) => text).join(" ");
-      const text = nameIn(printed);
-      const shape = skeleton(withoutCompanyForm(text));
-      const size = Math.max(...cells.map(({ height }) => height)) / usualHeight;
-      const isBuyer = isAddressee(asWords(printed)) || isAddressedTo(cells, row, rows);
-      const isCode = shape.length < 2 * text.replace(/\D/g, "").length && !(size > 1.8 && row.index < 2);
-      const isPriced = prices.some(
-        (price) =>
-          price.row === row && (price.marked || /\t[\d,]+$/.test(row.text)) && price.cells[0]!.left >= cells[0]!.left,
-      );
-      if (
-        !shape ||
-        row.words.includes("カード会社") ||
-        text.includes("=") ||
-        text.length > 32 ||
-        isBuyer ||
-        isCode ||
-        isBoilerplate(asWords(text))
-      )
-        return [];
-      if (printedDates(text).length || ((isAddress(text) || isPriced) && !isCompany(text))) return [];
-      return [{ text, shape, row, cells, size, confidence: confidenceOf(linesOf(cells)) }];
-    }),
-  );
+  const phrases = atEnds(rows, END_ROWS).flatMap((row) => phrasesOf(row).map((cells) => ({ row, cells })));
+  return atEnds(phrases, END_PHRASES).flatMap(({ row, cells }) => {
+    const printed = cells.map(({ text }) => text).join(" ");
+    const text = nameIn(printed);
+    const shape = skeleton(withoutCompanyForm(text));
+    const size = Math.max(...cells.map(({ height }) => height)) / usualHeight;
+    const isBuyer = isAddressee(asWords(printed)) || isAddressedTo(cells, row, rows);
+    const isCode = shape.length < 2 * text.replace(/\D/g, "").length && !(size > 1.8 && row.index < 2);
+    const isPriced = prices.some(
+      (price) =>
+        price.row === row && (price.marked || /\t[\d,]+$/.test(row.text)) && price.cells[0]!.left >= cells[0]!.left,
+    );
+    if (
+      !shape ||
+      row.words.includes("カード会社") ||
+      text.includes("=") ||
+      text.length > 32 ||
+      isBuyer ||
+      isCode ||
+      isBoilerplate(asWords(text))
+    )
+      return [];
+    if (printedDates(text).length || ((isAddress(text) || isPriced) && !isCompany(text))) return [];
+    return [{ text, shape, row, cells, size, confidence: confidenceOf(linesOf(cells)) }];
+  });
 }

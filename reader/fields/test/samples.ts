@@ -1,0 +1,4 @@
+import { TILL_RECEIPTS } from "./till-receipts";
+import { TRAVEL_RECEIPTS } from "./travel-receipts";
+
+export const SAMPLES = [...TILL_RECEIPTS, ...TRAVEL_RECEIPTS];
