@@ -2,9 +2,17 @@ import { MAX_STATEMENT_BYTES } from "@expense/domain/cards/statement";
 import { describe, expect, test } from "vitest";
 
 import { cardLines, cardSources } from "../src/database/schema/cards";
-import { addSource, importedLine, importInto, linesOf, plainStatement, statementForm } from "./card-steps";
+import {
+  addSource,
+  importedLine,
+  importInto,
+  linesOf,
+  linkByConsent,
+  plainStatement,
+  statementForm,
+} from "./card-steps";
 import { sampleOf } from "./sample-statements";
-import { addItem, confirmedReceipt, draftClaim, PAST_DAY, submittedClaim } from "./steps";
+import { addItem, capture, confirm, confirmedReceipt, draftClaim, PAST_DAY, submittedClaim } from "./steps";
 import { useBackend } from "./use-backend";
 
 const backend = useBackend();
@@ -26,8 +34,9 @@ describe("the catalogue", () => {
     const { applicant, colleague } = await backend.addCompany();
     for (const [index, { id }] of (await applicant.get("/card-issuers")).items.entries()) {
       const owner = index % 2 ? applicant : colleague;
-      const { lines } = await importInto(owner, await addSource(owner, { issuer: id }), plainStatement(FARE));
-      expect(lines, id).toEqual([{ date: PAST_DAY, description: "霧ヶ原 → 風見台", amountYen: 178, known: false }]);
+      const file = plainStatement(`${PAST_DAY},${id},178`);
+      const { lines } = await importInto(owner, await addSource(owner, { issuer: id }), file);
+      expect(lines, id).toEqual([{ date: PAST_DAY, description: id, amountYen: 178, known: false }]);
     }
   });
 });
@@ -89,6 +98,32 @@ describe("statements", () => {
     expect(await importInto(applicant, await addSource(applicant), plainStatement(FARE))).toMatchObject({
       newCount: 0,
     });
+  });
+
+  test("known fault 20: one statement imported into two sources, even at once, gives each line once", async () => {
+    const { applicant, colleague } = await backend.addCompany();
+    const sources = [await addSource(applicant), await addSource(applicant, { issuer: "diners" })];
+    await Promise.all(sources.map((source) => importInto(applicant, source, plainStatement(FARE, FARE))));
+    expect(await linesOf(applicant)).toHaveLength(2);
+    const longer = plainStatement(FARE, FARE, FARE);
+    expect(await importInto(applicant, await addSource(applicant), longer)).toMatchObject({
+      newCount: 1,
+      knownCount: 2,
+    });
+    expect(await importInto(colleague, await addSource(colleague), longer)).toMatchObject({ newCount: 3 });
+  });
+
+  test("known fault 20: a card that is linked both by file and by consent offers each line once", async () => {
+    const { applicant, colleague } = await backend.addCompany();
+    await linkByConsent(applicant, { issuer: "mobile-suica" });
+    const fed = await linesOf(applicant);
+    const file = plainStatement(...fed.map((line) => [line.date, line.description, line.amountYen].join()));
+    expect(await importInto(applicant, await addSource(applicant), file)).toMatchObject({ newCount: 0 });
+
+    await importInto(colleague, await addSource(colleague), file);
+    await linkByConsent(colleague, { issuer: "mobile-suica" });
+    expect(await linesOf(colleague)).toHaveLength(fed.length);
+    expect(await linesOf(colleague, "dismissed")).toHaveLength(fed.length);
   });
 
   test("a bad file, a large one and an unlinked source are refused with the cause", async () => {
@@ -157,7 +192,7 @@ describe("card lines", () => {
     const exact = await confirmedReceipt(company);
     await confirmedReceipt(company, { date: "2025-02-10" });
     await confirmedReceipt(company, {}, company.colleague);
-    const [line, second] = [await importedLine(applicant), await importedLine(applicant)];
+    const [line, second] = [await importedLine(applicant), await importedLine(applicant, `${PAST_DAY},書店,3300`)];
     const suggested = async ({ id }) =>
       (await applicant.get(`/card-lines/${id}`)).suggestions.map((one) => one.receiptId);
     expect(line.hasLikelyReceipt).toBe(true);
@@ -208,6 +243,25 @@ describe("card lines", () => {
     await applicant.patch(`/items/${id}`, { amountYen: 178 });
     await applicant.post(link, { receiptId });
     expect(await applicant.get(`/items/${id}`)).toMatchObject({ amountYen: 178, paidBy: "company" });
+  });
+
+  test("a company card's item that its receipt later takes above the line cannot be submitted", async () => {
+    const company = await backend.addCompany();
+    const { applicant } = company;
+    const receipt = await capture(applicant, { provisional: { date: PAST_DAY, amountYen: 178 } });
+    const cardLineId = (await importedLine(applicant, FARE, { paidBy: "company" })).id;
+    const item = await addItem(company, { receiptId: receipt.id, cardLineId });
+    const { id } = await submittedClaim(company, [item]);
+    await confirm(company, receipt.id);
+    expect((await applicant.get(`/claims/${id}`)).totalYen).toBe(178);
+
+    await applicant.post(`/claims/${id}/withdraw`);
+    expect(await applicant.patch(`/items/${item.id}`, { purpose })).toMatchObject({
+      problems: [{ path: "amountYen", code: "amount_over_company_card" }],
+    });
+    expect(await applicant.refusal("POST", `/claims/${id}/submit`)).toBe("400 claim_incomplete");
+    await applicant.patch(`/items/${item.id}`, { amountYen: 178 });
+    expect(await applicant.post(`/claims/${id}/submit`)).toMatchObject({ totalYen: 178, reimburseYen: 0 });
   });
 
   test("a dismissed line stays dismissed through an import, and can be brought back", async () => {

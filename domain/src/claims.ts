@@ -7,6 +7,9 @@ export type ClaimStatus = (typeof CLAIM_STATUSES)[number];
 
 export const isEditable = (status: ClaimStatus): boolean => status === "draft" || status === "rejected";
 
+/** Takes the status of an item's claim, which is null when it is in none. */
+export const isFrozen = (status: ClaimStatus | null | undefined): boolean => status != null && !isEditable(status);
+
 /** `step` counts from 1 while a claim is on its route, and is 0 on a draft. */
 export type ClaimPosition = { status: ClaimStatus; step: number };
 export type ClaimMove = "submit" | "withdraw" | "approve" | "reject" | "returnOverclaimed" | "export";

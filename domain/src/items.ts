@@ -27,12 +27,22 @@ export function itemTaxLines(amountYen: number | null, receiptLines: readonly Ta
 export const exceedsReceipt = (amountYen: number | null, confirmedYen: number | null): boolean =>
   amountYen !== null && confirmedYen !== null && amountYen > confirmedYen;
 
+/** A receipt may be for more than its line, when the rest was paid another way. On a company card that rest would go unpaid. */
+export function cardLineProblem(item: Amount & { paidBy: Payer; receiptId: string | null }, line: Amount | null) {
+  if (!exceedsReceipt(item.amountYen, line?.amountYen ?? null)) return null;
+  if (!item.receiptId) return "amount_over_card_line";
+  return item.paidBy === "company" ? "amount_over_company_card" : null;
+}
+
 export const isPurposeEnough = (purpose: string, hasReceipt: boolean): boolean =>
   hasReceipt || lengthOf(purpose) >= MIN_PURPOSE_WITHOUT_RECEIPT;
 
 export type ItemFacts = Amount & {
   date: Day | null;
   purpose: string;
+  paidBy: Payer;
+  receiptId: string | null;
+  cardLine: Amount | null;
   category: { active: boolean } | null;
   /** `amountYen` is the confirmed amount, and null before that. */
   receipt: (Amount & { returnedReason: string | null }) | null;
@@ -50,7 +60,9 @@ export function itemProblems(item: ItemFacts, today: Day): Issue[] {
     [!isPurposeEnough(item.purpose, item.receipt !== null), "purpose", "purpose_too_short"],
     [Boolean(item.receipt?.returnedReason), "receiptId", "retake_needed"],
   ];
-  return checks.filter(([failed]) => failed).map(([, path, code]) => ({ path, code }));
+  const problems = checks.filter(([failed]) => failed).map(([, path, code]) => ({ path, code }));
+  const overLine = cardLineProblem(item, item.cardLine);
+  return overLine ? [...problems, { path: "amountYen", code: overLine }] : problems;
 }
 
 export const ITEM_WARNINGS = [

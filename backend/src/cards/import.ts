@@ -4,11 +4,13 @@ import { tokyoDay } from "@expense/domain/dates";
 import { found, Refusal } from "@expense/domain/errors";
 
 import type { Context } from "../context";
+import type { Database } from "../database/connection";
 import type { SourceRow } from "../database/schema/cards";
 import type { Owner } from "../database/scope";
-import { insertLines, listExternalIds } from "./line-repository";
-import { findSource, lockSource, updateSource } from "./source-repository";
+import { insertLines, listLinesAround, type NewLine } from "./line-repository";
+import { findSource, lockSources, updateSource } from "./source-repository";
 import { readInBackground } from "./statements/in-background";
+import { twinTaker } from "./twins";
 
 const ROWS_REPORTED = 200;
 
@@ -22,7 +24,16 @@ function takingFiles(source: SourceRow) {
 async function readUpload({ db, now }: Context, owner: Owner, sourceId: string, upload: () => Promise<Buffer>) {
   const source = takingFiles(found(await findSource(db, owner, sourceId)));
   const bytes = await upload();
-  return { source, ...(await readInBackground({ bytes, issuer: source.issuer, today: tokyoDay(now()) })) };
+  return readInBackground({ bytes, issuer: source.issuer, today: tokyoDay(now()) });
+}
+
+/** A file does not say which card it is from, so a line is known if any of the owner's sources has it. */
+async function knownIds(db: Database, owner: Owner, lines: NewLine[]) {
+  const stored = await listLinesAround(db, owner, lines);
+  const known = new Set(stored.map(({ externalId }) => externalId));
+  const takeFromFeed = twinTaker(stored.filter(({ method }) => method === "consent"));
+  for (const line of lines) if (takeFromFeed(line)) known.add(line.externalId);
+  return known;
 }
 
 const rankOf = ({ reason }: { reason: SkipReason }) => SKIP_REASONS.indexOf(reason);
@@ -41,14 +52,14 @@ function report({ lines, skipped }: Awaited<ReturnType<typeof readUpload>>, know
 
 export async function previewStatement(context: Context, owner: Owner, id: string, upload: () => Promise<Buffer>) {
   const statement = await readUpload(context, owner, id, upload);
-  return report(statement, await listExternalIds(context.db, statement.source));
+  return report(statement, await knownIds(context.db, owner, statement.lines));
 }
 
 export async function importStatement(context: Context, owner: Owner, id: string, upload: () => Promise<Buffer>) {
   const statement = await readUpload(context, owner, id, upload);
   return context.db.transaction(async (tx) => {
-    const source = takingFiles(found(await lockSource(tx, owner, id)));
-    const known = await listExternalIds(tx, source);
+    const source = takingFiles(found((await lockSources(tx, owner)).find((one) => one.id === id)));
+    const known = await knownIds(tx, owner, statement.lines);
     await insertLines(
       tx,
       source,

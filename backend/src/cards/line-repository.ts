@@ -66,22 +66,31 @@ export const updateLine = (db: Database, scope: Scope, id: string, patch: Partia
 const ofSource = (source: SourceRow, ...conditions: SQL[]) =>
   within(source, cardLines, eq(cardLines.sourceId, source.id), ...conditions);
 
-export type NewLine = Pick<LineRow, "externalId" | "date" | "description" | "amountYen">;
+export type NewLine = Pick<LineRow, "externalId" | "date" | "description" | "amountYen"> & { dismissed?: boolean };
 
 /** The lines travel as JSON, because building a VALUES list costs more than storing them. */
 export async function insertLines(tx: Database, source: SourceRow, lines: NewLine[]) {
   for (const chunk of inChunks(lines)) {
     await tx.execute(sql`
-      insert into ${cardLines} (company_id, owner_id, source_id, external_id, date, description, amount_yen)
-      select ${source.companyId}::uuid, ${source.ownerId}::uuid, ${source.id}::uuid, line.*
+      insert into ${cardLines} (company_id, owner_id, source_id, external_id, date, description, amount_yen, dismissed)
+      select ${source.companyId}::uuid, ${source.ownerId}::uuid, ${source.id}::uuid,
+        line."externalId", line.date, line.description, line."amountYen", line.dismissed is true
       from jsonb_to_recordset(${JSON.stringify(chunk)}::text::jsonb)
-        as line ("externalId" text, date date, description text, "amountYen" integer)`);
+        as line ("externalId" text, date date, description text, "amountYen" integer, dismissed boolean)`);
   }
 }
 
-export async function listExternalIds(db: Database, source: SourceRow) {
-  const rows = await db.select({ externalId: cardLines.externalId }).from(cardLines).where(ofSource(source));
-  return new Set(rows.map(({ externalId }) => externalId));
+/** The lines that any of the owner's sources has, from the first of these lines' days to the last. */
+export async function listLinesAround(db: Database, owner: Owner, lines: NewLine[]) {
+  const days = lines.map(({ date }) => date).sort();
+  const [first, last] = [days[0], days.at(-1)];
+  if (!first || !last) return [];
+  const { sourceId, externalId, date, description, amountYen } = cardLines;
+  return db
+    .select({ sourceId, externalId, date, description, amountYen, method: cardSources.method })
+    .from(cardSources)
+    .innerJoin(cardLines, eq(sourceId, cardSources.id))
+    .where(ownedBy(owner, cardSources, between(date, first, last)));
 }
 
 export const lockLinesByExternalId = (tx: Database, source: SourceRow, externalIds: string[]) =>

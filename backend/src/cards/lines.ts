@@ -1,6 +1,6 @@
 import type { ReceiptSuggestion } from "@expense/domain/api/cards";
 import type { ItemDetails } from "@expense/domain/api/item-details";
-import { isEditable } from "@expense/domain/claims";
+import { isFrozen } from "@expense/domain/claims";
 import { found, Refusal } from "@expense/domain/errors";
 import { bestValues } from "@expense/domain/receipts";
 
@@ -19,7 +19,7 @@ export async function showLine(db: Database, owner: Employee, id: string) {
       ...bestValues(receipt),
       receiptId: receipt.id,
       date: receipt.listedOn,
-      submitted: claimStatus !== null && !isEditable(claimStatus),
+      submitted: isFrozen(claimStatus),
     }))
     // A submitted receipt is shown only as a warning that this line may already be claimed.
     .filter(({ submitted, amountYen }) => !submitted || amountYen === line.amountYen);

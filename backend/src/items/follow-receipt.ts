@@ -1,4 +1,4 @@
-import { isEditable } from "@expense/domain/claims";
+import { isFrozen } from "@expense/domain/claims";
 import { bestValues } from "@expense/domain/receipts";
 
 import type { Change } from "../audit/change";
@@ -21,7 +21,7 @@ export function followedValues(
 /** An item takes its receipt's date and amount, unless its owner set them or its claim is frozen. */
 export async function followReceipt(change: Change, receipt: ReceiptRow) {
   const loaded = await findItemOfReceipt(change.tx, change, receipt.id);
-  if (!loaded || (loaded.claim && !isEditable(loaded.claim.status))) return;
+  if (!loaded || isFrozen(loaded.claim?.status)) return;
   const { item, claim } = loaded;
   const followed = await itemRows.update(change, item, "followed_receipt", followedValues(item, receipt));
   if (claim && (followed.amountYen !== item.amountYen || followed.date !== item.date))

@@ -1,5 +1,5 @@
 import type { ItemDetails } from "@expense/domain/api/item-details";
-import { isEditable } from "@expense/domain/claims";
+import { isFrozen } from "@expense/domain/claims";
 import type { Day } from "@expense/domain/dates";
 import { Refusal } from "@expense/domain/errors";
 import { exceedsReceipt } from "@expense/domain/items";
@@ -8,7 +8,7 @@ import { bestValues } from "@expense/domain/receipts";
 import type { Employee } from "../actor";
 import type { Change } from "../audit/change";
 import { findLine, updateLine } from "../cards/line-repository";
-import { checkAgainstLine, freeLine, matchLine } from "../cards/match";
+import { checkAgainstLine, checkPayer, freeLine, matchLine } from "../cards/match";
 import { retotalClaim } from "../claims/save";
 import { foundIf } from "../claims/visibility";
 import { findCategory } from "../companies/repository";
@@ -83,7 +83,7 @@ async function insertItem(change: Change, owner: Employee, input: ItemInput) {
 
 async function editableItem(change: Change, owner: Employee, id: string) {
   const loaded = foundIf(await findItem(change.tx, change, id), ({ item }) => item.ownerId === owner.id);
-  if (loaded.claim && !isEditable(loaded.claim.status)) throw new Refusal("claim_frozen");
+  if (isFrozen(loaded.claim?.status)) throw new Refusal("claim_frozen");
   return loaded;
 }
 
@@ -118,7 +118,9 @@ export async function updateItem(change: Change, owner: Employee, id: string, in
     ...ownValues(change, input, receipt),
   });
   const line = cardLineId && (await findLine(change.tx, owner, cardLineId));
-  if (line) checkAgainstLine(edited, line);
+  // An item that its receipt has taken above its line can still be edited. It cannot be submitted.
+  const sameMoney = sameReceipt && cardLineId === item.cardLineId && edited.amountYen === item.amountYen;
+  if (line) (sameMoney ? checkPayer : checkAgainstLine)(edited, line);
   if (claim) await retotalClaim(change, claim);
 }
 

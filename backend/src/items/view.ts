@@ -1,5 +1,5 @@
 import type { Item } from "@expense/domain/api/items";
-import { isEditable } from "@expense/domain/claims";
+import { isFrozen } from "@expense/domain/claims";
 import { tokyoDay, type Day } from "@expense/domain/dates";
 import { found } from "@expense/domain/errors";
 import { itemProblems, itemTaxLines, itemWarnings } from "@expense/domain/items";
@@ -15,15 +15,15 @@ import { findReceipts } from "../receipts/repository";
 import { receiptView } from "../receipts/view";
 import { findItem, type LoadedItem } from "./repository";
 
-export const problemsOf = ({ item, category, receipt }: LoadedItem, today: Day) =>
-  itemProblems({ ...item, category, receipt }, today);
+export const problemsOf = ({ item, category, receipt, cardLine }: LoadedItem, today: Day) =>
+  itemProblems({ ...item, category, receipt, cardLine }, today);
 
 export const currentTaxLines = ({ item, category, receipt }: LoadedItem) =>
   itemTaxLines(item.amountYen, receipt?.taxLines ?? [], category?.taxRate ?? null);
 
 function itemView(loaded: LoadedItem, receipt: Item["receipt"], today: Day): Item {
   const { item, claim, category } = loaded;
-  const frozen = claim !== null && !isEditable(claim.status);
+  const frozen = isFrozen(claim?.status);
   const taxLines = frozen ? item.taxLines : currentTaxLines(loaded);
   return {
     ...item,

@@ -5,15 +5,15 @@ import type { SourceRow } from "../../database/schema/cards";
 import {
   deleteUnmatchedLines,
   insertLines,
+  listLinesAround,
   listStaleLines,
   lockLinesByExternalId,
   updateLine,
   type NewLine,
 } from "../line-repository";
 import { tidyDescription } from "../statements/rows";
+import { twinTaker } from "../twins";
 import type { FeedPage } from "./provider";
-
-const valuesOf = ({ date, description, amountYen }: NewLine) => JSON.stringify([date, description, amountYen]);
 
 /** Applies one page of changes. A line that an item uses keeps the values that it was claimed with. */
 export async function storeFeedPage(tx: Database, source: SourceRow, { transactions }: FeedPage) {
@@ -27,11 +27,8 @@ export async function storeFeedPage(tx: Database, source: SourceRow, { transacti
   const dates = [...new Set(changes.map(({ line }) => line.date))];
   const stale = (await listStaleLines(tx, source, dates)).filter(({ externalId }) => !known.has(externalId));
 
-  /** After a relink the same purchase can come under a new id. Each old line answers for one new id at most. */
-  function takeStaleTwin(line: NewLine) {
-    const index = stale.findIndex((old) => valuesOf(old) === valuesOf(line));
-    return index < 0 ? undefined : stale.splice(index, 1)[0];
-  }
+  // After a relink the same purchase can come under a new id.
+  const takeStaleTwin = twinTaker(stale);
 
   const added: NewLine[] = [];
   const withdrawn: string[] = [];
@@ -48,5 +45,12 @@ export async function storeFeedPage(tx: Database, source: SourceRow, { transacti
     }
   }
   await deleteUnmatchedLines(tx, source, withdrawn);
-  await insertLines(tx, source, added);
+  // A feed gives a line only once, so one that another source already has is set aside rather than left out.
+  const around = await listLinesAround(tx, { id: source.ownerId, companyId: source.companyId }, added);
+  const takeTwin = twinTaker(around.filter(({ sourceId }) => sourceId !== source.id));
+  await insertLines(
+    tx,
+    source,
+    added.map((line) => ({ ...line, dismissed: takeTwin(line) !== undefined })),
+  );
 }

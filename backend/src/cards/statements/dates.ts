@@ -28,7 +28,7 @@ export function readDates(cells: readonly string[], today: Day): Map<string, Day
     const text = cell.replace(WEEKDAY, "").replace(TIME, "");
     const numbers = SHORT_FIRST.exec(text);
     if (numbers) unordered.set(cell, numbers);
-    else days.set(cell, INSTANT.test(cell) && Date.parse(cell) ? tokyoDay(cell) : readDay(text, today));
+    else days.set(cell, INSTANT.test(cell) && Date.parse(cell) ? parseDay(tokyoDay(cell)) : readDay(text, today));
   }
   const ordered = inLikeliestOrder([...unordered.values()], today);
   [...unordered.keys()].forEach((cell, index) => days.set(cell, ordered[index] ?? null));
