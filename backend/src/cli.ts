@@ -50,6 +50,10 @@ operators
   .command("deactivate <email>")
   .description("end an operator's access")
   .action(async (email) => (await provider()).deactivateOperatorCommand(email));
+operators
+  .command("erase <email>")
+  .description("erase a deactivated operator's name, address and sign-ins, for good")
+  .action(async (email) => (await provider()).eraseOperatorCommand(email));
 
 program
   .command("backup <folder>")

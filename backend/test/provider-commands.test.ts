@@ -24,7 +24,7 @@ const run = (...args: string[]) =>
 const createCompany = (email) =>
   run("create-company", "--name", "あおば工業", "--admin-email", email, "--admin-name", "森 大輔");
 
-test("the provider creates a company, and adds and deactivates operators", { timeout: 180_000 }, async () => {
+test("the provider creates a company, and adds, deactivates and erases operators", { timeout: 180_000 }, async () => {
   expect(await createCompany("mori")).toBe("--admin-email: Enter an e-mail address.");
   const company = await createCompany("Mori@example.net");
   await run("operators", "add", "ueda@example.net", "--name", "上田 光");
@@ -33,6 +33,7 @@ test("the provider creates a company, and adds and deactivates operators", { tim
     { email: "operator@example.com", active: false },
     { email: "ueda@example.net", displayName: "上田 光", active: true },
   ]);
+  expect(await run("operators", "erase", "operator@example.com")).toMatchObject({ erasedAt: expect.any(String) });
 
   const server = await openTrial(folder);
   try {

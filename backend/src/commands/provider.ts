@@ -6,6 +6,7 @@ import type { z } from "zod";
 import { createCompany } from "../companies/create";
 import type { Context } from "../context";
 import type { UserRow } from "../database/schema/people";
+import { eraseOperator } from "../deletion/operators";
 import { INVITATION, writeTo } from "../users/account-mail";
 import { refusingTakenEmail } from "../users/administration";
 import { addOperator, deactivateOperator } from "../users/operators";
@@ -52,6 +53,11 @@ export function addOperatorCommand(email: string, options: { name: string }) {
 export function deactivateOperatorCommand(typed: string) {
   const email = read("email", emailInput, typed);
   return print(async (context) => printable(await deactivateOperator(context, email)));
+}
+
+export function eraseOperatorCommand(typed: string) {
+  const email = read("email", emailInput, typed);
+  return print((context) => eraseOperator(context, email));
 }
 
 export const listOperatorsCommand = () => print(async ({ db }) => (await listOperators(db)).map(printable));

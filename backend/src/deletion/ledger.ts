@@ -14,14 +14,17 @@ const keptKey = (userId: string) => `erasures/kept/${userId}.txt`;
 
 const UNDER_HOLD = "held";
 
-export type LedgerEntry = Pick<RequestRow, "id" | "companyId" | "userId" | "createdAt" | "startedAt">;
+const LEDGER_FIELDS = ["id", "companyId", "userId", "createdAt", "startedAt"] as const;
+export type LedgerEntry = Pick<RequestRow, (typeof LEDGER_FIELDS)[number]>;
 
-export const writeLedgerEntry = (files: FileStore, { id, companyId, userId, createdAt, startedAt }: LedgerEntry) =>
-  files.put(entryKey(userId), Buffer.from(JSON.stringify({ id, companyId, userId, createdAt, startedAt })));
+export type OperatorEntry = { companyId: null; userId: string; startedAt: string };
+
+export const writeLedgerEntry = (files: FileStore, entry: LedgerEntry | OperatorEntry) =>
+  files.put(entryKey(entry.userId), Buffer.from(JSON.stringify(entry, [...LEDGER_FIELDS])));
 
 export async function readLedgerEntry(files: FileStore, userId: string) {
   const bytes = await readWhole(files, entryKey(userId));
-  return bytes && (JSON.parse(bytes.toString()) as LedgerEntry);
+  return bytes && (JSON.parse(bytes.toString()) as LedgerEntry | OperatorEntry);
 }
 
 export async function listErasedIds(files: FileStore) {

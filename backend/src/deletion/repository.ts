@@ -1,6 +1,19 @@
 import type { PageQuery } from "@expense/domain/api/endpoint";
 import type { Day } from "@expense/domain/dates";
-import { and, desc, eq, getTableColumns, inArray, isNotNull, isNull, lte, ne, notExists, type SQL } from "drizzle-orm";
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+  isNull,
+  lte,
+  ne,
+  notExists,
+  or,
+  type SQL,
+} from "drizzle-orm";
 
 import { auditedTable } from "../audit/audited-table";
 import type { Change } from "../audit/change";
@@ -71,6 +84,7 @@ export const listUnerased = (db: Database, userIds: string[]) =>
     .where(
       and(
         inArray(users.id, userIds),
+        or(ne(users.role, "operator"), isNull(users.erasedAt)),
         notExists(
           db
             .select()

@@ -12,6 +12,7 @@ import { everyJudged } from "./inventory";
 import { judgeReceipts, subjectOf, type Subject } from "./judge";
 import { listErasedIds, readKeptReceipts, readLedgerEntry, type LedgerEntry } from "./ledger";
 import { listSubmitted } from "./matters";
+import { applyOperatorEntry } from "./operators";
 import { findLatestRequest, listUnerased, requestRows } from "./repository";
 
 /** Whatever made these receipts evidence happened after the copy was taken, so an admin must decide on them. */
@@ -47,6 +48,10 @@ export async function applyLedger(context: Context) {
     for (const { id } of await listUnerased(context.db, ids)) {
       const entry = found(await readLedgerEntry(context.files, id));
       context.log.warn({ userId: id }, "erasing a person whom the ledger names");
+      if (entry.companyId === null) {
+        await applyOperatorEntry(context, entry);
+        continue;
+      }
       const keptBefore = await readKeptReceipts(context.files, subjectOf(entry, context.now()));
       const request = await asSystem(context, entry, (change) => beginAgain(change, entry, keptBefore));
       // Access and name are gone by now. One erasure that cannot finish must not keep every company from working.

@@ -1,7 +1,8 @@
 import { createCompany } from "../companies/create";
 import { updateCompany } from "../companies/repository";
 import type { Database } from "../database/connection";
-import { findUserByEmail, insertUser } from "../users/repository";
+import { users } from "../database/schema/people";
+import { insertUser } from "../users/repository";
 
 export const TRIAL_ACCOUNTS = {
   "applicant@example.com": "captures receipts and claims them",
@@ -13,14 +14,12 @@ export const TRIAL_ACCOUNTS = {
   "admin@example.org": "runs the second company's accounting",
 };
 
-const OPERATOR = "operator@example.com";
-
 /** Two invented companies with no receipts, and the provider's operator. False when they were already there. */
 export const createTrialAccounts = (db: Database, now: Date): Promise<boolean> =>
   db.transaction(async (tx) => {
-    if (await findUserByEmail(tx, OPERATOR)) return false;
+    if (await tx.$count(users)) return false;
     const createdAt = now.toISOString();
-    await insertUser(tx, { email: OPERATOR, displayName: "小林 葵", role: "operator", createdAt });
+    await insertUser(tx, { email: "operator@example.com", displayName: "小林 葵", role: "operator", createdAt });
 
     const { company } = await createCompany(
       tx,

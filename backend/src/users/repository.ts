@@ -75,6 +75,9 @@ export const listDeciders = (db: Database, scope: Scope) =>
 export const insertUser = (db: Database, user: typeof users.$inferInsert) =>
   onlyRow(db.insert(users).values(user).returning());
 
+export const updateUser = (db: Database, id: string, patch: Partial<UserRow>) =>
+  db.update(users).set(patch).where(eq(users.id, id));
+
 export const updateActiveUser = (db: Database, id: string, patch: Partial<UserRow>) =>
   db
     .update(users)
@@ -89,7 +92,11 @@ export const listAddressees = (db: Database, scope: Scope, ids: string[]) =>
     .where(within(scope, users, inArray(users.id, ids), isNull(users.erasedAt)));
 
 export const listOperators = (db: Database) =>
-  db.select().from(users).where(eq(users.role, "operator")).orderBy(users.email);
+  db
+    .select()
+    .from(users)
+    .where(and(eq(users.role, "operator"), isNull(users.erasedAt)))
+    .orderBy(users.email);
 
 export const updateOperator = (db: Database, email: string, patch: Partial<UserRow>) =>
   firstRow(

@@ -4,7 +4,9 @@ import { describe, expect, onTestFinished, test } from "vitest";
 
 import { insertSession } from "../../src/auth/repository";
 import { runErasure } from "../../src/deletion/erasure";
+import { eraseOperator } from "../../src/deletion/operators";
 import { createLog } from "../../src/log";
+import { deactivateOperator } from "../../src/users/operators";
 import { verifyCompany } from "../../src/verify/verify-company";
 import { startBackend } from "../backend";
 import { moveOriginal, receive, shelve } from "../books-steps";
@@ -169,11 +171,16 @@ test("an older database erases the person again before serving, and loses no evi
   const [loose, shelvedLater] = [await capture(applicant), await confirmedReceipt(company)];
   const booked = await approvedClaim(company);
   await submittedClaim(company, [await addItem(company, { purpose: name })]);
+  await company.operator.patch("/me", { displayName: name });
   const older = await dumpDatabase(backend.context.db);
 
   await shelve(company, shelvedLater.id);
   const unknown = await shelve(company, (await confirmedReceipt(company)).id);
   const request = await erase(company);
+  await expect(eraseOperator(backend.context, company.operator.email)).rejects.toThrow("Deactivate them first");
+  await deactivateOperator(backend.context, company.operator.email);
+  await eraseOperator(backend.context, company.operator.email);
+  expect(JSON.stringify(await dumpDatabase(backend.context.db))).not.toContain(name);
   const joinedLater = await backend.addUser("applicant", company.id);
   await complete(company, await ask(joinedLater));
 
@@ -182,8 +189,10 @@ test("an older database erases the person again before serving, and loses no evi
   const restored = Object.assign(await startBackend({ connection, files: backend.files }), { files: backend.files });
   onTestFinished(() => restored.close());
 
-  expect(JSON.stringify(await dumpDatabase(connection.db))).not.toMatch(new RegExp(`${name}|${applicant.email}`));
-  for (const { refreshToken } of [applicant, joinedLater])
+  expect(JSON.stringify(await dumpDatabase(connection.db))).not.toMatch(
+    new RegExp(`${name}|${applicant.email}|${company.operator.email}`),
+  );
+  for (const { refreshToken } of [applicant, joinedLater, company.operator])
     expect(await restored.signedOut.refusal("POST", "/auth/refresh", { refreshToken })).toBe("410 account_erased");
   const adminAgain = await restored.signIn(admin.email);
   expect(await adminAgain.get(`/deletion-requests/${request.id}`)).toMatchObject({

@@ -27,6 +27,11 @@ export const ADMIN_ERRORS = {
     ja: "このメールアドレスのオペレーターはいません。",
     en: "No operator has this e-mail address.",
   },
+  operator_active: {
+    status: 409,
+    ja: "このオペレーターはまだログインできます。先に無効にしてください。",
+    en: "This operator can still sign in. Deactivate them first.",
+  },
   other_approver_needed: {
     status: 400,
     ja: "本人以外の、有効な承認者または管理者を選んでください。",
