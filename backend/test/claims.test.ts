@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 
+import { fileForm } from "./client";
 import {
   addItem,
   approve,
@@ -10,6 +11,7 @@ import {
   draftClaim,
   inboxOf,
   PAST_DAY,
+  photo,
   submittedClaim,
 } from "./steps";
 import { useBackend } from "./use-backend";
@@ -327,4 +329,13 @@ describe("claiming before the operator confirms", () => {
       items: [{ receipt: { evidenceUntil: null } }],
     });
   });
+});
+
+test("a decision on a claim whose receipt was retaken since it was shown is refused", async () => {
+  const company = await backend.addCompany();
+  const { id } = await capture(company.applicant, { provisional: { date: "2025-03-10", amountYen: 3300 } });
+  const claim = await submittedClaim(company, [await addItem(company, { receiptId: id })]);
+  await company.applicant.post(`/receipts/${id}/retakes`, fileForm("image", await photo()));
+  await confirm(company, id);
+  await expect(approve(company.approver, claim)).rejects.toThrow("stale_version");
 });

@@ -181,6 +181,10 @@ describe("entry", () => {
     expect(await inboxOf(applicant)).toEqual(["receipt_returned"]);
     expect(await applicant.get("/home")).toMatchObject({ needingRetake: 1, waitingForData: 0 });
 
+    expect(await applicant.refusal("POST", `/receipts/${id}/retakes`, fileForm("image", first))).toBe(
+      "409 retake_not_new",
+    );
+
     readAs({ amountYen: 880 });
     for (let times = 0; times < 2; times++) await applicant.post(`/receipts/${id}/retakes`, fileForm("image", second));
     expect(await afterReading(applicant, id)).toMatchObject({

@@ -175,7 +175,7 @@ test("a failed export changes nothing, and can be made again", async () => {
   backend.files.failNext(1);
   const failed = await runExport(company);
   expect(failed).toMatchObject({ state: "failed", fileKey: null });
-  expect(await company.admin.refusal("GET", `/exports/${failed.id}/file`)).toBe("409 export_not_ready");
+  expect(await company.admin.refusal("GET", `/exports/${failed.id}/file`)).toBe("409 export_failed");
   expect(await company.admin.get(`/claims/${claim.id}`)).toMatchObject({ status: "approved", version: claim.version });
   expect(await runExport(company)).toMatchObject({ state: "done", claimCount: 1 });
 });

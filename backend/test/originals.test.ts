@@ -1,6 +1,16 @@
 import { expect, test } from "vitest";
 
-import { exportedRows, mismatch, moveOriginal, openBatch, receive, runExport, shelve } from "./books-steps";
+import {
+  exportedClaim,
+  exportedRows,
+  mismatch,
+  moveOriginal,
+  openBatch,
+  receive,
+  runExport,
+  shelve,
+} from "./books-steps";
+import { fileForm } from "./client";
 import {
   addItem,
   announce,
@@ -10,6 +20,7 @@ import {
   confirm,
   confirmedReceipt,
   inboxOf,
+  photo,
   submittedClaim,
 } from "./steps";
 import { useBackend } from "./use-backend";
@@ -76,6 +87,60 @@ test("a mismatch that an admin accepts can be shelved, and stays flagged", async
   });
   expect((await company.admin.get(`/claims/${claim.id}`)).items[0].warnings).toContain("mismatch");
   expect(await exportedRows(company, await runExport(company))).toMatchObject([{ flags: "mismatch" }]);
+});
+
+test("a match is reopened by a new image or other values, and stands when the keyed ones are those it saw", async () => {
+  const company = await backend.addCompany();
+  const { applicant } = company;
+  const { id } = await capture(applicant);
+  const afterMatch = async (step) => {
+    await moveOriginal(company, id, "matched");
+    return (await step()).originalStatus;
+  };
+  const correct = async (entry) => {
+    await applicant.post(`/receipts/${id}/corrections`, reason);
+    return confirm(company, id, entry);
+  };
+  await receive(company, id);
+  const retake = async () => applicant.post(`/receipts/${id}/retakes`, fileForm("image", await photo()));
+  expect(await afterMatch(retake)).toBe("received");
+  expect(await afterMatch(() => confirm(company, id))).toBe("received");
+  const entry = {};
+  for (const changed of [{ date: "2025-03-11" }, { amountYen: 3000 }, { payee: "喫茶ひだまり" }]) {
+    expect(await afterMatch(() => correct(Object.assign(entry, changed)))).toBe("received");
+  }
+  expect(await afterMatch(() => correct({ ...entry, taxRate: 8 }))).toBe("matched");
+});
+
+test("shelved paper whose receipt is corrected keeps its date, and is listed until it is checked again", async () => {
+  const company = await backend.addCompany();
+  const { id } = await confirmedReceipt(company);
+  const listed = async () => (await company.operator.get("/operator/rechecks")).items.filter((one) => one.id === id);
+  await mismatch(company, id);
+  await company.admin.post(`/originals/${id}/acceptance`, reason);
+  const { retainUntil, batchId } = await moveOriginal(company, id, "stored", { boxCode: "A" });
+  await company.applicant.post(`/receipts/${id}/corrections`, reason);
+
+  expect(await confirm(company, id, { amountYen: 3800 })).toMatchObject({
+    originalStatus: "mismatch",
+    mismatchAcceptedReason: null,
+    retainUntil,
+  });
+  expect(await listed()).toMatchObject([{ batchId, boxCode: "A" }]);
+  await moveOriginal(company, id, "matched");
+  await moveOriginal(company, id, "stored", { boxCode: "B" });
+  expect(await listed()).toEqual([]);
+});
+
+test("a receipt that was submitted as paper cannot be made electronic", async () => {
+  const company = await backend.addCompany();
+  const { applicant } = company;
+  const [exported, submitted] = [await exportedClaim(company), await submittedClaim(company)];
+  const relabel = (claim) =>
+    applicant.refusal("PATCH", `/receipts/${claim.items[0].receiptId}`, { kind: "electronic" });
+  expect([await relabel(exported), await relabel(submitted)]).toEqual(Array(2).fill("409 submitted_as_paper"));
+  await applicant.post(`/claims/${submitted.id}/withdraw`);
+  expect(await relabel(submitted)).toMatch(/^200/);
 });
 
 test("moves out of order, into another company's batch, or without paper are refused", async () => {

@@ -85,3 +85,20 @@ test("known fault 16: pay clicked by two people has one effect, and the other ge
   expect(replies.map(({ status }) => status).sort()).toEqual([204, 409]);
   expect((await inboxOf(company.applicant)).filter((kind) => kind === "claim_paid")).toHaveLength(1);
 });
+
+test("a payment recorded by mistake is taken back once, and can then be recorded rightly", async () => {
+  const company = await backend.addCompany();
+  const { admin, applicant } = company;
+  const claim = await owedFare(company);
+  await pay(company, [claim], { action: "settleElsewhere" });
+  expect((await admin.get("/payments")).items).toMatchObject([{ id: claim.id, paidOn: "2025-04-01" }]);
+
+  await admin.delete(`/claims/${claim.id}/payment`);
+  expect(await admin.refusal("DELETE", `/claims/${claim.id}/payment`)).toBe("409 claim_not_paid");
+  expect(await applicant.get(`/claims/${claim.id}`)).toMatchObject({ paidOn: null, settledElsewhere: false });
+  expect(await inboxOf(applicant)).toContain("payment_undone");
+  expect([(await owed(company)).totalYen, (await admin.get("/payments")).items]).toEqual([420, []]);
+
+  await pay(company, [claim], { date: "2025-04-02" });
+  expect((await applicant.get(`/claims/${claim.id}`)).paidOn).toBe("2025-04-02");
+});

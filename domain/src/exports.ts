@@ -24,3 +24,9 @@ export function exportFlags(
 
 export const exportFileName = (job: { id: string; format: ExportFormat; from: string; to: string }): string =>
   `${job.format.replace("csv_", "")}_${job.from}_${job.to}_${job.id.slice(0, 8)}.csv`;
+
+/** Why an export has no file to download. Null when it has one. */
+export function whyNoFile({ state, fileKey }: { state: (typeof EXPORT_STATES)[number]; fileKey: string | null }) {
+  if (state === "done") return fileKey ? null : "export_expired";
+  return state === "queued" ? "export_not_ready" : "export_failed";
+}

@@ -14,11 +14,16 @@ export const lengthOf = (text: string): number => [...text.trim()].length;
 const storable = (text: string) =>
   [...text].filter((character) => character !== "\0" && !/^[\ud800-\udfff]$/.test(character)).join("");
 
+/** For a schema's own error: "required" only when nothing was given. */
+export const missingOr = (code: ErrorCode) => ({
+  error: ({ input }: { input?: unknown }) => (input == null || input === "" ? "required" : code),
+});
+
 /** Far more than any field takes. Normalising a megabyte of combining marks would hold the server for minutes. */
 const LONGEST_TYPED = 5000;
 
 /** The start of every text field: what is too long is refused before anything works on it. */
-export const typedInput = z.string("required").max(LONGEST_TYPED, { error: "too_long", abort: true });
+export const typedInput = z.string(missingOr("not_text")).max(LONGEST_TYPED, { error: "too_long", abort: true });
 
 function readWith<T>(parse: (typed: string) => T | null, code: ErrorCode) {
   return (typed: string | number, context: z.RefinementCtx) => {
@@ -54,13 +59,13 @@ export const isClaimableAmount = (amount: number): boolean => amount > 0 && amou
 const parseSignedYen = (typed: string) => (/^-\d+$/.test(typed) ? Number(typed) : parseYen(typed));
 
 export const yenInput = z
-  .union([z.number(), z.string()], "required")
+  .union([z.number(), z.string()], missingOr("amount_invalid"))
   .transform(readWith(parseSignedYen, "amount_invalid"))
   .refine(isClaimableAmount, "amount_out_of_range");
 
-export const dayInput = z.string("required").transform(readWith(parseDay, "date_invalid"));
+export const dayInput = typedInput.transform(readWith(parseDay, "date_invalid"));
 
-export const regNoInput = z.string("required").transform(readWith(parseRegNo, "reg_no_invalid"));
+export const regNoInput = typedInput.transform(readWith(parseRegNo, "reg_no_invalid"));
 
 /** An optional field: an empty box means "none". */
 export const orBlank = <Value>(schema: z.ZodType<Value, string>) =>
@@ -70,4 +75,4 @@ export const orBlank = <Value>(schema: z.ZodType<Value, string>) =>
     .transform((typed) => (typed && storable(typed).trim() ? typed : null))
     .pipe(schema.nullable());
 
-export const idSchema = z.uuid("required").toLowerCase();
+export const idSchema = z.uuid(missingOr("id_invalid")).toLowerCase();

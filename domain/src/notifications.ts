@@ -10,6 +10,7 @@ export const NOTIFICATION_HEADLINES = {
   claim_approved: { ja: "申請が承認されました", en: "Your claim was approved" },
   claim_rejected: { ja: "申請が差し戻されました", en: "Your claim was returned" },
   claim_paid: { ja: "経費が精算されました", en: "Your claim was paid" },
+  payment_undone: { ja: "支払の記録が取り消されました", en: "The record of your claim's payment was taken back" },
   original_mismatch: { ja: "原本が領収書の内容と一致しません", en: "A paper original does not match its receipt" },
   receipt_differs: { ja: "確定した領収書の内容が申請と異なります", en: "A confirmed receipt differs from its claim" },
   receipt_returned: { ja: "領収書の撮り直しが必要です", en: "A receipt needs a new photo" },

@@ -22,6 +22,12 @@ export const isShelvable = (receipt: { originalStatus: OriginalStatus; mismatchA
 /** Only a later match clears the note, so an accepted difference stays flagged on the shelf. */
 export const isMismatched = (receipt: { mismatchNote: string | null }): boolean => receipt.mismatchNote !== null;
 
+/** Where an original stands once what it was checked against has changed. Null when there was no verdict to undo. */
+export function statusToRecheck(receipt: Parameters<typeof isShelvable>[0] & { mismatchNote: string | null }) {
+  if (receipt.originalStatus !== "stored" && !isShelvable(receipt)) return null;
+  return isMismatched(receipt) ? "mismatch" : "received";
+}
+
 const YEARS_IN_WAREHOUSE = 10;
 
 export const retainUntil = (storedAt: Day): Day => addToDay(storedAt, YEARS_IN_WAREHOUSE, "year");

@@ -6,7 +6,7 @@ import { auditedTable } from "../audit/audited-table";
 import type { Database } from "../database/connection";
 import { paged } from "../database/paging";
 import { firstRow } from "../database/rows";
-import { claims, decisions } from "../database/schema/claims";
+import { claims, decisions, IS_PAID } from "../database/schema/claims";
 import { users } from "../database/schema/people";
 import { ownedBy, within, type Owner, type Scope } from "../database/scope";
 
@@ -35,6 +35,16 @@ export const listOwnClaims = (db: Database, owner: Owner, query: PageQuery & { s
         .orderBy(...orderBy)
         .limit(limit),
     { columns: [claims.createdAt, claims.id], direction: "desc", keysOf: (claim) => [claim.createdAt, claim.id] },
+  );
+
+export const listPaidClaims = (db: Database, scope: Scope, query: PageQuery) =>
+  paged(
+    query,
+    ({ after, orderBy, limit }) =>
+      selectClaims(db, within(scope, claims, IS_PAID, after))
+        .orderBy(...orderBy)
+        .limit(limit),
+    { columns: [claims.paidOn, claims.id], direction: "desc", keysOf: (claim) => [claim.paidOn, claim.id] },
   );
 
 export const listWaitingFor = (db: Database, approver: Owner, query: PageQuery) =>

@@ -1,7 +1,7 @@
 import type { ExportRange } from "@expense/domain/api/exports";
 import { claimAfter } from "@expense/domain/claims";
 import { found, Refusal } from "@expense/domain/errors";
-import { exportFileName, type ExportFormat } from "@expense/domain/exports";
+import { exportFileName, whyNoFile, type ExportFormat } from "@expense/domain/exports";
 import { randomUUID } from "node:crypto";
 
 import type { Employee } from "../actor";
@@ -107,11 +107,12 @@ async function writeExport(context: Context, { exportId }: { exportId: string })
 /** Every download is logged, because the file may name somebody who has since been erased. */
 export async function exportFile(context: Context, admin: Employee, id: string): Promise<FileReply> {
   const job = found(await findExport(context.db, admin, id));
-  if (job.state !== "done" || !job.fileKey) throw new Refusal("export_not_ready");
+  const reason = whyNoFile(job);
+  if (reason) throw new Refusal(reason);
   await changeAs(context, admin, async (change) =>
     change.audit({ entity: "export", entityId: id, action: "downloaded", ownerId: null, changes: null }),
   );
-  const content = await context.files.open(job.fileKey);
+  const content = await context.files.open(found(job.fileKey));
   if (!content) throw new Refusal("storage_unavailable");
   return { content, mediaType: CSV_TYPE, fileName: exportFileName(job) };
 }

@@ -16,7 +16,8 @@ export type JobKind<Payload extends object = object> = {
   payload?: Payload;
 };
 
-const RETRIES = { retryLimit: 12, retryDelay: 2, retryBackoff: true };
+// The waits double up to about a day. Together they outlast the 72 hours for which mail is tried.
+const RETRIES = { retryLimit: 18, retryDelay: 2, retryBackoff: true };
 
 /** Lets pg-boss write its job inside our transaction. */
 const sqlOn = (tx: Database): PgBoss.Db => ({

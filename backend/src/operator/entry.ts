@@ -1,13 +1,16 @@
 import type { Confirmation } from "@expense/domain/api/operator";
 import { Refusal } from "@expense/domain/errors";
 import { READING_FIELDS, type Proposal } from "@expense/domain/reading";
+import { bestValues } from "@expense/domain/receipts";
 import { grossOf, mainRate, singleRateLines, taxLinesProblem, type TaxLine } from "@expense/domain/tax";
+import { isDeepStrictEqual } from "node:util";
 
 import type { Change } from "../audit/change";
 import { reconcileClaim } from "../claims/reconcile";
 import type { ReceiptRow } from "../database/schema/receipts";
 import { refuseFutureDate } from "../items/service";
 import { notify } from "../notifications/notify";
+import { reopenPaperCheck } from "../originals/recheck";
 import { saveReceipt, statusAfter } from "../receipts/save";
 
 const OFF_THE_DESK = { leasedBy: null, leasedUntil: null };
@@ -64,6 +67,9 @@ export async function confirmReceipt(change: Change, receipt: ReceiptRow, entry:
       accepted: acceptedFields(proposal, { ...values, taxRates: taxLines.map(({ rate }) => rate) }),
     }),
   });
+  // The owner may have typed their values after the paper was checked, so those do not count as checked.
+  if (!isDeepStrictEqual(bestValues({ ...receipt, requested: null }), bestValues(confirmed)))
+    await reopenPaperCheck(change, confirmed);
   if (receipt.status === "correction")
     await notify(change, [receipt.ownerId], "correction_confirmed", { receiptId: receipt.id });
   await reconcileClaim(change, receipt, confirmed);

@@ -7,7 +7,7 @@ import { paged } from "../database/paging";
 import { firstRow, onlyRow } from "../database/rows";
 import { mailBatches } from "../database/schema/books";
 import { companies } from "../database/schema/people";
-import { AWAITING_PAPER, receipts } from "../database/schema/receipts";
+import { AWAITING_PAPER, receipts, TO_RECHECK } from "../database/schema/receipts";
 import { within, type Scope } from "../database/scope";
 import { selectReceipts } from "../receipts/repository";
 
@@ -98,4 +98,18 @@ export const listAwaitingPaper = (db: Database, scope: Scope, { amountYen, date,
       amountYen ? eq(receipts.bestAmountYen, amountYen) : undefined,
       date ? eq(receipts.listedOn, date) : undefined,
     ),
+  );
+
+export const listRechecks = (db: Database, query: PageQuery) =>
+  paged(
+    query,
+    ({ after, orderBy, limit }) =>
+      db
+        .select({ ...getTableColumns(receipts), companyName: companies.name })
+        .from(receipts)
+        .innerJoin(companies, eq(companies.id, receipts.companyId))
+        .where(and(TO_RECHECK, after))
+        .orderBy(...orderBy)
+        .limit(limit),
+    { columns: [receipts.storedAt, receipts.id], direction: "asc", keysOf: ({ storedAt, id }) => [storedAt, id] },
   );

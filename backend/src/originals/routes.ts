@@ -13,7 +13,7 @@ import { changeOnDesk, deskViews } from "../operator/desk";
 import type { LoadedReceipt } from "../receipts/repository";
 import { getBatch, issueLabels, openBatch } from "./batches";
 import { acceptMismatch, moveOriginal, shelveBatch } from "./moves";
-import { listAwaitingPaper, listCompanies, listUnshelved } from "./repository";
+import { listAwaitingPaper, listCompanies, listRechecks, listUnshelved } from "./repository";
 
 /** Both lists hold only paper that is not shelved, which operators may see even when it is restricted. */
 const deskPage = async (context: Context, operator: Operator, page: Page<LoadedReceipt>) => ({
@@ -32,6 +32,7 @@ export const originalRoutes = [
   route(originalsApi.findPaper, async (context, { actor, params, query }) =>
     deskPage(context, actor, await listAwaitingPaper(context.db, await getBatch(context.db, params.id), query)),
   ),
+  route(originalsApi.rechecks, ({ db }, { query }) => listRechecks(db, query)),
   route(originalsApi.shelveBatch, async (context, { actor, params, body }) => {
     const { companyId } = await getBatch(context.db, params.id);
     return changeCompany(context, { companyId, actorId: actor.id }, (change) =>

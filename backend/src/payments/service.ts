@@ -1,7 +1,7 @@
 import type { PageQuery, ParsedRequestOf } from "@expense/domain/api/endpoint";
 import type { paymentsApi } from "@expense/domain/api/payments";
 import { tokyoDay } from "@expense/domain/dates";
-import { Refusal } from "@expense/domain/errors";
+import { found, Refusal } from "@expense/domain/errors";
 import { sumYen } from "@expense/domain/money";
 import { personName } from "@expense/domain/people";
 
@@ -9,7 +9,7 @@ import type { Employee } from "../actor";
 import { changeAs, type Change } from "../audit/change";
 import { recordViews } from "../audit/views";
 import { readBankDetails } from "../bank/service";
-import { claimRows } from "../claims/repository";
+import { claimRows, findClaim, listPaidClaims } from "../claims/repository";
 import type { Context } from "../context";
 import { everyPage, mapPage } from "../database/paging";
 import { CSV_TYPE, csvFile, type CsvColumns } from "../files/csv";
@@ -76,4 +76,18 @@ export async function recordPayment(
   refuseFutureDate(change, date);
   await claimRows.updateAll(change, claims, "paid", { paidOn: date, settledElsewhere: action === "settleElsewhere" });
   for (const claim of claims) await notify(change, [claim.ownerId], "claim_paid", { claimId: claim.id });
+}
+
+export async function listPaid(context: Context, admin: Employee, query: PageQuery) {
+  const page = await listPaidClaims(context.db, admin, query);
+  await recordViews(context, admin, "claim", page.items);
+  return page;
+}
+
+/** The mistaken payment stays in the claim's history. */
+export async function undoPayment(change: Change, claimId: string) {
+  const claim = found(await findClaim(change.tx, change, claimId));
+  if (claim.paidOn === null) throw new Refusal("claim_not_paid");
+  await claimRows.update(change, claim, "payment_undone", { paidOn: null, settledElsewhere: false });
+  await notify(change, [claim.ownerId], "payment_undone", { claimId });
 }

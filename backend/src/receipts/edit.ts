@@ -1,5 +1,6 @@
 import type { ParsedRequestOf } from "@expense/domain/api/endpoint";
 import type { receiptsApi } from "@expense/domain/api/receipts";
+import { isFrozen } from "@expense/domain/claims";
 import { Refusal } from "@expense/domain/errors";
 import { originalCanMove } from "@expense/domain/originals";
 import { bestValues, type ReceiptValues } from "@expense/domain/receipts";
@@ -34,7 +35,7 @@ export async function editReceipt(
   body: ParsedRequestOf<typeof receiptsApi.update>["body"],
 ) {
   const { date, amountYen, payee, kind, ...details } = body;
-  const { receipt, item } = await ownReceipt(change.tx, owner, id);
+  const { receipt, item, claim } = await ownReceipt(change.tx, owner, id);
 
   const typed = { date, amountYen, payee };
   const typedFields = LOCKED_FIELDS.filter((field) => typed[field] !== undefined);
@@ -45,6 +46,9 @@ export async function editReceipt(
       locked.map((path) => ({ path, code: "receipt_locked" })),
     );
   if (kind && kind !== receipt.kind && receipt.originalStatus !== "none") throw new Refusal("original_move_invalid");
+  // The claim was decided, or is being decided, on the promise of paper.
+  if (kind === "electronic" && receipt.kind === "paper" && isFrozen(claim?.status))
+    throw Refusal.ofField("kind", "submitted_as_paper");
   const requested = typedFields.length > 0 ? requestedValues(change, receipt, typed) : receipt.requested;
   await saveReceipt(change, receipt, "edited", { kind: kind ?? receipt.kind, requested });
 

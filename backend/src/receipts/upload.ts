@@ -1,12 +1,15 @@
 import type { ParsedRequestOf } from "@expense/domain/api/endpoint";
 import type { receiptsApi } from "@expense/domain/api/receipts";
-import { Refusal } from "@expense/domain/errors";
+import { found, Refusal } from "@expense/domain/errors";
 
 import type { Employee } from "../actor";
 import { sha256 } from "../audit/chain";
 import { changeAs, type Change } from "../audit/change";
+import { findClaim } from "../claims/repository";
+import { saveClaim } from "../claims/save";
 import type { Context } from "../context";
 import { EVERY_COMPANY } from "../database/scope";
+import { reopenPaperCheck } from "../originals/recheck";
 import { ownReceipt } from "./access";
 import { removeUnusedFiles } from "./discard";
 import { imageKey, thumbnailKey } from "./file-keys";
@@ -60,9 +63,14 @@ export async function storeImage(
 
   try {
     await changeAs(context, owner, async (change) => {
-      const { receipt } = await ownReceipt(change.tx, owner, id);
+      const { receipt, image, claim } = await ownReceipt(change.tx, owner, id);
       const images = await listImages(change.tx, change, id);
-      if (images.some((image) => image.sha256 === hash)) return;
+      if (images.some((stored) => stored.sha256 === hash)) {
+        const isRepeat = move === "upload" || (image?.sha256 === hash && !receipt.returnedReason);
+        if (isRepeat) return;
+        throw new Refusal("retake_not_new");
+      }
+      if (move === "retake" && !image) throw new Refusal("receipt_not_uploaded");
 
       const status = statusAfter(receipt, move, move === "upload" ? "image_already_stored" : "retake_not_allowed");
       if (images.length >= MAX_IMAGE_VERSIONS) throw new Refusal("too_many_retakes");
@@ -84,7 +92,7 @@ export async function storeImage(
         ownerId: owner.id,
         changes: { version: [null, version], sha256: [null, hash] },
       });
-      await saveReceipt(change, receipt, move === "upload" ? "uploaded" : "retaken", {
+      const saved = await saveReceipt(change, receipt, move === "upload" ? "uploaded" : "retaken", {
         status,
         imageVersion: version,
         kind:
@@ -99,6 +107,10 @@ export async function storeImage(
         leasedBy: null,
         leasedUntil: null,
       });
+      await reopenPaperCheck(change, saved);
+      // A decision on the claim as it was shown with the earlier image is then refused.
+      if (image && receipt.claimId && claim?.status === "submitted")
+        await saveClaim(change, found(await findClaim(change.tx, change, receipt.claimId)), "receipt_retaken", {});
       await change.enqueue(READ_RECEIPT, { receiptId: id, version });
     });
   } catch (error) {

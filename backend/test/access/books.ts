@@ -1,4 +1,4 @@
-import { exportedClaim, MARCH, mismatch, moveOriginal, openBatch, receive, runExport } from "../books-steps";
+import { exportedClaim, MARCH, mismatch, moveOriginal, openBatch, pay, receive, runExport } from "../books-steps";
 import { addItem, approvedClaim, capture, PAST_DAY } from "../steps";
 import { ADMINS, OPERATORS, type Expectations } from "./expectation";
 
@@ -10,6 +10,11 @@ const onBatch = atIntake(async (company) => on(await openBatch(company)));
 const approvedFare = async (company) => approvedClaim(company, [await addItem(company)]);
 const onExport = ownAdmin((company) => approvedFare(company).then(async () => on(await runExport(company))));
 const withPaper = async (company, step) => step(company, (await capture(company.applicant)).id);
+async function paidClaim(company) {
+  const claim = await exportedClaim(company, [await addItem(company)]);
+  await pay(company, [claim]);
+  return claim;
+}
 /** Lists and files are everyone's own company's: the other admin's must not name ours. */
 const withBooks = (query = {}) => ({
   ...anyAdmin,
@@ -31,6 +36,7 @@ export const BOOKS: Expectations = {
   "PUT /operator/receipts/{id}/original": atIntake(async (company) =>
     on(await withPaper(company, receive), { status: "matched" }),
   ),
+  "GET /operator/rechecks": { roles: OPERATORS },
   "GET /originals": withBooks({ view: "none" }),
   "POST /originals/{id}/acceptance": ownAdmin(async (company) =>
     on(await withPaper(company, mismatch), { reason: "差額は本人負担" }),
@@ -50,6 +56,8 @@ export const BOOKS: Expectations = {
   "POST /payments": ownAdmin(async (company) => ({
     body: { action: "pay", date: PAST_DAY, claimIds: [(await exportedClaim(company)).id] },
   })),
+  "GET /payments": { ...anyAdmin, arrange: (company) => paidClaim(company).then(() => ({})) },
+  "DELETE /claims/{id}/payment": ownAdmin(async (company) => on(await paidClaim(company))),
 
   "GET /evidence": withBooks(),
   "GET /evidence/file": anyAdmin,

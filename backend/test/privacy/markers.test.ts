@@ -1,5 +1,6 @@
 import { getTableName } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
+import { unzipSync } from "fflate";
 import { expect, test } from "vitest";
 
 import { FILE_POLICIES, TABLE_POLICIES } from "../../src/deletion/policy";
@@ -45,9 +46,12 @@ async function everyReply(caller, ids: string[]) {
   const replies: { path: string; marker: string }[] = [];
   for (const path of Object.keys(paths).filter((one) => paths[one].get)) {
     for (const url of new Set(ids.map((id) => path.replace(/\{\w+\}/g, id)))) {
-      const { bytes, status } = await caller.send("GET", url);
+      const { bytes, status, headers } = await caller.send("GET", url);
       expect(status, url).toBeLessThan(500);
-      replies.push(...markersIn(bytes.toString("latin1")).map((marker) => ({ path, marker })));
+      const zipped = headers.get("content-type") === "application/zip" ? Object.values(unzipSync(bytes)) : [];
+      replies.push(
+        ...markersIn(Buffer.concat([bytes, ...zipped]).toString("latin1")).map((marker) => ({ path, marker })),
+      );
     }
   }
   return replies;
@@ -61,6 +65,9 @@ test("after an erasure no marker is left anywhere but in declared evidence, and 
   const itemIds = (await Promise.all(claims.map(({ id }) => person.get(`/claims/${id}`)))).map(
     ({ items }) => items[0].id,
   );
+
+  // The name is in no image, so only a look inside the zip's compressed files finds it.
+  expect(await everyReply(person, [person.id])).toContainEqual({ path: "/me/data", marker: "zqgonename" });
 
   const request = await erase(company, person);
   await eventually(() =>
@@ -103,5 +110,6 @@ test("after an erasure no marker is left anywhere but in declared evidence, and 
     1,
   );
   expect(await findMarkers()).toEqual([]);
+  expect(await company.admin.refusal("GET", `/exports/${job.id}/file`)).toBe("410 export_expired");
   expect((await verifyCompany(backend.context, company.id)).findings).toEqual([]);
 }, 120_000);

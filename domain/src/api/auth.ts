@@ -5,10 +5,8 @@ import { endpoint } from "./endpoint";
 import { meSchema } from "./me";
 import { assertionSchema, requestOptionsSchema } from "./passkeys";
 
-export const codeInput = typedInput
-  .normalize("NFKC")
-  .overwrite((typed) => typed.replace(/[\s-]/g, ""))
-  .regex(/^\d{6}$/, "code_invalid");
+const typedCode = typedInput.normalize("NFKC").overwrite((typed) => typed.replace(/[\s-]/g, ""));
+export const codeInput = typedCode.regex(/^\d{6}$/, "code_invalid");
 
 /** `refreshToken` is left out when the session lives in the HttpOnly cookie. */
 export const sessionSchema = z.object({
@@ -39,7 +37,7 @@ export const authApi = {
     access: "public",
     body: z.object({
       email: emailInput,
-      code: codeInput.optional(),
+      code: typedCode.optional(),
       passkey: assertionSchema.optional(),
       cookie: z.boolean().optional(),
     }),

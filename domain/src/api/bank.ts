@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { ErrorCode } from "../errors";
-import { nameInput, typedInput } from "../inputs";
+import { missingOr, nameInput, typedInput } from "../inputs";
 import { EMPLOYEES } from "../roles";
 import { endpoint } from "./endpoint";
 
@@ -33,7 +33,7 @@ export const bankDetailsInput = z.strictObject({
   bankCode: digitsInput(/^\d{4}$/, "bank_code_invalid"),
   branchName: nameInput,
   branchCode: digitsInput(/^\d{3}$/, "branch_code_invalid"),
-  accountType: z.enum(ACCOUNT_TYPES, "required"),
+  accountType: z.enum(ACCOUNT_TYPES, missingOr("choice_invalid")),
   accountNumber: digitsInput(/^\d{1,7}$/, "account_number_invalid").overwrite((digits) => digits.padStart(7, "0")),
   holderName: holderInput,
 });

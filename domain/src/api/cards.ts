@@ -3,7 +3,7 @@ import { z } from "zod";
 import { findIssuer, SOURCE_TYPES } from "../cards/catalogue";
 import { CONSENT_CLIENTS, LINK_METHODS, SOURCE_STATES, SYNC_PROBLEMS } from "../cards/sources";
 import { SKIP_REASONS } from "../cards/statement";
-import { idSchema, nameInput, orBlank } from "../inputs";
+import { idSchema, nameInput, orBlank, typedInput } from "../inputs";
 import { PAYERS } from "../items";
 import { MAX_CLAIM_ITEMS } from "../limits";
 import { EMPLOYEES } from "../roles";
@@ -38,7 +38,7 @@ export type CardSource = z.infer<typeof cardSourceSchema>;
 
 /** Without a label, the source takes its issuer's name. */
 export const newSourceInput = z.object({
-  issuer: z.string("required").refine(findIssuer, "issuer_unknown"),
+  issuer: typedInput.refine(findIssuer, "issuer_unknown"),
   label: orBlank(nameInput).optional(),
   paidBy: z.enum(PAYERS).default("employee"),
 });

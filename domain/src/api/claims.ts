@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { CLAIM_STATUSES } from "../claims";
-import { dayInput, idSchema, nameInput, noteInput, reasonInput } from "../inputs";
+import { dayInput, idSchema, missingOr, nameInput, noteInput, reasonInput } from "../inputs";
 import { MAX_CLAIM_ITEMS } from "../limits";
 import { DECIDERS, EMPLOYEES } from "../roles";
 import { byId, day, endpoint, instant, pageOf, pageQuery, personSchema } from "./endpoint";
@@ -35,6 +35,7 @@ export type ClaimSummary = z.infer<typeof claimSummarySchema>;
 
 export const decisionSchema = z.object({
   id: z.string(),
+  claimId: z.string(),
   /** Null when the system returned the claim because an item was for more than its confirmed receipt. */
   approverId: z.string().nullable(),
   approver: personSchema.nullable(),
@@ -67,7 +68,7 @@ const claimInput = claimHeadInput.extend({ itemIds: ids.optional(), receiptIds: 
 export const periodIsOrdered = (period: { periodFrom: string; periodTo: string }) =>
   period.periodFrom <= period.periodTo;
 
-const version = z.int("required");
+const version = z.int(missingOr("not_whole_number"));
 const oneClaim = { access: EMPLOYEES, params: byId, reply: claimSchema };
 
 export const claimsApi = {

@@ -36,7 +36,7 @@ export type ReplyOf<E extends Endpoint> = E["reply"] extends z.ZodType ? z.outpu
 export const byId = z.object({ id: idSchema });
 
 export const pageQuery = z.object({
-  cursor: z.string().max(500).optional(),
+  cursor: z.string().max(2000).optional(),
   limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(PAGE_SIZE),
 });
 export type PageQuery = z.output<typeof pageQuery>;

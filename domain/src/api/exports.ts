@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { EXPORT_FORMATS, EXPORT_STATES } from "../exports";
-import { dayInput } from "../inputs";
+import { dayInput, missingOr } from "../inputs";
 import { ADMINS } from "../roles";
 import { byId, day, endpoint, instant, pageOf, pageQuery } from "./endpoint";
 
@@ -25,7 +25,7 @@ export const exportRangeInput = z
   .refine(({ from, to }) => from <= to, { path: ["to"], error: "period_reversed" });
 export type ExportRange = z.output<typeof exportRangeInput>;
 
-export const exportInput = exportRangeInput.safeExtend({ format: z.enum(EXPORT_FORMATS, "required") });
+export const exportInput = exportRangeInput.safeExtend({ format: z.enum(EXPORT_FORMATS, missingOr("choice_invalid")) });
 
 export const exportsApi = {
   preview: endpoint({

@@ -113,6 +113,14 @@ export const originalsApi = {
     query: pageQuery.extend(paperSearchInput.shape),
     reply: pageOf(deskReceiptSchema),
   }),
+  rechecks: endpoint({
+    method: "GET",
+    path: "/operator/rechecks",
+    summary: "Shelved paper whose receipt has changed since it was checked, in every company",
+    access: OPERATORS,
+    query: pageQuery,
+    reply: pageOf(deskReceiptSchema.pick({ id: true, batchId: true, boxCode: true, companyName: true })),
+  }),
   shelveBatch: endpoint({
     ...onBatch,
     method: "POST",

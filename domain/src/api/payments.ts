@@ -4,7 +4,7 @@ import { dayInput, idSchema } from "../inputs";
 import { MAX_CLAIMS_A_PAYMENT } from "../limits";
 import { ADMINS } from "../roles";
 import { claimSummarySchema } from "./claims";
-import { endpoint, pageOf, pageQuery, personSchema } from "./endpoint";
+import { byId, endpoint, pageOf, pageQuery, personSchema } from "./endpoint";
 
 export const owedSchema = personSchema.extend({
   amountYen: z.int(),
@@ -40,5 +40,20 @@ export const paymentsApi = {
       "Plan these claims' payment, or record it as made or settled elsewhere. All or none: 409 if one is not owed.",
     access: ADMINS,
     body: paymentInput.extend({ claimIds: z.array(idSchema).min(1, "required").max(MAX_CLAIMS_A_PAYMENT) }),
+  }),
+  paid: endpoint({
+    method: "GET",
+    path: "/payments",
+    summary: "Claims that are recorded as paid or settled elsewhere, latest date first",
+    access: ADMINS,
+    query: pageQuery,
+    reply: pageOf(claimSummarySchema),
+  }),
+  undo: endpoint({
+    method: "DELETE",
+    path: "/claims/:id/payment",
+    summary: "Take back a payment that was recorded by mistake. The claim is owed again, and its owner is told.",
+    access: ADMINS,
+    params: byId,
   }),
 };

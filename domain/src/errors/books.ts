@@ -35,7 +35,21 @@ export const BOOKS_ERRORS = {
     ja: "この期間に未出力の承認済み申請はありません。",
     en: "No approved claim in this period is left to export.",
   },
-  export_not_ready: { status: 409, ja: "この出力にはファイルがありません。", en: "This export has no file." },
+  export_not_ready: {
+    status: 409,
+    ja: "ファイルを作成中です。少し待ってからお試しください。",
+    en: "The file is still being written. Please try again in a moment.",
+  },
+  export_failed: {
+    status: 409,
+    ja: "ファイルを保存できませんでした。申請は変更されていないため、もう一度出力できます。",
+    en: "The file could not be stored. No claim was changed, so you can export again.",
+  },
+  export_expired: {
+    status: 410,
+    ja: "データを削除した人の情報を含み、保存期限も過ぎたため、ファイルは削除されました。",
+    en: "The file was removed: it named somebody whose data was erased, and its retention period has ended.",
+  },
   claim_being_exported: {
     status: 409,
     ja: "この領収書の申請を会計データに出力中です。少し待ってからお試しください。",
@@ -45,6 +59,11 @@ export const BOOKS_ERRORS = {
     status: 409,
     ja: "支払済み、または未出力の申請が含まれています。最新の一覧を確認してください。",
     en: "A claim is already paid, or not yet exported. Please look at the list again.",
+  },
+  claim_not_paid: {
+    status: 409,
+    ja: "この申請に支払の記録はありません。",
+    en: "No payment is recorded on this claim.",
   },
   amounts_reversed: {
     status: 400,

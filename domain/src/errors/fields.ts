@@ -7,6 +7,10 @@ const MAX_AMOUNT = formatYen(MAX_AMOUNT_YEN);
 /** What can be wrong with one value. Schemas use these codes as their messages. */
 export const FIELD_ERRORS = {
   required: { status: 400, ja: "入力してください。", en: "This is required." },
+  not_text: { status: 400, ja: "文字列で指定してください。", en: "This must be text." },
+  not_whole_number: { status: 400, ja: "整数で指定してください。", en: "This must be a whole number." },
+  id_invalid: { status: 400, ja: "IDはUUIDの形式で指定してください。", en: "An id must be a UUID." },
+  choice_invalid: { status: 400, ja: "選択肢にない値です。", en: "This is not one of the choices." },
   too_long: { status: 400, ja: "文字数が多すぎます。", en: "This is too long." },
   email_invalid: { status: 400, ja: "メールアドレスの形式で入力してください。", en: "Enter an e-mail address." },
   code_invalid: { status: 400, ja: "6桁の数字を入力してください。", en: "Enter the six digits." },
@@ -41,8 +45,8 @@ export const FIELD_ERRORS = {
   },
   tax_rate_invalid: {
     status: 400,
-    ja: "この日付では使えない税率です。",
-    en: "This tax rate does not apply on that date.",
+    ja: "登録されていない税率か、この日付では使えない税率です。",
+    en: "There is no such tax rate, or it does not apply on that date.",
   },
   tax_lines_invalid: {
     status: 400,

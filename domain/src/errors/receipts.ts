@@ -97,6 +97,16 @@ export const RECEIPT_ERRORS = {
     ja: "確定済みの領収書は撮り直せません。",
     en: "A confirmed receipt cannot be retaken.",
   },
+  retake_not_new: {
+    status: 409,
+    ja: "この画像は登録済みです。新しく撮影してください。",
+    en: "This receipt already has that image. Take a new photo.",
+  },
+  submitted_as_paper: {
+    status: 409,
+    ja: "紙の領収書として申請済みのため、電子領収書には変更できません。原本を送付してください。",
+    en: "This was submitted as a paper receipt, so it cannot become an electronic one. Please post the paper.",
+  },
   original_not_expected: {
     status: 409,
     ja: "電子領収書には送付する原本がありません。",

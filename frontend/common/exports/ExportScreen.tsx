@@ -1,3 +1,5 @@
+import { errorMessage } from "@expense/domain/errors";
+import { whyNoFile } from "@expense/domain/exports";
 import { formatYen } from "@expense/domain/money";
 import { router } from "expo-router";
 import Download from "lucide-react-native/icons/download";
@@ -8,6 +10,7 @@ import { Notice } from "@expense/common/components/Notice";
 import { Screen } from "@expense/common/components/Screen";
 import { Loaded, LoadingState } from "@expense/common/components/states";
 import { useFormat } from "@expense/common/i18n/format";
+import { useLanguage } from "@expense/common/i18n/language";
 
 import { useExportStrings } from "./strings";
 import { useExport } from "./use-exports";
@@ -15,6 +18,7 @@ import { useExport } from "./use-exports";
 export function ExportScreen() {
   const t = useExportStrings();
   const format = useFormat();
+  const language = useLanguage();
   const { query, save } = useExport();
   return (
     <Screen title={t.title}>
@@ -37,11 +41,12 @@ export function ExportScreen() {
               </>
             )}
             {job.state === "failed" && (
-              <Notice tone="error" title={t.states.failed} message={t.failedHint}>
+              <Notice tone="error" title={t.states.failed} message={errorMessage("export_failed", language)}>
                 <Button label={t.create} onPress={() => router.replace("/admin/exports/create")} />
               </Notice>
             )}
-            {job.state === "done" && (
+            {whyNoFile(job) === "export_expired" && <Notice message={errorMessage("export_expired", language)} />}
+            {whyNoFile(job) === null && (
               <ButtonRow>
                 <Button
                   className="grow"

@@ -9,6 +9,7 @@ import { View } from "react-native";
 
 import { Button } from "@expense/common/components/Button";
 import { SummaryCard } from "@expense/common/components/Card";
+import { Chips } from "@expense/common/components/Chips";
 import { ChoiceField } from "@expense/common/components/fields/ChoiceField";
 import { DateField } from "@expense/common/components/fields/DateField";
 import { Icon } from "@expense/common/components/Icon";
@@ -21,6 +22,7 @@ import { FormDialog } from "@expense/common/forms/FormDialog";
 import { useFormat } from "@expense/common/i18n/format";
 import { useLanguage } from "@expense/common/i18n/language";
 
+import { PaidClaims } from "./PaidClaims";
 import { useReimbursementStrings } from "./strings";
 import { useReimbursements } from "./use-reimbursements";
 
@@ -74,7 +76,7 @@ function PaymentDialog({ summary, action, ...dialog }: NonNullable<Controller["p
 
 export function ReimbursementsScreen() {
   const t = useReimbursementStrings();
-  const { list, totalYen, shown, areChosen, toggle, selection, saveList, startRecording, payment } =
+  const { show, setShow, list, totalYen, shown, areChosen, toggle, selection, saveList, startRecording, payment } =
     useReimbursements();
   const header = (
     <View className="gap-1 px-4 pb-1 pt-2">
@@ -97,12 +99,23 @@ export function ReimbursementsScreen() {
   );
   return (
     <Screen title={t.title} scroll={false} footer={footer}>
-      <PagedList
-        list={list}
-        header={shown.length > 0 ? header : undefined}
-        renderRow={(owed) => <PersonOwed owed={owed} areChosen={areChosen} toggle={toggle} />}
-        empty={{ icon: Banknote, title: t.empty, message: t.emptyHint }}
+      <Chips
+        scroll
+        label={t.title}
+        value={show}
+        onChange={setShow}
+        options={(["owed", "paid"] as const).map((value) => ({ value, label: t.show[value] }))}
       />
+      {show === "paid" ? (
+        <PaidClaims />
+      ) : (
+        <PagedList
+          list={list}
+          header={shown.length > 0 ? header : undefined}
+          renderRow={(owed) => <PersonOwed owed={owed} areChosen={areChosen} toggle={toggle} />}
+          empty={{ icon: Banknote, title: t.empty, message: t.emptyHint }}
+        />
+      )}
       {payment && <PaymentDialog {...payment} />}
     </Screen>
   );

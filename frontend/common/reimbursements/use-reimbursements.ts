@@ -16,6 +16,7 @@ type Claims = Owed["claims"];
 
 export function useReimbursements() {
   const t = useReimbursementStrings();
+  const [show, setShow] = useState<"owed" | "paid">("owed");
   const list = usePagedQuery(paymentsApi.owed);
   const total = useApiQuery(paymentsApi.owed, { query: { limit: 1 } });
   const [chosenIds, setChosenIds] = useState<ReadonlySet<string>>(new Set());
@@ -37,12 +38,14 @@ export function useReimbursements() {
   }
 
   return {
+    show,
+    setShow,
     list,
     totalYen: total.data?.totalYen,
     shown,
     areChosen,
     toggle,
-    selection: chosen.length > 0 ? describe(chosen) : null,
+    selection: show === "owed" && chosen.length > 0 ? describe(chosen) : null,
     saveList: useAction(() => download(paymentsApi.file, {}, `reimbursements_${today()}.csv`)),
     startRecording() {
       form.reset();

@@ -7,6 +7,7 @@ import Printer from "lucide-react-native/icons/printer";
 import ScanBarcode from "lucide-react-native/icons/scan-barcode";
 
 import { CompanyField } from "./CompanyField";
+import { Rechecks } from "./Rechecks";
 import { useIntakeStrings } from "./strings";
 import { useScan } from "./use-scan";
 
@@ -34,6 +35,7 @@ export function IntakeScreen() {
           <Button icon={ScanBarcode} label={t.open} busy={busy} onPress={submit} />
         </ButtonRow>
       </Card>
+      <Rechecks />
     </Screen>
   );
 }

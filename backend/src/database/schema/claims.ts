@@ -10,6 +10,7 @@ import { receipts } from "./receipts";
 
 export const IS_APPROVED = sql`claims.status = 'approved'`;
 export const IS_OWED = sql`claims.status = 'exported' and claims.paid_on is null and claims.reimburse_yen > 0`;
+export const IS_PAID = sql`claims.paid_on is not null`;
 
 export const claims = pgTable(
   "claims",
@@ -46,6 +47,7 @@ export const claims = pgTable(
     index().on(claim.waitingFor, claim.submittedAt, claim.id),
     index("claims_approved").on(claim.companyId, claim.periodTo).where(IS_APPROVED),
     index("claims_owed").on(claim.companyId, claim.ownerId).where(IS_OWED),
+    index("claims_paid").on(claim.companyId, claim.paidOn, claim.id).where(IS_PAID),
     index("claims_waiting")
       .on(claim.companyId)
       .where(sql`${claim.waitingFor} is not null`),

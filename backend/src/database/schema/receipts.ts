@@ -18,6 +18,7 @@ export const RECEIPT_SETS = {
 export const IN_OPERATOR_QUEUE = sql`receipts.status in ('digitizing', 'correction') and receipts.returned_reason is null`;
 export const AWAITING_PAPER = sql`receipts.original_status in ('none', 'posted') and receipts.kind = 'paper'`;
 
+export const TO_RECHECK = sql`receipts.box_code is not null and receipts.original_status <> 'stored'`;
 /** Indexed, so that any part of a name is found quickly without a text search extension. */
 export const PAYEE_CHARACTERS = sql`string_to_array(payee_key, null)`;
 
@@ -96,6 +97,7 @@ export const receipts = pgTable(
       receipt.id,
     ),
     index("receipts_awaiting_paper").on(receipt.companyId, receipt.createdAt, receipt.id).where(AWAITING_PAPER),
+    index("receipts_to_recheck").on(receipt.storedAt, receipt.id).where(TO_RECHECK),
     index().on(receipt.batchId),
     index().on(receipt.companyId, receipt.payeeKey, receipt.digitizedAt),
     index().on(receipt.companyId, receipt.payeeRegNo, receipt.digitizedAt),

@@ -1,4 +1,5 @@
 import type { Receipt } from "@expense/domain/api/receipts";
+import { isFrozen } from "@expense/domain/claims";
 import Mailbox from "lucide-react-native/icons/mailbox";
 
 import { Button, ButtonRow } from "@expense/common/components/Button";
@@ -41,7 +42,9 @@ export function OriginalCard({ receipt, actions }: { receipt: Receipt; actions?:
         <>
           <Text variant="caption">{words.postPaper(mailbox)}</Text>
           <ButtonRow>
-            <Button variant="text" label={t.isElectronic} onPress={() => actions.setKind.mutate("electronic")} />
+            {!isFrozen(receipt.item?.claimStatus) && (
+              <Button variant="text" label={t.isElectronic} onPress={() => actions.setKind.mutate("electronic")} />
+            )}
             <Button
               variant="tonal"
               icon={Mailbox}

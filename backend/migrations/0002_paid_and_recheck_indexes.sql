@@ -1,0 +1,2 @@
+CREATE INDEX "claims_paid" ON "claims" USING btree ("company_id","paid_on","id") WHERE claims.paid_on is not null;--> statement-breakpoint
+CREATE INDEX "receipts_to_recheck" ON "receipts" USING btree ("stored_at","id") WHERE receipts.box_code is not null and receipts.original_status <> 'stored';
