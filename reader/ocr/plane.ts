@@ -27,8 +27,8 @@ export async function decodePicture(page: Sharp, pixels = WORKING_PIXELS): Promi
   const wanted = Math.max(scaleFor(pixels), MIN_SHORT_SIDE / Math.min(size.width, size.height));
   const scale = Math.min(1, wanted, scaleFor(MOST_PIXELS));
   const [width, height] = [Math.ceil(size.width * scale), Math.ceil(size.height * scale)];
+  // A later resize replaces this one. Cloning the page instead would copy a HEIC's decoded pixels.
   const resized = page
-    .clone()
     .resize(width, height, { fit: "fill", kernel: "linear" })
     .toColourspace("srgb")
     .removeAlpha();
