@@ -26,6 +26,9 @@ export function crossChecks(entries: readonly Entry[]) {
   const taxSums = [...taxes, ...pairSums(taxes)];
   const parts = amounts("taxable", "exempt", "subtotal");
   const discounts = amounts("discount");
+  const lastDiscount = withRole(entries, "discount")
+    .filter(({ value }) => value > 0)
+    .at(-1);
   const otherPayments = amounts("voucher", "method");
   const subtotals = amounts("subtotal");
   const holdsPrintedTax = (gross: number) =>
@@ -51,6 +54,11 @@ export function crossChecks(entries: readonly Entry[]) {
       [...nets, ...discounted].some((net) => taxSums.includes(total - net) && isLikelyTax(total - net, net)),
     isSumOfParts: (total: number) => sumsOfParts.includes(total),
     holdsPrintedTax,
+    /** True when more than `value` was paid or taxed. */
+    isPassed: (value: number) =>
+      amounts("due", "taxable").some((other) => other > value) ||
+      (!changes.length && amounts("method").some((other) => other > value)),
+    isDiscountedAfter: ({ row }: Entry) => row.index < (lastDiscount?.row.index ?? 0),
     hasTax: taxes.length > 0,
     hasVoucher: amounts("voucher").length > 0,
     /** True when `larger` is `value` with its tax added. */

@@ -11,10 +11,14 @@ const OLDEST_YEARS = 20;
 /** What the words before a date make of it. The first pattern that matches decides. */
 const WEIGHT_BY_LABEL: readonly [RegExp, number][] = [
   [/期限|有効|期間|失効|賞味|次回|前回|引換|応募|締切|満了|開始|予定|生年|入会|改定|expir|valid|due/, -6],
-  [/入庫|入場|入車|到着|チェックイン|搭乗日|乗車日|宿泊日|発送|お届け|再発行|表示日|出力|印刷|check-?in|arrival/, -1.5],
-  [/領収|精算|清算|支払|決済|入金|会計|paid/, 3],
-  [/発行|取引|取扱|利用|購入|買上|売上|出庫|出場|日付|日時|年月日|date/, 2],
-  [/注文|出発|チェックアウト/, 1],
+  [
+    /入庫|入場|入車|到着|チェックイン|搭乗日|乗車日(?!時)|宿泊日|発送|お届け|再発行|表示日|出力|印刷|check-?in|arrival/,
+    -1.5,
+  ],
+  [/領収|精算|清算|支払|決済|入金|会計|取引|利用|購入|買上|注文|paid/, 3.5],
+  // An online receipt is issued on whatever day it is downloaded.
+  [/発行|乗車|出発|チェックアウト/, 1.2],
+  [/取扱|売上|出庫|出場|日付|日時|年月日|date/, 2],
 ];
 const TIME = /^.{0,8}?\d{1,2}\s?[:時]\s?\d{2}/;
 const RANGE_AFTER = /^(?:\(.\))?(?:[\d:]{4,5})?(?:まで|迄|から|より|以降|[~〜])/;
@@ -41,26 +45,30 @@ function repairedBy(weekday: number, day: Day, isPossible: (day: Day) => boolean
   return repairs.length === 1 ? repairs[0] : undefined;
 }
 
-function contextScore(printed: PrintedDate, row: Row, above: Row | undefined) {
+function contextOf(printed: PrintedDate, row: Row, above: Row | undefined) {
   const before = asWords(row.text.slice(0, printed.start));
   const after = row.text.slice(printed.end);
   const heading = above && above.words.length < 12 && !/\d/.test(above.words) ? above.words : "";
   const label = before.slice(-12) || heading;
   const isInRange = RANGE_AFTER.test(asWords(after)) || /[~〜]$/.test(before);
   const isShort = !printed.explicit && !printed.wellFormed;
-  return (
-    (WEIGHT_BY_LABEL.find(([pattern]) => pattern.test(label))?.[1] ?? 0) +
+  const weight = WEIGHT_BY_LABEL.find(([pattern]) => pattern.test(label))?.[1] ?? 0;
+  const context =
+    weight +
     (TIME.test(after) ? 1.5 : 0) +
     (isInRange ? -4 : 0) +
     (printed.explicit ? 2 : 0) +
     (printed.wellFormed ? 1 : 0) +
     (isShort && /no|番号|#/.test(before) ? -3 : 0) +
-    (!printed.explicit && /[都県市区町]|tel|電話/.test(before) ? -4 : 0)
-  );
+    (!printed.explicit && /[都県市区町]|tel|電話/.test(before) ? -4 : 0);
+  return { context, isOtherEvent: weight < 0 };
 }
 
-/** The day of the purchase, among the coupon, expiry and travel dates that receipts also print. */
-export function findDate(rows: readonly Row[], today: Day): Finding<Day> | null {
+/**
+ * The day of the purchase, among the coupon, expiry and travel dates that receipts also print. `misreadsDigits` says
+ * that digits elsewhere on the paper looked clear and were wrong.
+ */
+export function findDate(rows: readonly Row[], today: Day, misreadsDigits: boolean): Finding<Day> | null {
   const oldest = addToDay(today, -OLDEST_YEARS, "year");
   const isPossible = (day: Day) => day >= oldest && day <= today;
 
@@ -76,9 +84,9 @@ export function findDate(rows: readonly Row[], today: Day): Finding<Day> | null 
       const value = checked ?? repaired ?? possible[0];
       if (!value) return [];
       const contradicted = weekday !== null && !checked;
-      const context = contextScore(printed, row, rows[row.index - 1]);
+      const { context, isOtherEvent } = contextOf(printed, row, rows[row.index - 1]);
       const score = context + (checked ? 1.5 : contradicted ? -1 : 0) - 2 * (1 - legibility) - row.index / rows.length;
-      return [{ value, lines, score, legibility, checked: Boolean(checked), contradicted, printed }];
+      return [{ value, lines, score, legibility, checked: Boolean(checked), contradicted, isOtherEvent, printed }];
     }),
   );
 
@@ -90,11 +98,11 @@ export function findDate(rows: readonly Row[], today: Day): Finding<Day> | null 
   );
   if (!best || best.score < -1) return null;
 
-  const { value, lines, score, legibility, checked, contradicted, repeated, printed } = best;
+  const { value, lines, score, legibility, checked, contradicted, repeated, isOtherEvent, printed } = best;
   // Read any other way, a short year such as 26 would make the receipt many years old.
   const isYearPlain = printed.explicit || (value > addToDay(today, -5, "year") && score > 2);
-  const isClear = isYearPlain && printed.wellFormed && legibility >= 0.95;
+  const isClear = isYearPlain && printed.wellFormed && legibility >= 0.95 && !misreadsDigits;
   const isBorneOut = (checked && legibility >= 0.5) || repeated || isClear;
-  const sure = isBorneOut && !contradicted && score > 1.5 && score - (rival?.score ?? -Infinity) >= 2;
+  const sure = isBorneOut && !contradicted && !isOtherEvent && score > 1.5 && score - (rival?.score ?? -Infinity) >= 2;
   return { value, lines, score, sure };
 }

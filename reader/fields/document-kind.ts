@@ -19,7 +19,7 @@ export function isInForeignCurrency(rows: readonly Row[]): boolean {
   return isJapanese ? foreign > yen && (cents > 0 || yen === 0) : Math.max(foreign, cents - 1) > yen;
 }
 
-export const TICKET = /(?:乗車|乗船|特急|指定|入[場館園]|観覧|拝観|搭乗|利用)券|円区間|当日限り|きっぷ/;
+export const TICKET = /(?:乗車|乗船|特急|指定|入[場館園]|観覧|拝観|搭乗|利用|定期|回数)券|円区間|当日限り|きっぷ/;
 
 const RECEIPT_WORDS =
   /領収|レシート|合計|小計|消費税|税込|お預|お釣|買上|金額|料金|運賃|売上票|利用明細|請求|登録番号|ゴウケイ|アズカリ|receipt|invoice|total/;

@@ -41,6 +41,11 @@ describe("the total", () => {
     expect(read("返品レシート\nシャツ  -¥1,100\n合計  -¥1,100\n現金  ¥1,100").amountYen).toBeNull();
   });
 
+  test("is unsure when it is a fare whose own total was not read", () => {
+    expect(read("領収書\nメーター料金  2,000円\n割引  -200円").sure).not.toContain("amountYen");
+    expect(read("領収書\n運賃  ¥6,690\n運賃合計  ¥6,690\n現金支払  ¥7,620").sure).not.toContain("amountYen");
+  });
+
   test("is unsure when the receipt's own sums contradict it", () => {
     expect(read("小計  ¥1,380\n合計  ¥1,880\nお預り  ¥2,000\nお釣  ¥620")).toMatchObject({ amountYen: 1380 });
     expect(read("合計  ¥1,880\nお預り  ¥2,000\nお釣  ¥620").sure).not.toContain("amountYen");
@@ -59,6 +64,8 @@ describe("the date", () => {
     ["令和元年5月1日", "2019-05-01"],
     ["平成30年1月9日", "2018-01-09"],
     ["30.1.9", "2018-01-09"],
+    ["令和八年五月二十一日", "2026-05-21"],
+    ["'26-6-3(水)", "2026-06-03"],
     ["28 Dec 2024", "2024-12-28"],
     ["12/28/2024", "2024-12-28"],
     ["024年12月28日", "2024-12-28"],
@@ -70,6 +77,11 @@ describe("the date", () => {
     "is not %s",
     (line) => expect(dateOf(line)).toBeNull(),
   );
+
+  test("is unsure when it is only the day of entry, or when the paper's digits are known to be misread", () => {
+    expect(read("領収書\n入庫 2026年3月5日(木) 20:02\n合計  ¥500").sure).not.toContain("date");
+    expect(read("領収書\n登録番号 T8000012050002\n2026年3月5日\n合計  ¥500").sure).not.toContain("date");
+  });
 
   test("is unsure when it falls on another weekday than the printed one", () => {
     expect(read("領収書\n2026年3月5日(月)\n合計  ¥500").sure).not.toContain("date");
@@ -106,6 +118,15 @@ describe("the payee", () => {
     expect(payeeOf("#7セフンーイレプン\n青波2丁目店")).toBe("セブン-イレブン");
     expect(payeeOf("#FamiiyMarl\n青波駅前店")).toBe("FamilyMart");
     expect(payeeOf("#MINJSTQP\n青波駅前店")).toBe("MINISTOP");
+  });
+
+  test("plain print puts a misread logo right", () => {
+    const [logo, ...rest] = printed("#青披餃子\n青波餃子のまんぷく\nTEL 03-0000-1111\n合計  ¥500");
+    expect(extractFields([{ ...logo, confidence: 0.95 }, ...rest], { today: TODAY }).payee).toBe("青波餃子のまんぷく");
+  });
+
+  test("a department store is only where its tenant stands", () => {
+    expect(payeeOf("菓匠 みやび\n伊勢丹新宿店")).toBe("菓匠 みやび 伊勢丹新宿店");
   });
 
   test("a clear name that only resembles a chain's is kept", () => {

@@ -48,13 +48,13 @@ export function findFields(lines: readonly TextLine[], today: Day): Findings {
   if (sum(texts.map(({ text }) => text.length)) > MOST_CHARACTERS) return NOT_A_RECEIPT;
   const rows = arrangeRows(texts);
   const entries = readEntries(rows);
-  const date = findDate(rows, today);
+  const payeeRegNo = findRegistrationNumber(rows);
+  const date = findDate(rows, today, payeeRegNo?.sure === false);
   const isForeign = isInForeignCurrency(rows);
   if (!looksLikeReceipt(rows, entries, date !== null)) return NOT_A_RECEIPT;
 
   const amountYen = isForeign ? null : findTotal(rows, entries);
   const endsAmongItems = !amountYen && withRole(entries, "item", "subtotal").filter(({ marked }) => marked).length > 1;
-  const payeeRegNo = findRegistrationNumber(rows);
   return {
     date,
     amountYen,

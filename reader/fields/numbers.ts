@@ -31,3 +31,20 @@ export function mainDirection(items: readonly { angle: number; weight: number }[
   const offset = sum(near(rough.angle).map(({ angle, weight }) => weight * turnBetween(rough.angle, angle)));
   return turnBetween(0, rough.angle + offset / rough.score);
 }
+
+const DIGITS = "〇一二三四五六七八九";
+const FORMAL_DIGITS: Record<string, string> = { 壱: "一", 弐: "二", 参: "三", 伍: "五", 拾: "十", 阡: "千", 萬: "万" };
+const UNITS: Record<string, number> = { 十: 10, 百: 100, 千: 1000 };
+
+/** `壱万弐千`, `3万`, or digit by digit as in `一二、〇〇〇`. */
+export function kanjiValue(numeral: string): number {
+  let [myriads, section, pending] = [0, 0, 0];
+  for (const written of numeral) {
+    const character = FORMAL_DIGITS[written] ?? written.replace(/\d/, (digit) => DIGITS[Number(digit)]!);
+    const unit = UNITS[character];
+    if (DIGITS.includes(character)) pending = pending * 10 + DIGITS.indexOf(character);
+    else if (unit) [section, pending] = [section + (pending || 1) * unit, 0];
+    else if (character === "万") [myriads, section, pending] = [section + pending || 1, 0, 0];
+  }
+  return myriads * 10_000 + section + pending;
+}

@@ -1,5 +1,7 @@
 import { MAX_AMOUNT_YEN } from "@expense/domain/limits";
 
+import { kanjiValue } from "./numbers";
+
 export type PrintedAmount = {
   value: number;
   start: number;
@@ -34,27 +36,12 @@ const AMOUNT = new RegExp(
   "gi",
 );
 
-const DIGITS = "〇一二三四五六七八九";
-const FORMAL_DIGITS: Record<string, string> = { 壱: "一", 弐: "二", 参: "三", 伍: "五", 拾: "十", 阡: "千", 萬: "万" };
-const UNITS: Record<string, number> = { 十: 10, 百: 100, 千: 1000 };
-const IN_KANJI = /金\s?([〇一二三四五六七八九十百千万壱弐参伍拾阡萬, ]{2,})[円圓]也?/g;
-
-/** `壱万弐千`, or digit by digit as in `一二、〇〇〇`. */
-function kanjiValue(numeral: string): number {
-  let [myriads, section, pending] = [0, 0, 0];
-  for (const written of numeral) {
-    const character = FORMAL_DIGITS[written] ?? written;
-    const unit = UNITS[character];
-    if (DIGITS.includes(character)) pending = pending * 10 + DIGITS.indexOf(character);
-    else if (unit) [section, pending] = [section + (pending || 1) * unit, 0];
-    else if (character === "万") [myriads, section, pending] = [section + pending || 1, 0, 0];
-  }
-  return myriads * 10_000 + section + pending;
-}
+const IN_KANJI = /金\s?((?=[\d, ]*[^\d, 円圓])[\d〇一二三四五六七八九十百千万壱弐参伍拾阡萬, ]{2,20})[円圓]也?/g;
 
 /** The numbers in a row that can be yen: not dates, times, counts, rates, unit prices or codes. */
 export function printedAmounts(text: string): PrintedAmount[] {
-  const masked = text.replace(MASK, (found) => "_".repeat(found.length));
+  const blank = (found: string) => "_".repeat(found.length);
+  const masked = text.replace(IN_KANJI, blank).replace(MASK, blank);
   const span = ({ index = 0, 0: found }: RegExpMatchArray) => ({ start: index, end: index + found.length });
 
   const inDigits = [...masked.matchAll(AMOUNT)].flatMap((match) => {

@@ -50,14 +50,19 @@ function weekdayAfter(rest: string): number | null {
 
 const digitsOf = (text = "") => text.replace(/\s/g, "").replace("元", "1");
 
-function fromYearFirst([, era, printedYear, first = "", month, second = "", date]: RegExpMatchArray) {
+function fromYearFirst(match: RegExpMatchArray) {
+  const [whole, era, printedYear, first = "", month, second = "", date] = match;
   const year = digitsOf(printedYear);
   const inKanji = first === "年" && second === "月";
   const wellFormed = inKanji || (first === second && /[/.-]/.test(first));
   const explicit = Boolean(era) || year.length === 4;
-  // Short runs such as 3-4-7 are addresses.
+  // Short runs such as 3-4-7 are addresses, unless a weekday follows.
+  const hasWeekday = weekdayAfter(match.input!.slice(match.index! + whole.length)) !== null;
   const isPadded = [year, month, date].every((part) => digitsOf(part).length === 2);
-  const isDate = explicit || inKanji || (wellFormed && (first === "-" ? isPadded : year.length === 2 || first === "."));
+  const isDate =
+    explicit ||
+    inKanji ||
+    (wellFormed && (first === "-" ? isPadded || hasWeekday : year.length === 2 || first === "."));
   const eras =
     year.length === 4 ? [""] : era ? [/[平H]/.test(era) ? "H" : "R"] : Number(year) < 15 ? ["R", ""] : ["", "H"];
   const days = eras.map((prefix) => parseDay(`${prefix}${year}.${digitsOf(month)}.${digitsOf(date)}`));

@@ -30,7 +30,7 @@ const TOTAL = /合計|買い?上げ?(?:計|額|金額|高)|会計|現計|信計|
 
 /** The first pattern that matches decides. */
 const ROLE_BY_LABEL: readonly [RegExp, Role][] = [
-  [/残高|残額|残金|累計|累積|限度額|単価|balance|円以上|につき|未満/, "unrelated"],
+  [/残高|残額|残金|累計|累積|限度額|単価|balance|円以上|につき|未満|最大料金|上限/, "unrelated"],
   [/(?:ポイント|point).*(?:利用|支払|使用|充当|値引)|利用ポイント|還元|商品券|金券|ギフト券|食事券/, "voucher"],
   [/[ポボホ]イント|point|マイル|スタンプ/, "unrelated"],
   [/釣|つり|ツリ|change/, "change"],
@@ -43,8 +43,10 @@ const ROLE_BY_LABEL: readonly [RegExp, Role][] = [
   [/対象|対[^a-z]?$|タイショウ|課税|税売|税.*売上|税抜|抜き|本体|税別/, "taxable"],
   [/%.*(?:商品|合計|小計|税込)(?!.*消費税)/, "taxable"],
   [/税(?![等額]?[込含]|等?を含|率[^税]*$)|消費(?!税)|ゼイ|tax(?!i)|vat|jct/, "tax"],
+  // Tolls may be added after a taxi's fares are summed.
+  [/^(?:運賃|料金)+合計/, "charge"],
   [/小計|商品計|商品代|商品合計|明細計|subtotal|ショウケイ/, "subtotal"],
-  [/総合計|総計|税込み?合計|合計.*税込|領収.?額|領収合計|grandtotal/, "grandTotal"],
+  [/総合計|総計|税込み?合計|合計.*税込|領収.?額|受領金?額|領収合計|grandtotal/, "grandTotal"],
   [/支払|決済|取扱|取引金?額|請求|利用金?額|精算金?額|amount/, "due"],
   [TOTAL, "total"],
   [PAYMENT_METHODS, "method"],
@@ -78,5 +80,5 @@ export function rateIn(words: string): number | null {
   const match = PRINTED_RATE.exec(words);
   if (match) return Number(match[1] ?? match[2]);
   if (/軽減|軽税|税軽/.test(words)) return REDUCED_RATE;
-  return /標準(?:税|対)/.test(words) ? STANDARD_RATE : null;
+  return /標準[税対)]/.test(words) ? STANDARD_RATE : null;
 }

@@ -1,4 +1,7 @@
+import { kanjiValue } from "./numbers";
+
 const HANDWRITTEN: Record<string, string> = { Y: "4", y: "4", S: "5", Z: "2", b: "6", q: "9", "/": "1" };
+const DATE_IN_KANJI = /[〇一二三四五六七八九十元]{1,4}年[一二三四五六七八九十]{1,2}月[〇一二三四五六七八九十]{1,3}日/g;
 
 /** One width for every character, one yen sign, one hyphen, and digits where a letter plainly stands for one. */
 export function tidy(printed: string): string {
@@ -9,6 +12,7 @@ export function tidy(printed: string): string {
     .replace(/[\u3099\u309a]/g, "")
     .replace(/[\s\p{Cc}\p{Cs}]+/gu, " ")
     .replace(/\\/g, "¥")
+    .replace(DATE_IN_KANJI, (date) => date.replace(/[〇一二三四五六七八九十]+/g, (numeral) => `${kanjiValue(numeral)}`))
     .replace(/[‐‑‒–—―−]/g, "-")
     .replace(/(?<=\d ?)[ー一](?= ?\d| ?$)/g, "-")
     .replace(/(?<=[ァ-ヶ])一(?=[ァ-ヶ])/g, "ー")

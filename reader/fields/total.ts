@@ -104,6 +104,8 @@ function assess(same: readonly Reading[], named: readonly Reading[], checks: Cro
       checks.isBeforeTax(value, other.value) ||
       (other.weight > best.weight && other.value > value && checks.isRemainderOf(value, other.value)),
   );
+  // A fare or a fee is only part of a bill that goes on to a larger payment, or to a discount.
+  const isPartOfBill = best.entry.role === "charge" && (checks.isPassed(value) || checks.isDiscountedAfter(best.entry));
   const missesChange = checks.paid.length > 0 && !proofs[0] && !checks.hasVoucher;
   const missesTax = checks.hasTax && !proofs.some(Boolean);
   const legibility = digitConfidenceOf(linesOf(best.entry.cells));
@@ -124,7 +126,7 @@ function assess(same: readonly Reading[], named: readonly Reading[], checks: Cro
     legibility,
     exactProofs,
     holdsTax: Boolean(proofs[3]),
-    isContradicted: missesChange || missesTax,
+    isContradicted: missesChange || missesTax || isPartOfBill,
   };
 }
 
@@ -157,7 +159,9 @@ export function findTotal(rows: readonly Row[], entries: readonly Entry[]): Find
   const readings = [...asPrinted, ...slipsOf(asPrinted)];
   const named = asPrinted.filter(({ weight, doubt }) => weight >= NAMES_THE_TOTAL && !doubt);
   const totalRow = rows.find(({ words }) => ["total", "grandTotal"].includes(roleOf(words, false)));
-  const isAcknowledged = says(/上記|いたしました/);
+  // The foot of the receipt is in the photo, so no total was cut off.
+  const foot = rows.slice((entries.filter(({ marked }) => marked).at(-1)?.row.index ?? rows.length) + 1);
+  const isWhole = says(/上記|いたしました/) || (kind.isFormal && foot.some(({ words }) => /税率|税込/.test(words)));
   const reachesPayment = Boolean(totalRow) || withRole(entries, "tendered", "change", "method", "due").length > 0;
   const markedValues = distinct(
     entries.filter(({ marked, role }) => marked && role !== "tax").map(({ value }) => value),
@@ -170,7 +174,7 @@ export function findTotal(rows: readonly Row[], entries: readonly Entry[]): Find
     if (reachesPayment || (weight > 0 && exactProofs > 1 && holdsTax))
       return holdsTax || exactProofs > 0 || (entry.large && entry.role !== "tendered");
     if (entry.role === "subtotal") return false;
-    const isPrice = entry.role === "unlabelled" || isTicket || isAcknowledged;
+    const isPrice = entry.role === "unlabelled" || isTicket || isWhole;
     return holdsTax || (isPrice && markedValues.length <= 1 && (entry.marked || entry.large));
   };
 

@@ -4,7 +4,7 @@ import { ranked } from "../numbers";
 import { PHONE_NUMBER } from "../phone";
 import { printedDates } from "../printed-dates";
 import { REGISTRATION_LABEL } from "../registration";
-import { editsToFind } from "../text";
+import { editsToFind, skeleton } from "../text";
 import type { Finding } from "../text-line";
 import { NAME_BY_HALLMARK, NAME_BY_REGISTRATION, RAILWAY_COMPANY } from "./chains";
 import { matchChain } from "./match-chain";
@@ -35,7 +35,17 @@ function chainOf(name: Name, names: readonly Name[]) {
   const chain = matchChain(name.text, isLogo) ?? (below ? matchChain(`${name.text} ${below.text}`, false) : null);
   // A clearly read name that is merely like a chain's is another shop.
   const clear = /[一-鿿]/.test(name.text) ? 0.95 : name.size > 1.3 ? 0.995 : 0.97;
-  return chain && (chain.exact || name.confidence < clear) ? chain : null;
+  // Drawn letters are misread with confidence, and no other shop's logo comes so near a long name in the alphabet.
+  const isDrawn = name.size > 1.3 && /^[a-z]{10,}$/.test(skeleton(chain?.name ?? ""));
+  return chain && (chain.exact || name.confidence < clear || isDrawn) ? chain : null;
+}
+
+/** On a form the buyer is named between the title and the sum, with or without 様, and the seller below. */
+function placeOfBuyer(rows: readonly Row[], sumRow: Row | undefined): Row[] {
+  const title = rows.findIndex(({ words }) => /^領収[証書]/.test(words));
+  const [head, foot] = [rows.slice(0, sumRow?.index ?? 0), rows.slice(sumRow?.index)];
+  const isForm = title >= 0 && head.length - title <= 4 && foot.slice(0, 4).some(({ words }) => /^但|上記/.test(words));
+  return isForm && !head.some(isContact) && foot.some(isContact) ? head.slice(title + 1) : [];
 }
 
 function scoreNames(rows: readonly Row[], entries: readonly Entry[]) {
@@ -44,6 +54,8 @@ function scoreNames(rows: readonly Row[], entries: readonly Entry[]) {
   const firstDate = rows.find(({ text }) => printedDates(text).length)?.index ?? rows.length;
   const headEnd = Math.min(prices[0]?.row.index ?? rows.length, Math.max(firstDate, 4), 12);
   const bodyEnd = prices.at(-1)?.row.index ?? rows.length;
+
+  const buyerRows = placeOfBuyer(rows, prices[0]?.row);
 
   return names.map((name) => {
     const { text, shape, row, size, confidence } = name;
@@ -56,23 +68,24 @@ function scoreNames(rows: readonly Row[], entries: readonly Entry[]) {
     const isRepeated = names.some((other) => isRepeatedIn(name, other));
     const repeatsLogo = names.some((other) => other.size > 1.2 && other.row.index < 4 && isRepeatedIn(other, name));
     // Under another shop's logo, a chain's name with 店 is the store that the shop stands in.
-    const isHost =
-      isBranch(text) &&
-      names.some((other) => isClearLogo(other) && other.row.index < row.index && !isRepeatedIn(other, name));
+    const above = names.filter((other) => other.row.index < row.index && other.confidence > 0.93);
+    const owners = isBranch(text) ? above.filter((other) => !isRepeatedIn(other, name)) : [];
+    const isHost = owners.some((other) => isClearLogo(other) || chain?.hasTenants);
     const chanceOfMisreading = 1 - confidence ** Math.min(Math.max(shape.length, 3), 8);
     const score =
       (inHead ? 3 - Math.min(rank, 4) * 0.5 : 0) +
       (inHead || byContact ? Math.max(0, Math.min(size, 2) - 1) * 1.5 : 0) +
       (byContact ? (contactStep < 0 ? 0.7 : 1.3) : 0) +
       (isCompany(text) ? 5.5 - 2.5 * chanceOfMisreading : TRADE.test(text) ? 1 : 0) +
-      (chain ? (isHost ? 1 : inHead ? 7 : 3.5) : 0) +
+      (chain ? (isHost ? 0 : inHead ? 7 : 3.5) : 0) +
       (isRepeated || repeatsLogo ? 2 : 0) +
       (chain || !isBranch(text) ? 0 : isBareBranch(text) && !repeatsLogo ? -2.5 : 1) +
       (isItem ? -2 : 0) +
+      (buyerRows.includes(row) && !chain && !byContact ? -10 : 0) +
       (shape.length === 1 || /^(?:[a-z0-9]{2}|\d+)$/.test(shape) ? -2.5 : 0) -
       (chain && !isHost ? 1 : 4) * chanceOfMisreading -
       2 * (1 - confidence);
-    return { ...name, score, chain, isRepeated, byContact };
+    return { ...name, score, chain, isRepeated, byContact, mayBeHost: owners.length > 0 };
   });
 }
 
@@ -87,7 +100,8 @@ function wholeName(best: Scored, names: readonly Scored[]): Name[] {
       (byContact || row.index < 4) &&
       confidence > 0.9 &&
       shape !== best.shape &&
-      shape.startsWith(best.shape) &&
+      editsToFind(best.shape, shape, 0) <= (confidence > best.confidence ? Math.floor(best.shape.length / 4) : 0) &&
+      shape.length >= best.shape.length &&
       shape.length - best.shape.length <= LONGEST_BRANCH,
   );
   if (fuller && best.shape.length > 1 && !isBranch(fuller.text)) return [fuller];
@@ -134,7 +148,7 @@ export function findPayee(rows: readonly Row[], entries: readonly Entry[], regNo
     lines: parts.flatMap(({ cells }) => linesOf(cells)),
     score,
     sure: chain
-      ? chain.exact && score >= 10
+      ? chain.exact && score >= 10 && !best.mayBeHost
       : parts.every((part) => part.confidence >= 0.99) && best.isRepeated && score >= 7,
   };
 }

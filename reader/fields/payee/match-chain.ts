@@ -2,8 +2,8 @@ import { editsToFind, skeleton } from "../text";
 import { CHAINS } from "./chains";
 import { withoutCompanyForm } from "./wording";
 
-const NAMES = CHAINS.flatMap(({ names, everyday }, chain) =>
-  names.map((name) => ({ name, chain, everyday, shape: skeleton(withoutCompanyForm(name)) })),
+const NAMES = CHAINS.flatMap(({ names, ...traits }, chain) =>
+  names.map((name) => ({ ...traits, name, chain, shape: skeleton(withoutCompanyForm(name)) })),
 );
 
 /** After a chain's name these words make it a mall, a card or a landmark, not the seller. */
@@ -14,7 +14,7 @@ function allowedEdits(shape: string) {
   return telling >= 11 ? 3 : telling >= 7 ? 2 : telling >= 5 ? 1 : 0;
 }
 
-export type ChainMatch = { name: string; exact: boolean };
+type ChainMatch = { name: string; exact: boolean; hasTenants: boolean };
 
 /** The chain whose name the text starts with, allowing for misreading and for an emblem read as a character or two. */
 export function matchChain(text: string, isLogo: boolean): ChainMatch | null {
@@ -38,5 +38,6 @@ export function matchChain(text: string, isLogo: boolean): ChainMatch | null {
   const fit = ({ shape: known, edits }: (typeof matches)[number]) => known.length - 2.5 * edits;
   const [best, ...others] = matches.sort((a, b) => fit(b) - fit(a));
   if (!best || others.some((other) => other.chain !== best.chain && fit(other) === fit(best))) return null;
-  return { name: best.name, exact: best.edits === 0 && shape.startsWith(best.shape) };
+  const { name, hasTenants } = best;
+  return { name, hasTenants, exact: best.edits === 0 && shape.startsWith(best.shape) };
 }

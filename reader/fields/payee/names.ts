@@ -4,7 +4,7 @@ import { median } from "../numbers";
 import { printedDates } from "../printed-dates";
 import { asWords, skeleton } from "../text";
 import { confidenceOf } from "../text-line";
-import { isAddress, isAddressee, isBoilerplate, isCompany, nameIn, withoutCompanyForm } from "./wording";
+import { BUYER_LABEL, isAddress, isAddressee, isBoilerplate, isCompany, nameIn, withoutCompanyForm } from "./wording";
 
 /** Text that could name a business. `size` is its height over the receipt's usual. */
 export type Name = { text: string; shape: string; row: Row; cells: Cell[]; confidence: number; size: number };
@@ -12,6 +12,8 @@ export type Name = { text: string; shape: string; row: Row; cells: Cell[]; confi
 /** The seller is named near the top or the foot, however long the list between them. */
 const END_ROWS = 50;
 const END_PHRASES = 150;
+
+const LONE_BUYER_LABEL = new RegExp(`${BUYER_LABEL.source}:?$`);
 
 const atEnds = <T>(items: readonly T[], count: number) =>
   items.filter((_, index) => index < count || index >= items.length - count);
@@ -27,6 +29,18 @@ function phrasesOf(row: Row): Cell[][] {
     else phrases.push([cell]);
   }
   return phrases;
+}
+
+/** After 宛名 on its row, or under it. A company may stand second, under the person. */
+function followsBuyerLabel(cell: Cell, row: Row, rows: readonly Row[]): boolean {
+  const isLabel = (other?: Cell) => LONE_BUYER_LABEL.test(asWords(other?.text ?? ""));
+  const above = rows.slice(Math.max(0, row.index - (isCompany(cell.text) ? 2 : 1)), row.index);
+  const isOver = (other: Cell, next?: Cell) =>
+    Math.abs(other.left - cell.left) < 2 * cell.height && !(next && next.left - other.right < 4 * cell.height);
+  return (
+    isLabel(row.cells[row.cells.indexOf(cell) - 1]) ||
+    above.some(({ cells }) => cells.some((other, at) => isLabel(other) && isOver(other, cells[at + 1])))
+  );
 }
 
 /** Handwriting strays from the line of its 様, and a buyer's company stands above the person's name. */
@@ -51,7 +65,11 @@ export function possibleNames(rows: readonly Row[], entries: readonly Entry[]): 
     const text = nameIn(printed);
     const shape = skeleton(withoutCompanyForm(text));
     const size = Math.max(...cells.map(({ height }) => height)) / usualHeight;
-    const isBuyer = isAddressee(asWords(printed)) || isAddressedTo(cells, row, rows);
+    const isBuyer =
+      isAddressee(asWords(printed)) ||
+      BUYER_LABEL.test(asWords(printed)) ||
+      isAddressedTo(cells, row, rows) ||
+      followsBuyerLabel(cells[0]!, row, rows);
     const isCode = shape.length < 2 * text.replace(/\D/g, "").length && !(size > 1.8 && row.index < 2);
     const isPriced = prices.some(
       (price) =>

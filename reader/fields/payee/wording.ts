@@ -7,7 +7,7 @@ const COMPANY_FORM =
 export const withoutCompanyForm = (name: string): string => name.replace(COMPANY_FORM, "").trim();
 
 export const isCompany = (name: string): boolean =>
-  withoutCompanyForm(name) !== name.trim() || /(?:(?<!タクシー協同)組合|交通局|公社|協会|機構)$/.test(name);
+  withoutCompanyForm(name) !== name.trim() || /(?:(?<!(?:タクシー|営業)協同)組合|交通局|公社|協会|機構)$/.test(name);
 
 /** Words that say what kind of business a name belongs to. */
 export const TRADE =
@@ -29,25 +29,41 @@ const LANDMARK =
 export const isBareBranch = (text: string): boolean =>
   isBranch(text) && (LANDMARK.test(text) || !/^.{0,2}[ぁ-ーA-Za-z]{3}|\S{2} \S{2}|.[屋亭堂軒庵家]../.test(text));
 
-const BOILERPLATE = new RegExp(
+/** A till's and a form's own words. A company's or an office's name may hold one too. */
+const RECEIPT_WORDS = new RegExp(
   [
-    "領収|収[書証]|レシート|明細|売上票|買い?上|計算書|納品書|請求書|控え?[)\\]】]?$|伝票|証明書|^receipt|^invoice|再発行|発行$|会計|^.{1,3}券$|^[大小]人$|^一般$|^\\d+[名人点個]$",
+    "領収|勘定書|収[書証]|レシート|明細|売上票|買い?上|計算書|納品書|請求書|控え?[)\\]】]?$|伝票|証明書|^(?:receipt|invoice|date|description|amount|(?:sub)?total)|再発行|発行$|会計|^.{1,3}券$|^[大小]人$|^一般$|^\\d+[名人点個]$",
+    "営業時間|定休|年中無休|受付|担当|責|^レジ|番号|登録|印紙|税|承認|申告|付につき|上記|内訳|合計|小計|金額|料金|運賃|現金|お預|お釣|点数|単価|数量|品名|^販売|^売上|購入|注文|問い?合",
+    "ポイント|クーポン|キャンペーン|募集|会員|アプリ|検索|限定|無料|割引|セール|お得|決済|支払|取引|取扱|日付|年月日|テーブル|人数|車番|号車|乗車|入庫|出庫|精算|メニュー|(?<!レ)コード|扱者|係員?$",
+  ].join("|"),
+);
+
+const NEVER_THE_SELLER = new RegExp(
+  [
     "ありがと|有[難離]|有り難|ござい|くださ|下さ|いたし|いただ|致し|おりま|ま[すせ][。.、]?$|ました|ません|です|いらっしゃ|ようこそ|お待ち|お越し|来店|毎度|またの|本日|thank|welcome",
-    "営業時間|定休|年中無休|受付|担当|責|^レジ|番号|登録|印紙|税|承認|申告|付につき|^但(?!馬)|上記|内訳|として|合計|小計|金額|料金|運賃|現金|お預|お釣|点数|単価|数量|品名|^販売|^売上|購入|注文|問い?合",
-    "ポイント|クーポン|キャンペーン|募集|会員|アプリ|検索|限定|無料|割引|セール|お得|クレジット|カード|決済|支払|取引|取扱|日付|年月日|テーブル|人数|車番|号車|乗車|入庫|出庫|精算|メニュー|(?<!レ)コード|扱者|係員?$",
+    "^但(?!馬)|として|振込先|^poweredby",
     "http|www|\\.com|@|tax.?(?:free|refund)|^no\\W|^tel|^fax|^電話|[!?。]$",
     // Card companies, and the complaints line on a taxi's receipt.
-    "ニコス|ジェーシービー|セゾン|paypay|タクシーセンター|ご用命|ご要望|忘れ物",
+    "カード|クレジット|ペイメント|ニコス|ジェーシービー|セゾン|paypay|タクシーセンター|ご用命|ご要望|忘れ物",
     // The maker's code at the foot of a pad of blank receipts.
-    "コクヨ|kokuyo|ヒサゴ|ウケ-\\d|[a-z]{2}-\\d{2,4}[a-z]?$",
+    "コクヨ|kokuyo|ヒサゴ|アピカ|heiko|ウケ-\\d|[a-z]{2}-\\d{2,4}[a-z]?$",
   ].join("|"),
 );
 
 export const isBoilerplate = (words: string): boolean =>
-  BOILERPLATE.test(words) || (words.length <= 9 && editsToFind("receipt", words, 0) <= 2);
+  NEVER_THE_SELLER.test(words) ||
+  (RECEIPT_WORDS.test(words) && !isCompany(words) && !words.endsWith("事務所")) ||
+  (words.length <= 9 && editsToFind("receipt", words, 0) <= 2);
+
+/** The buyer's name comes after these, on their row or the next. */
+export const BUYER_LABEL =
+  /^(?:宛名|宛先|お名前|ご?氏名|ご?購入者|ご?請求先|ご?注文者|お届け先|借受人|bill(?:ed)?to|receivedfrom)/;
 
 /** The buyer's name comes before these. */
 export const isAddressee = (words: string): boolean => /(?<![客皆奥神王])様$|御中|殿$/.test(words);
+
+const SELLER_LABEL =
+  /^(?:加盟店名?|(?:ご利用)?店舗名?|(?:ご利用)?店名|ショップ名|会社名|タクシー会社|事業者名?|発行[者元所]|販売(?:事?業者|[者元])?|運営会社|管理会社|連絡先|ご用命は)(?:[\s:;]+|$)/;
 
 const COMMON_WORDS =
   `ショップ パーキング パーク プラザ ホテル スーパー センター ミュージアム カフェ コーヒー ドラッグ タクシー サービス ジャパン ビール ベーカリー
@@ -72,14 +88,12 @@ const KATAKANA_TWIN: Record<string, string> = { 口: "ロ", 力: "カ", 夕: "�
 export function nameIn(text: string): string {
   const quoted = /[『「](.{3,})[』」]$/.exec(text)?.[1];
   const name = (quoted ?? text)
-    .replace(
-      /^(?:加盟店名?|店舗名?|店名|会社名|事業者名?|発行[者元]|販売(?:事?業者|[者元])?|運営会社|管理会社)(?:[\s:;]+|$)/,
-      "",
-    )
+    .replace(SELLER_LABEL, "")
+    .replace(/^〒 ?\d{3}-\d{4} (?=[^\d]+$)| (?:担当|代表|店主|〒|東京都|北海道|[京大][都阪]府|\S{2,3}県\S*\d).*$/g, "")
     .replace(/(?:(?<![A-Z])TEL|電話|FAX|☎|登録番号|T ?\d{13}).*$/i, "")
     .replace(PHONE_NUMBER, "")
     .replace(/(?<=\S{3}) [[(【<]?領 ?収 ?[書証][\])】>]?$/, "")
-    .replace(/\s*(?:お客様相談室|お客様センター)$/, "")
+    .replace(/\s*(?:お客様相談室|お客様センター|へようこそ!?)$/, "")
     .replace(/.式会社|株.会社|株式.社|株式会./, "株式会社")
     .replace(/^.?\(?株\)/, "(株)")
     .replace(/(?<=[一-鿿])ケ(?=[一-鿿])/g, "ヶ")
