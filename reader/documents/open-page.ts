@@ -6,6 +6,9 @@ import { refusingDamage } from "./damage";
 import { mediaTypeOf } from "./media-type";
 import { drawPdfPage, openPdf } from "./pdf";
 
+// No file is opened twice, so the cache would only hold on to people's receipts.
+sharp.cache(false);
+
 /**
  * One page of an inspected file, counted from 1: upright, opaque and not yet resized, so that a JPEG can still shrink
  * as it loads. Its upright size is `metadata().autoOrient`.

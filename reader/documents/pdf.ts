@@ -1,7 +1,7 @@
 import { Refusal } from "@expense/domain/errors";
 import { createRequire } from "node:module";
 import { dirname } from "node:path";
-import type { PDFDocumentProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
+import type { PDFDocumentProxy, PDFPageProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
 import sharp, { type Sharp } from "sharp";
 
 import { refusingDamage } from "./damage";
@@ -13,14 +13,14 @@ const pdfjsFolder = (name: string) => `${dirname(resolve("pdfjs-dist/package.jso
 let libraries: ReturnType<typeof loadLibraries> | undefined;
 
 async function loadLibraries() {
-  const [{ getDocument }, { createCanvas, GlobalFonts }] = await Promise.all([
+  const [{ getDocument, OPS }, { createCanvas, GlobalFonts }] = await Promise.all([
     import("pdfjs-dist/legacy/build/pdf.mjs"),
     import("@napi-rs/canvas"),
   ]);
   // pdfjs draws a font that the PDF does not embed in one of these families, and a server may have no Japanese font.
   const japaneseFont = resolve("@expo-google-fonts/biz-udpgothic/400Regular/BIZUDPGothic_400Regular.ttf");
   for (const family of ["sans-serif", "serif", "monospace"]) GlobalFonts.registerFromPath(japaneseFont, family);
-  return { getDocument, createCanvas };
+  return { getDocument, OPS, createCanvas };
 }
 
 /** The caller must `destroy()` the document. Nothing in the file is run: no sandbox is loaded, and eval is off. */
@@ -42,6 +42,16 @@ export async function openPdf(bytes: Uint8Array): Promise<PDFDocumentProxy> {
       throw error.name === "PasswordException" ? new Refusal("pdf_locked") : error;
     }),
   );
+}
+
+const INVISIBLE_TEXT = 3;
+
+/** A scanner's "searchable" PDF hides its own reading of the picture, mistakes and all, behind it. */
+export async function hidesText(page: PDFPageProxy): Promise<boolean> {
+  const { OPS } = await (libraries ??= loadLibraries());
+  const { fnArray, argsArray } = await page.getOperatorList();
+  page.cleanup();
+  return fnArray.some((operation, at) => operation === OPS.setTextRenderingMode && argsArray[at][0] === INVISIBLE_TEXT);
 }
 
 /** Draws one page, counted from 1, on white. */

@@ -1,5 +1,6 @@
 import type { PDFPageProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
 
+import { hidesText } from "../documents/pdf";
 import type { TextLine } from "../fields/text-line";
 import { cornersOfRegion, pointIn, regionAround, type Region } from "./region";
 
@@ -23,12 +24,12 @@ function joinRuns(runs: readonly Run[]): Run[] {
   return joined;
 }
 
-/** A page's text layer, in points from its top left as it is shown. */
+/** A page's text layer, in points from its top left as it is shown. Hidden text is not believed. */
 export async function readTextLayer(page: PDFPageProxy): Promise<{ lines: TextLine[]; width: number; height: number }> {
   const viewport = page.getViewport({ scale: 1 });
   const shown = (x: number, y: number) => viewport.convertToViewportPoint(x, y) as [number, number];
   const { items } = await page.getTextContent();
-  const runs = items.flatMap((item) => {
+  const runs = (items.length && (await hidesText(page)) ? [] : items).flatMap((item) => {
     if (!("str" in item) || !item.str.trim()) return [];
     const [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0] = item.transform as number[];
     const [[x, y], [aheadX, aheadY]] = [shown(e, f), shown(e + a, f + b)];

@@ -12,9 +12,8 @@ export type Plane = { pixels: Uint8Array; width: number; height: number; half?: 
  */
 export type Picture = { grey: Plane; brightest: Plane; scale: number };
 
-// A reading takes one core, and no file is opened twice.
+// A reading takes one core.
 sharp.concurrency(1);
-sharp.cache(false);
 
 // A 12-megapixel JPEG decodes straight to this size, in a fraction of the time.
 const WORKING_PIXELS = 3_050_000;
@@ -28,10 +27,7 @@ export async function decodePicture(page: Sharp, pixels = WORKING_PIXELS): Promi
   const scale = Math.min(1, wanted, scaleFor(MOST_PIXELS));
   const [width, height] = [Math.ceil(size.width * scale), Math.ceil(size.height * scale)];
   // A later resize replaces this one. Cloning the page instead would copy a HEIC's decoded pixels.
-  const resized = page
-    .resize(width, height, { fit: "fill", kernel: "linear" })
-    .toColourspace("srgb")
-    .removeAlpha();
+  const resized = page.resize(width, height, { fit: "fill", kernel: "linear" }).toColourspace("srgb").removeAlpha();
   const colours = await refusingDamage(() => resized.raw().toBuffer());
 
   const [grey, brightest] = [new Uint8Array(width * height), new Uint8Array(width * height)];

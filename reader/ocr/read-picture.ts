@@ -4,7 +4,7 @@ import type { Sharp } from "sharp";
 
 import { findFields, type Findings } from "../fields/index";
 import { REGISTRATION_LABEL } from "../fields/registration";
-import { asWords } from "../fields/text";
+import { asWords, tidy } from "../fields/text";
 import type { Finding, TextLine } from "../fields/text-line";
 import { decodePicture, type Picture } from "./plane";
 import { warningsFor } from "./quality";
@@ -13,7 +13,7 @@ import { recognise, type ReadLine } from "./recognise";
 import { digitsOf, otherReadings, reread } from "./reread";
 import { rereadHead, rereadName } from "./reread-head";
 import { rescan } from "./rescan";
-import { enlarged, findLines, lineHeightOf, lookCloser, readRegions, turnUpright } from "./scan";
+import { enlarged, findLines, lineHeightOf, lookCloser, readRegions, retryDiagonally, turnUpright } from "./scan";
 
 const MIN_LINE_HEIGHT = 21;
 const MOST_REREADS = 10;
@@ -76,10 +76,13 @@ function betterOf<Value>(first: Finding<Value> | null, second: Finding<Value> | 
 }
 
 function combine(first: Findings, second: Findings): Findings {
-  const amountYen = betterOf(first.amountYen, second.amountYen);
+  const total = betterOf(first.amountYen, second.amountYen);
+  const mayBeForeign = [first, second].some(({ warnings }) => warnings.includes("foreign_currency"));
+  // A handwritten yen sign can read as a dollar sign. When one look saw yen, the sum is offered, but never as sure.
+  const isForeign = mayBeForeign && !total?.lines.some(({ text }) => /[¥円]/.test(tidy(text)));
+  const amountYen = total && { ...total, sure: total.sure && !mayBeForeign };
   // Tax lines must sum to the total that is kept.
   const taxesOf = (look: Findings) => (look.amountYen?.value === amountYen?.value ? look.taxRates : null);
-  const isForeign = [first, second].some(({ warnings }) => warnings.includes("foreign_currency"));
   return {
     date: betterOf(first.date, second.date),
     amountYen: isForeign ? null : amountYen,
@@ -102,7 +105,7 @@ async function scanImage(image: Sharp) {
     picture = larger;
     layout = await lookCloser(picture.grey, layout);
   }
-  return { picture, ...(await turnUpright(picture.grey, layout)) };
+  return { picture, ...(await retryDiagonally(picture.grey, await turnUpright(picture.grey, layout))) };
 }
 
 /** Reads once, cheaply, and then looks again only as far as the fields are in doubt. */

@@ -1,10 +1,12 @@
 import { proposalSchema } from "@expense/domain/reading";
+import { createCanvas, GlobalFonts } from "@napi-rs/canvas";
 import PDFDocument from "pdfkit";
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 
 import { pdfOf } from "../documents/test/files";
 import { editsToFind, skeleton } from "../fields/text";
+import { FONT_FILES } from "../generator/fonts";
 import { generateReceipt, RECEIPT_KINDS } from "../generator/index";
 import { readReceipt } from "./read-receipt";
 
@@ -50,6 +52,23 @@ test("a till roll ten times as long as it is wide", async () => {
   const { width, height } = await sharp(shop.bytes).metadata();
   const strip = sharp(shop.bytes).extend({ top: 10 * width - height, background: "white" });
   expect(await read(await strip.toBuffer())).toMatchObject(booked(shop.truth));
+});
+
+test("print with no space between its lines, photographed on the diagonal", async () => {
+  const head = ["まるや 青波駅前店", "東京都青波区中央1-2-3", "2026年3月5日(木) 12:10"];
+  const rows = [
+    ...head,
+    ...Array(8).fill("ミックスサンド 野菜  ¥300"),
+    "合計            ¥2,400",
+    "(内消費税等 10%  ¥218)",
+  ];
+  const paper = createCanvas(920, 890);
+  const pen = paper.getContext("2d");
+  GlobalFonts.registerFromPath(FONT_FILES.till, "till");
+  pen.font = "30px till";
+  rows.forEach((row, index) => pen.fillText(row, 250, 280 + 30 * index));
+  const photo = sharp(paper.toBuffer("image/png")).flatten({ background: "white" }).rotate(55, { background: "#ddd" });
+  expect(await read(await photo.toBuffer())).toMatchObject({ date: "2026-03-05", amountYen: 2400 });
 });
 
 describe("orientation", () => {
@@ -150,6 +169,14 @@ describe("PDFs", () => {
     const scanned = (page) => page.image(taxi.bytes, 60, 60, { height: 400 });
     const proposal = await read(await pdfWith(typed(["Scanned by the office copier"]), scanned));
     expect(proposal).toMatchObject({ ...booked(taxi.truth), boxes: { amountYen: { page: 2 } } });
+  });
+
+  test("a scanner's hidden text does not overrule the picture", async () => {
+    const searchable = (page) => {
+      page.image(taxi.bytes, 60, 60, { height: 400 }).addContent("3 Tr");
+      typed(["Receipt"], ["Total", "¥88,888"])(page);
+    };
+    expect(await read(await pdfWith(searchable))).toMatchObject(booked(taxi.truth));
   });
 
   test("dollars are not read as yen", async () => {

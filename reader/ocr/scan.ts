@@ -3,7 +3,7 @@ import { detectText } from "./detect";
 import { findSmallPaper } from "./find-paper";
 import type { Plane } from "./plane";
 import { recognise, type ReadLine } from "./recognise";
-import { aspectOf, cornersOfRegion, regionAround, upsideDown, wholeOf, type Region } from "./region";
+import { areaOf, aspectOf, cornersOfRegion, regionAround, upsideDown, wholeOf, type Region } from "./region";
 
 const FIRST_LOOK_PIXELS = 340_000;
 /** Heights of a line in the detector's pixels: below the first, neighbouring lines run together. */
@@ -11,6 +11,7 @@ const [MIN_LINE_HEIGHT, GOOD_LINE_HEIGHT] = [17, 23];
 const BARELY_SEEN = 12;
 const [PROBES, MOST_PROBES] = [4, 16];
 const MOST_TILT = 0.25;
+const NONSENSE = 0.7;
 
 export type Layout = { regions: Region[]; direction: number };
 
@@ -46,20 +47,23 @@ export async function lookCloser(plane: Plane, layout: Layout, reach = 0): Promi
 
 const amountOfText = ({ regions }: Layout) => sum(regions.map(aspectOf));
 
-export async function findLines(plane: Plane): Promise<Layout> {
+/** `angle` turns the first look, clockwise in radians. */
+export async function findLines(plane: Plane, angle = 0): Promise<Layout> {
   const { width, height } = plane;
   // A long strip needs more pixels for the same width.
   const length = Math.max(1, Math.max(width / height, height / width) / 2.5);
-  let first = await detectText(plane, wholeOf(plane), FIRST_LOOK_PIXELS * length);
+  const whole = regionAround(cornersOfRegion(wholeOf(plane)), angle);
+  const emptyCorners = areaOf(whole) / (width * height);
+  let first = await detectText(plane, whole, FIRST_LOOK_PIXELS * length * emptyCorners);
   const paper = findSmallPaper(plane);
   const onPaper = paper && (await detectText(plane, paper, FIRST_LOOK_PIXELS));
   if (onPaper && amountOfText(onPaper) > 1.1 * amountOfText(first)) first = onPaper;
-  if (first.regions.length < 3) first = await detectText(plane, wholeOf(plane), Infinity);
+  if (first.regions.length < 3) first = await detectText(plane, whole, Infinity);
   if (first.regions.length === 0) return first;
 
   const lineHeight = lineHeightOf(first.regions);
   const seenHeight = lineHeight * first.zoom;
-  if (Math.abs(first.direction) < MOST_TILT && seenHeight >= MIN_LINE_HEIGHT) return first;
+  if (Math.abs(first.direction - angle) < MOST_TILT && seenHeight >= MIN_LINE_HEIGHT) return first;
   if (seenHeight >= BARELY_SEEN && first.regions.length >= 8) return lookCloser(plane, first);
   // Print this small is found only in patches, whose size and direction mislead.
   const rough = await lookCloser(plane, first, 6 * lineHeight);
@@ -96,4 +100,11 @@ export async function turnUpright(plane: Plane, layout: Layout): Promise<{ layou
   return legibility(turnedProbes) > 1.1 * legibility(probed)
     ? { layout: { regions: turned, direction: direction + Math.PI }, probed: turnedProbes }
     : { layout: { regions, direction }, probed };
+}
+
+/** The detector breaks close print that runs diagonally into blobs, which read as nonsense either way up. */
+export async function retryDiagonally(plane: Plane, first: Awaited<ReturnType<typeof turnUpright>>) {
+  if (first.probed.length < PROBES || median(first.probed.map(({ confidence }) => confidence)) > NONSENSE) return first;
+  const second = await turnUpright(plane, await findLines(plane, Math.PI / 4));
+  return legibility(second.probed) > legibility(first.probed) ? second : first;
 }

@@ -1,6 +1,4 @@
 // The entry of a child process. See pool.ts for its parent's side.
-import sharp from "sharp";
-
 import { inspectDocument } from "../documents/inspect-document";
 import { drawPreview, drawThumbnail } from "../documents/pictures";
 import { removeLocation } from "../documents/remove-location";
@@ -11,8 +9,6 @@ if (process.argv.includes("--low-priority")) lowerOwnPriority();
 dieWithParent();
 // The HEIC decoder logs its failures, and standard output belongs to the parent.
 console.log = console.error;
-// No file is opened twice, so the cache would only hold on to people's receipts.
-sharp.cache(false);
 
 const tasks: ReceiptTasks = {
   async accept(upload) {
