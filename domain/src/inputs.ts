@@ -19,11 +19,13 @@ export const missingOr = (code: ErrorCode) => ({
   error: ({ input }: { input?: unknown }) => (input == null || input === "" ? "required" : code),
 });
 
+const anyText = z.string(missingOr("not_text"));
+
 /** Far more than any field takes. Normalising a megabyte of combining marks would hold the server for minutes. */
 const LONGEST_TYPED = 5000;
 
 /** The start of every text field: what is too long is refused before anything works on it. */
-export const typedInput = z.string(missingOr("not_text")).max(LONGEST_TYPED, { error: "too_long", abort: true });
+export const typedInput = anyText.max(LONGEST_TYPED, { error: "too_long", abort: true });
 
 function readWith<T>(parse: (typed: string) => T | null, code: ErrorCode) {
   return (typed: string | number, context: z.RefinementCtx) => {
@@ -63,9 +65,9 @@ export const yenInput = z
   .transform(readWith(parseSignedYen, "amount_invalid"))
   .refine(isClaimableAmount, "amount_out_of_range");
 
-export const dayInput = typedInput.transform(readWith(parseDay, "date_invalid"));
+export const dayInput = anyText.transform(readWith(parseDay, "date_invalid"));
 
-export const regNoInput = typedInput.transform(readWith(parseRegNo, "reg_no_invalid"));
+export const regNoInput = anyText.transform(readWith(parseRegNo, "reg_no_invalid"));
 
 /** An optional field: an empty box means "none". */
 export const orBlank = <Value>(schema: z.ZodType<Value, string>) =>
