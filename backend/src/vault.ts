@@ -1,5 +1,5 @@
 import { CompactEncrypt, compactDecrypt } from "jose";
-import { createHmac } from "node:crypto";
+import { createHmac, subtle } from "node:crypto";
 
 export type Vault = ReturnType<typeof createVault>;
 
@@ -8,7 +8,7 @@ export function createVault(secret: string) {
   const keyFor = (purpose: string) => createHmac("sha256", secret).update(purpose).digest();
   const sealingKey = keyFor("sealing");
   return {
-    tokenKey: keyFor("tokens"),
+    tokenKey: subtle.importKey("raw", keyFor("tokens"), { name: "HMAC", hash: "SHA-256" }, false, ["sign", "verify"]),
     /** A keyed digest, for values too short to survive a plain hash. */
     digest: (value: string) => createHmac("sha256", keyFor("digests")).update(value).digest("hex"),
     seal: (value: unknown) =>

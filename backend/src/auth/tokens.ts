@@ -8,17 +8,17 @@ export type TokenClaims = { userId: string; sessionId: string; generation: numbe
 type TokenUse = "access" | "refresh" | "watch";
 
 /** A refresh token has no expiry of its own: its session does, so that a long-idle device can still be recognised. */
-export function signToken({ vault, now }: Context, use: TokenUse, claims: TokenClaims): Promise<string> {
+export async function signToken({ vault, now }: Context, use: TokenUse, claims: TokenClaims): Promise<string> {
   const token = new SignJWT(claims).setProtectedHeader({ alg: "HS256" }).setAudience(use);
   if (use === "access") token.setExpirationTime(new Date(now().getTime() + ACCESS_TOKEN_SECONDS * 1000));
-  return token.sign(vault.tokenKey);
+  return token.sign(await vault.tokenKey);
 }
 
 /** Null unless this server signed it for this use and it is still valid. */
 export async function readToken({ vault, now }: Context, use: TokenUse, token: string | undefined) {
   try {
     const options = { algorithms: ["HS256"], audience: use, currentDate: now() };
-    return (await jwtVerify<TokenClaims>(token ?? "", vault.tokenKey, options)).payload;
+    return (await jwtVerify<TokenClaims>(token ?? "", await vault.tokenKey, options)).payload;
   } catch (error) {
     if (error instanceof errors.JOSEError) return null;
     throw error;

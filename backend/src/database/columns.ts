@@ -1,4 +1,5 @@
-import { customType, uuid } from "drizzle-orm/pg-core";
+import { getTableColumns } from "drizzle-orm";
+import { customType, uuid, type PgTable } from "drizzle-orm/pg-core";
 
 export const primaryId = () => uuid().primaryKey().defaultRandom();
 
@@ -7,3 +8,9 @@ export const instant = customType<{ data: string; driverData: string }>({
   dataType: () => "timestamp (3) with time zone",
   fromDriver: (value) => new Date(value).toISOString(),
 });
+
+export const columnsNamedIn = <Table extends PgTable, Shape extends object>(table: Table, shape: Shape) =>
+  Object.fromEntries(Object.entries(getTableColumns(table)).filter(([name]) => name in shape)) as Pick<
+    Table["_"]["columns"],
+    keyof Table["_"]["columns"] & keyof Shape
+  >;

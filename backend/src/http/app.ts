@@ -5,7 +5,8 @@ import cookie from "@fastify/cookie";
 import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import Fastify, { type FastifyServerOptions } from "fastify";
-import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import { validatorCompiler } from "fastify-type-provider-zod";
+import { z } from "zod";
 
 import type { Context } from "../context";
 import { serveClients } from "./clients";
@@ -37,7 +38,11 @@ export async function buildApp(context: Context, routes: readonly Route[], trans
     });
   }
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // Parsing a reply drops every field that its endpoint does not declare.
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    let compiled: z.ZodType | undefined;
+    return (reply) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
+  });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new Refusal("not_found"), request, reply));
 

@@ -1,8 +1,10 @@
 import type { PageQuery } from "@expense/domain/api/endpoint";
-import type { Receipt, ReceiptFilter } from "@expense/domain/api/receipts";
+import { imageSchema, receiptSchema, type Receipt, type ReceiptFilter } from "@expense/domain/api/receipts";
 import { and, desc, eq, inArray, isNotNull, not, sql, type SQL } from "drizzle-orm";
+import type { PgSelect } from "drizzle-orm/pg-core";
 
 import { auditedTable } from "../audit/audited-table";
+import { columnsNamedIn } from "../database/columns";
 import type { Database } from "../database/connection";
 import { paged } from "../database/paging";
 import { firstRow } from "../database/rows";
@@ -25,24 +27,21 @@ export const receiptRows = auditedTable("receipt", receipts, {
   ],
 });
 
-const twin = sql<Receipt["duplicate"]>`(
-  select json_build_object('reason', reason, 'receiptId', case when owner_id = ${receipts.ownerId} then id end)
-  from (
-    (select 'same_file' as reason, other.id, other.owner_id
-     from receipt_images same join receipts other on other.id = same.receipt_id
-     where same.company_id = ${receipts.companyId} and same.sha256 = ${receiptImages.sha256} and other.id <> ${receipts.id}
-       and not other.restricted
-     limit 1)
-    union all
-    (select 'same_values', other.id, other.owner_id
-     from receipts other
-     where other.company_id = ${receipts.companyId} and other.listed_on = ${receipts.listedOn}
-       and other.best_amount_yen = ${receipts.bestAmountYen} and other.payee_key = ${receipts.payeeKey}
-       and other.id <> ${receipts.id} and not other.restricted
-     limit 1)
-  ) twins
-  order by reason
-  limit 1
+const twinFound = (reason: NonNullable<Receipt["duplicate"]>["reason"]) =>
+  sql`json_build_object('reason', ${reason}::text, 'receiptId', case when other.owner_id = ${receipts.ownerId} then other.id end)`;
+
+const twin = sql<Receipt["duplicate"]>`coalesce(
+  (select ${twinFound("same_file")}
+   from receipt_images same join receipts other on other.id = same.receipt_id
+   where same.company_id = ${receipts.companyId} and same.sha256 = ${receiptImages.sha256}
+     and same.receipt_id <> ${receipts.id} and not other.restricted
+   limit 1),
+  (select ${twinFound("same_values")}
+   from receipts other
+   where other.company_id = ${receipts.companyId} and other.listed_on = ${receipts.listedOn}
+     and other.best_amount_yen = ${receipts.bestAmountYen} and other.payee_key = ${receipts.payeeKey}
+     and other.id <> ${receipts.id} and not other.restricted
+   limit 1)
 )`;
 
 // Learned from the receipts themselves, so erasing one also erases what it taught. Kept evidence teaches nothing.
@@ -57,24 +56,37 @@ const lastCategoryOfPayee = sql<string | null>`case when ${items.categoryId} is 
   limit 1
 ) end`;
 
-export const selectReceipts = (db: Database, condition: SQL | undefined) =>
-  db
-    .select({
-      receipt: receipts,
-      image: receiptImages,
-      item: items,
-      claim: { status: claims.status, approverIds: claims.approverIds, restricted: claims.restricted },
-      duplicate: twin,
-      suggestedCategoryId: lastCategoryOfPayee,
-    })
-    .from(receipts)
+const DERIVED = { duplicate: twin, suggestedCategoryId: lastCategoryOfPayee };
+
+const WHOLE_ROWS = {
+  receipt: receipts,
+  image: receiptImages,
+  item: items,
+  claim: { status: claims.status, approverIds: claims.approverIds, restricted: claims.restricted },
+  ...DERIVED,
+};
+
+// A list's time goes to the number of values it carries, so it leaves out those that its reply does not need.
+const { shape } = receiptSchema;
+const SHOWN_COLUMNS = {
+  receipt: { ...columnsNamedIn(receipts, shape), everSubmitted: receipts.everSubmitted, listedOn: receipts.listedOn },
+  image: { ...columnsNamedIn(receiptImages, imageSchema.shape), key: receiptImages.key },
+  item: columnsNamedIn(items, shape.item.unwrap().shape),
+  claim: { status: claims.status },
+  ...DERIVED,
+};
+
+const joined = <Query extends PgSelect>(query: Query) =>
+  query
     .leftJoin(
       receiptImages,
       and(eq(receiptImages.receiptId, receipts.id), eq(receiptImages.version, receipts.imageVersion)),
     )
     .leftJoin(items, eq(items.receiptId, receipts.id))
-    .leftJoin(claims, eq(claims.id, receipts.claimId))
-    .where(condition);
+    .leftJoin(claims, eq(claims.id, receipts.claimId));
+
+export const selectReceipts = (db: Database, condition: SQL | undefined) =>
+  joined(db.select(WHOLE_ROWS).from(receipts).$dynamic()).where(condition);
 
 /** A receipt with its newest image and what hangs on it. */
 export type LoadedReceipt = Awaited<ReturnType<typeof selectReceipts>>[number];
@@ -94,7 +106,8 @@ export function listReceipts(
   return paged(
     query,
     ({ after, orderBy, limit }) =>
-      selectReceipts(db, ownedBy(owner, receipts, query.filter && RECEIPT_SETS[query.filter], after))
+      joined(db.select(SHOWN_COLUMNS).from(receipts).$dynamic())
+        .where(ownedBy(owner, receipts, query.filter && RECEIPT_SETS[query.filter], after))
         .orderBy(...orderBy)
         .limit(limit),
     {
@@ -104,6 +117,8 @@ export function listReceipts(
     },
   );
 }
+
+export type ShownReceipt = Awaited<ReturnType<typeof listReceipts>>["items"][number];
 
 export const insertImage = (db: Database, image: ImageRow) => db.insert(receiptImages).values(image);
 
