@@ -1,6 +1,6 @@
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 
-import { approvedClaim, eventually, inboxOf } from "./steps";
+import { addItem, approvedClaim, eventually, inboxOf, submittedClaim } from "./steps";
 import { useBackend } from "./use-backend";
 
 const backend = useBackend();
@@ -28,4 +28,26 @@ test("with mail turned off, the inbox alone gets it", async () => {
   await firstMailTo(company.applicant);
   expect(mailsTo(company.approver)).toEqual([]);
   expect(await inboxOf(company.approver)).toEqual(["claim_waiting"]);
+});
+
+test("a sign-in code does not wait behind other mail", async () => {
+  const company = await backend.addCompany();
+  const { mailer, settings } = backend.context;
+  const { send } = mailer;
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  mailer.send = async (mail, userId) =>
+    send(mail.to === company.approver.email ? await held.then(() => mail) : mail, userId);
+  settings.trialCode = undefined;
+  onTestFinished(() => {
+    release();
+    Object.assign(mailer, { send });
+    Object.assign(settings, { trialCode: "000000" });
+  });
+
+  await submittedClaim(company, [await addItem(company)]);
+  await backend.signedOut.post("/auth/start", { email: company.colleague.email });
+  const code = await eventually(() => backend.mails.find(({ to }) => to === company.colleague.email));
+  expect(code.text).toMatch(/\d{6}/);
+  expect(backend.mails.map(({ to }) => to)).not.toContain(company.approver.email);
 });

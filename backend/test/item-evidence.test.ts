@@ -67,3 +67,16 @@ describe("editing an item", () => {
     expect(await linesOf(applicant)).toMatchObject([{ id: line.id }]);
   });
 });
+
+test("a receipt put on an item of a returned claim is hidden from its approver until it is submitted", async () => {
+  const company = await backend.addCompany();
+  const { applicant, approver } = company;
+  const item = await addItem(company);
+  const { id, version } = await submittedClaim(company, [item]);
+  await approver.post(`/claims/${id}/decisions`, { action: "reject", reason: "領収書を付けてください", version });
+  const receiptId = (await confirmedReceipt(company)).id;
+  await applicant.patch(`/items/${item.id}`, { receiptId });
+  expect(await approver.refusal("GET", `/receipts/${receiptId}`)).toBe("404 not_found");
+  await applicant.post(`/claims/${id}/submit`);
+  expect((await approver.get(`/receipts/${receiptId}`)).id).toBe(receiptId);
+});

@@ -28,8 +28,6 @@ export const startOfMonth = (day: Day): Day => dayjs.utc(day).startOf("month").f
 
 export const endOfMonth = (day: Day): Day => dayjs.utc(day).endOf("month").format(FORMAT);
 
-export const daysBetween = (from: Day, to: Day): number => dayjs.utc(to).diff(dayjs.utc(from), "day");
-
 /** 0 is Sunday. */
 export const weekdayOf = (day: Day): number => dayjs.utc(day).day();
 

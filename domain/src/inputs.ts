@@ -77,4 +77,7 @@ export const orBlank = <Value>(schema: z.ZodType<Value, string>) =>
     .transform((typed) => (typed && storable(typed).trim() ? typed : null))
     .pipe(schema.nullable());
 
+/** An amount in a search, where it arrives as text. */
+export const searchYenInput = orBlank(z.string().pipe(yenInput as z.ZodType<number, string>));
+
 export const idSchema = z.uuid(missingOr("id_invalid")).toLowerCase();

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { addToDay, daysBetween, weekdayOf } from "../src/dates";
+import { addToDay, weekdayOf } from "../src/dates";
 import { entryDeadline, isLateEntry } from "../src/late-entry";
 import { isShelvable, ORIGINAL_STATUSES, retainUntil } from "../src/originals";
 import { anyDay } from "./arbitraries";
@@ -19,7 +19,7 @@ test("the deadline for scanning is a weekday, seven weekdays after two months", 
   fc.assert(
     fc.property(anyDay, (day) => {
       expect([1, 2, 3, 4, 5]).toContain(weekdayOf(entryDeadline(day)));
-      expect([9, 10, 11]).toContain(daysBetween(addToDay(day, 2, "month"), entryDeadline(day)));
+      expect([9, 10, 11].map((days) => addToDay(addToDay(day, 2, "month"), days, "day"))).toContain(entryDeadline(day));
     }),
   );
 });

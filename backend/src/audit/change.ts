@@ -65,3 +65,9 @@ export async function changeCompany<Result>(
 
 export const changeAs = <Result>(context: Context, actor: Employee, work: (change: Change) => Promise<Result>) =>
   changeCompany(context, { companyId: actor.companyId, actorId: actor.id, role: actor.role }, work);
+
+export const asSystem = <Result>(
+  context: Context,
+  { companyId }: { companyId: string },
+  work: (change: Change) => Promise<Result>,
+) => changeCompany(context, { companyId, actorId: null }, work);

@@ -5,7 +5,7 @@ import { randomInt } from "node:crypto";
 
 import type { Context } from "../context";
 import { handleJob } from "../jobs/handler";
-import { queueMail } from "../mail/outbox";
+import { queueUrgentMail } from "../mail/outbox";
 import {
   countCodesSince,
   deleteCodesBefore,
@@ -42,20 +42,14 @@ export async function sendCode(context: Context, email: string) {
     if ((await countCodesSince(tx, user.id, minutesAgo(context, 60))) >= CODES_AN_HOUR) return;
 
     const code = String(randomInt(1_000_000)).padStart(6, "0");
-    const now = dayjs(context.now());
     await insertCode(tx, {
       userId: user.id,
       digest: context.vault.digest(user.id + code),
       triesLeft: TRIES_A_CODE,
-      createdAt: now.toISOString(),
+      createdAt: context.now().toISOString(),
     });
-    await queueMail(
-      context,
-      tx,
-      user.id,
-      { to: email, ...CODE_MAIL[user.language](code) },
-      now.add(CODE_MINUTES, "minute").toDate(),
-    );
+    const mail = { to: email, ...CODE_MAIL[user.language](code) };
+    await queueUrgentMail(context, tx, { userId: user.id, mail }, CODE_MINUTES);
   });
   return { expiresInMinutes: CODE_MINUTES };
 }

@@ -7,9 +7,10 @@ import { bestValues } from "@expense/domain/receipts";
 import type { Employee } from "../actor";
 import type { Change } from "../audit/change";
 import type { Database } from "../database/connection";
-import { attachCardLine, createItem } from "../items/service";
+import { createItem, updateItem } from "../items/service";
 import { ownReceipt } from "../receipts/access";
 import { findLine, listNearbyReceipts, setDismissed } from "./line-repository";
+import { freeLine } from "./match";
 
 export async function showLine(db: Database, owner: Employee, id: string) {
   const line = found(await findLine(db, owner, id));
@@ -40,7 +41,9 @@ export async function makeItems(
 
 export async function linkReceipt(change: Change, owner: Employee, cardLineId: string, receiptId: string) {
   const { item } = await ownReceipt(change.tx, owner, receiptId);
-  if (item) await attachCardLine(change, owner, item.id, cardLineId);
+  await freeLine(change, owner, cardLineId);
+  if (item?.cardLineId) throw Refusal.ofField("receiptId", "receipt_has_card_line");
+  if (item) await updateItem(change, owner, item.id, { cardLineId });
   else await createItem(change, owner, { receiptId, cardLineId });
   return found(await findLine(change.tx, owner, cardLineId));
 }

@@ -6,7 +6,7 @@ import { cardSources, type SourceRow } from "../database/schema/cards";
 import { users } from "../database/schema/people";
 import { ownedBy, within, type Owner } from "../database/scope";
 
-type SourceKey = Pick<SourceRow, "id" | "companyId">;
+export type SourceKey = Pick<SourceRow, "id" | "companyId">;
 
 const theSource = (source: SourceKey) => within(source, cardSources, eq(cardSources.id, source.id));
 

@@ -9,12 +9,12 @@ import type { Employee } from "../actor";
 import type { Change } from "../audit/change";
 import type { ClaimRow } from "../database/schema/claims";
 import { isPersonHeld } from "../deletion/holds-repository";
-import { findOwnItems, itemRows, listItemsOfClaim, type LoadedItem } from "../items/repository";
+import { findOwnItems, itemRows, listItemsOfClaim, receiptsOf, type LoadedItem } from "../items/repository";
 import { createItem } from "../items/service";
 import { listUnclaimed } from "../items/unclaimed";
 import { findReceipts, receiptRows } from "../receipts/repository";
 import { claimRows, findClaim } from "./repository";
-import { saveClaim, totalsOf } from "./save";
+import { saveClaim, totalsOf, UNSEEN_BY_APPROVERS } from "./save";
 import { foundIf } from "./visibility";
 
 type Head = { title: string; periodFrom: Day; periodTo: Day };
@@ -54,12 +54,7 @@ async function moveItems(change: Change, moved: LoadedItem[], claimId: string | 
     action,
     { claimId },
   );
-  await receiptRows.updateAll(
-    change,
-    moved.flatMap(({ receipt }) => receipt ?? []),
-    action,
-    { claimId },
-  );
+  await receiptRows.updateAll(change, receiptsOf(moved), action, { claimId });
 }
 
 async function setContents(change: Change, owner: Employee, claim: ClaimRow, { itemIds, receiptIds = [] }: Contents) {
@@ -115,9 +110,11 @@ export async function updateClaim(
   if (version !== undefined && version !== claim.version) throw new Refusal("stale_version");
   checkPeriod({ ...claim, ...head });
   const { gainedItems } = await setContents(change, owner, claim, { itemIds, receiptIds });
-  // What is added to a returned claim has not been submitted, so its former approvers stop seeing the claim.
-  const approverIds = gainedItems ? [] : claim.approverIds;
-  return saveClaim(change, claim, "edited", { ...head, approverIds, ...(await totalsOf(change, id)) });
+  return saveClaim(change, claim, "edited", {
+    ...head,
+    ...(gainedItems && UNSEEN_BY_APPROVERS),
+    ...(await totalsOf(change, id)),
+  });
 }
 
 export async function removeClaim(change: Change, owner: Employee, id: string) {

@@ -7,7 +7,7 @@ import type { Change } from "../audit/change";
 import type { ClaimRow } from "../database/schema/claims";
 import type { ReceiptRow } from "../database/schema/receipts";
 import { isInAnExport } from "../exports/repository";
-import { findItemOfReceipt, itemRows, listItemsOfClaim } from "../items/repository";
+import { findItemOfReceipt, itemRows, listItemsOfClaim, receiptsOf } from "../items/repository";
 import { currentTaxLines } from "../items/view";
 import { adminIds, notify } from "../notifications/notify";
 import { saveClaim } from "./save";
@@ -15,7 +15,7 @@ import { returnOverclaimed } from "./workflow";
 
 async function tellApproverIfReady(change: Change, claim: ClaimRow, before: ReceiptRow) {
   if (!claim.waitingFor || !waitsForOperator(claim, [before])) return;
-  const receipts = (await listItemsOfClaim(change.tx, change, claim.id)).flatMap(({ receipt }) => receipt ?? []);
+  const receipts = receiptsOf(await listItemsOfClaim(change.tx, change, claim.id));
   if (!waitsForOperator(claim, receipts))
     await notify(change, [claim.waitingFor], "claim_ready", { claimId: claim.id });
 }

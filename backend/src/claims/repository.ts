@@ -7,7 +7,7 @@ import type { Database } from "../database/connection";
 import { paged } from "../database/paging";
 import { firstRow } from "../database/rows";
 import { claims, decisions, IS_PAID } from "../database/schema/claims";
-import { users } from "../database/schema/people";
+import { PERSON, users } from "../database/schema/people";
 import { ownedBy, within, type Owner, type Scope } from "../database/scope";
 
 export const claimRows = auditedTable("claim", claims, {
@@ -15,11 +15,9 @@ export const claimRows = auditedTable("claim", claims, {
   unrecorded: ["waitingFor"],
 });
 
-const person = { id: users.id, displayName: users.displayName };
-
 const selectClaims = (db: Database, condition: SQL | undefined) =>
   db
-    .select({ ...getTableColumns(claims), owner: person })
+    .select({ ...getTableColumns(claims), owner: PERSON })
     .from(claims)
     .innerJoin(users, eq(users.id, claims.ownerId))
     .where(condition);
@@ -74,7 +72,7 @@ export const insertDecision = (db: Database, decision: typeof decisions.$inferIn
 
 export const listDecisions = (db: Database, scope: Scope, claimId: string) =>
   db
-    .select({ ...getTableColumns(decisions), approver: person })
+    .select({ ...getTableColumns(decisions), approver: PERSON })
     .from(decisions)
     .leftJoin(users, eq(users.id, decisions.approverId))
     .where(within(scope, decisions, eq(decisions.claimId, claimId)))

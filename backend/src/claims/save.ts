@@ -17,5 +17,8 @@ export async function totalsOf(change: Change, claimId: string) {
   return { totalYen: claimTotal(items), reimburseYen: amountToReimburse(items), itemCount: items.length };
 }
 
-export const retotalClaim = async (change: Change, claim: ClaimRow) =>
-  saveClaim(change, claim, "items_changed", await totalsOf(change, claim.id));
+export const retotalClaim = async (change: Change, claim: ClaimRow, patch: Partial<ClaimRow> = {}) =>
+  saveClaim(change, claim, "items_changed", { ...patch, ...(await totalsOf(change, claim.id)) });
+
+/** What is added to a returned claim has not been submitted, so its former approvers stop seeing the claim. */
+export const UNSEEN_BY_APPROVERS = { approverIds: [] } satisfies Partial<ClaimRow>;

@@ -7,7 +7,7 @@ import type { Language } from "@expense/domain/language";
 import type { Employee } from "../actor";
 import { recordViews } from "../audit/views";
 import type { Context } from "../context";
-import { listItemsOfClaim } from "../items/repository";
+import { listItemsOfClaim, receiptsOf } from "../items/repository";
 import { itemViews } from "../items/view";
 import { listPeople } from "../users/repository";
 import { findClaim, listDecisions } from "./repository";
@@ -35,9 +35,6 @@ export async function showClaim(context: Context, actor: Employee, id: string, l
     decisions,
     rejectionReason: claim.status === "rejected" ? (decisions.at(-1)?.reason ?? null) : null,
     canDecide: claim.waitingFor === actor.id,
-    waitsForOperator: waitsForOperator(
-      claim,
-      loadedItems.flatMap(({ receipt }) => receipt ?? []),
-    ),
+    waitsForOperator: waitsForOperator(claim, receiptsOf(loadedItems)),
   };
 }

@@ -8,7 +8,7 @@ import { routeFor } from "../companies/approval-route";
 import { getCompany } from "../companies/repository";
 import type { ClaimRow } from "../database/schema/claims";
 import { followedValues } from "../items/follow-receipt";
-import { itemRows, listItemsOfClaim, type LoadedItem } from "../items/repository";
+import { itemRows, listItemsOfClaim, receiptsOf } from "../items/repository";
 import { currentTaxLines, problemsOf } from "../items/view";
 import { notify } from "../notifications/notify";
 import { receiptRows } from "../receipts/repository";
@@ -18,8 +18,6 @@ import { saveClaim, totalsOf } from "./save";
 import { foundIf, maySee } from "./visibility";
 
 type Decision = { approverId: string | null; action: "approve" | "reject"; reason?: string | null };
-
-const receiptsOf = (items: LoadedItem[]) => items.flatMap(({ receipt }) => receipt ?? []);
 
 function positionAfter(claim: ClaimRow, move: ClaimMove, refusal: ErrorCode) {
   const position = claimAfter(claim, move, claim.approverIds.length);

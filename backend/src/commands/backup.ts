@@ -3,7 +3,7 @@ import { mkdir, rename } from "node:fs/promises";
 import { join } from "node:path";
 
 import type { FieldChanges } from "../audit/chain";
-import { changeCompany } from "../audit/change";
+import { asSystem } from "../audit/change";
 import { deleteSessionsIdleSince } from "../auth/repository";
 import { listErasedIds } from "../deletion/ledger";
 import { createFolderStore } from "../files/folder-store";
@@ -72,7 +72,7 @@ export async function restore(folder: string) {
   for (const { companyId, restored, reached } of rewound) {
     console.log(`Company ${companyId} had reached audit entry ${reached}. The backup ends at ${restored}.`);
     const changes: FieldChanges = { sequence: [reached, restored] };
-    await changeCompany(context, { companyId, actorId: null }, async ({ audit }) =>
+    await asSystem(context, { companyId }, async ({ audit }) =>
       audit({ entity: "company", entityId: companyId, action: "restored", ownerId: null, changes }),
     );
   }

@@ -2,7 +2,7 @@
 import { providerHoldsPaper } from "@expense/domain/deletion/keeping";
 import { inArray } from "drizzle-orm";
 
-import { changeCompany, type Change } from "../audit/change";
+import { asSystem, type Change } from "../audit/change";
 import { eraseCardData } from "../cards/sources";
 import { claimRows } from "../claims/repository";
 import type { Context } from "../context";
@@ -19,12 +19,6 @@ import type { Judge, Judged, Subject } from "./judge";
 import { WITHOUT_READING } from "./policy/evidence";
 
 const ROWS_A_BATCH = 100;
-
-export const asSystem = <Result>(
-  context: Context,
-  { companyId }: { companyId: string },
-  work: (change: Change) => Promise<Result>,
-) => changeCompany(context, { companyId, actorId: null }, work);
 
 export const inBatches =
   <Row extends Judged>(

@@ -2,22 +2,14 @@ import type { Inventory } from "@expense/domain/api/deletion";
 import { addToDay } from "@expense/domain/dates";
 import { found } from "@expense/domain/errors";
 
-import type { Change } from "../audit/change";
+import { asSystem, type Change } from "../audit/change";
 import type { Context } from "../context";
 import type { RequestRow } from "../database/schema/deletion";
 import type { UserRow } from "../database/schema/people";
 import { EVERY_COMPANY } from "../database/scope";
 import type { JobKind } from "../jobs/queue";
 import { handOver } from "../users/handover";
-import {
-  asSystem,
-  eraseCards,
-  eraseClaims,
-  eraseExports,
-  eraseItems,
-  eraseReceipts,
-  noteExports,
-} from "./erase-records";
+import { eraseCards, eraseClaims, eraseExports, eraseItems, eraseReceipts, noteExports } from "./erase-records";
 import { outcomeBetween, takeInventory } from "./inventory";
 import { subjectOf, type Subject } from "./judge";
 import { writeKeptReceipts, writeLedgerEntry } from "./ledger";

@@ -6,7 +6,7 @@ import type { Database } from "../database/connection";
 import { paged } from "../database/paging";
 import { firstRow, onlyRow } from "../database/rows";
 import { legalHolds } from "../database/schema/deletion";
-import { users } from "../database/schema/people";
+import { PERSON, users } from "../database/schema/people";
 import { within, type Owner, type Scope } from "../database/scope";
 
 type Hold = Pick<typeof legalHolds.$inferSelect, "id" | "userId" | "receiptId" | "reason">;
@@ -35,7 +35,7 @@ export async function deleteHold(change: Change, hold: Hold) {
 
 const selectHolds = (db: Database, condition: SQL | undefined) =>
   db
-    .select({ ...getTableColumns(legalHolds), person: { id: users.id, displayName: users.displayName } })
+    .select({ ...getTableColumns(legalHolds), person: PERSON })
     .from(legalHolds)
     .innerJoin(users, eq(users.id, legalHolds.userId))
     .where(condition);

@@ -1,9 +1,9 @@
 import { tokyoDay } from "@expense/domain/dates";
 import { found } from "@expense/domain/errors";
 
+import { asSystem } from "../audit/change";
 import type { Context } from "../context";
 import { handleJob } from "../jobs/handler";
-import { asSystem } from "./erase-records";
 import { ERASE_PERSON, runErasure } from "./erasure";
 import { findRequest, listRequestsToReview, listUnremindedRequests, requestRows } from "./repository";
 import { isOverdue, tellAdmins } from "./requests";

@@ -2,14 +2,11 @@ import type { Inventory } from "@expense/domain/api/deletion";
 import { dueDay, referenceOf } from "@expense/domain/deletion/requests";
 import { outcomeNote } from "@expense/domain/deletion/wording";
 import type { Language } from "@expense/domain/language";
-import dayjs from "dayjs";
 
 import type { Change } from "../audit/change";
 import type { RequestRow } from "../database/schema/deletion";
 import type { UserRow } from "../database/schema/people";
-import { queueMail } from "../mail/outbox";
-
-const KEEP_TRYING_HOURS = 72;
+import { queueMails } from "../mail/outbox";
 
 export type Contact = { to: string; language: Language };
 
@@ -23,7 +20,7 @@ function send(change: Change, request: RequestRow, userId: string | null, { to, 
   const label = { ja: "受付番号", en: "Reference" }[language];
   const { subject, text } = letter[language];
   const mail = { to, subject: `${subject} (${reference})`, text: `${label}: ${reference}\n\n${text}` };
-  return queueMail(change.context, change.tx, userId, mail, dayjs(change.at).add(KEEP_TRYING_HOURS, "hour").toDate());
+  return queueMails(change.context, change.tx, [{ userId, mail }]);
 }
 
 export async function queueAcknowledgement(change: Change, request: RequestRow, person: UserRow) {

@@ -21,7 +21,7 @@ import type { Database } from "../database/connection";
 import { paged } from "../database/paging";
 import { firstRow } from "../database/rows";
 import { deletionRequests } from "../database/schema/deletion";
-import { users, type UserRow } from "../database/schema/people";
+import { PERSON, users, type UserRow } from "../database/schema/people";
 import { within, type Scope } from "../database/scope";
 import { NAMELESS } from "./policy/person";
 
@@ -33,7 +33,7 @@ export const requestRows = auditedTable("deletion_request", deletionRequests, {
 
 const selectRequests = (db: Database, condition: SQL | undefined) =>
   db
-    .select({ ...getTableColumns(deletionRequests), person: { id: users.id, displayName: users.displayName } })
+    .select({ ...getTableColumns(deletionRequests), person: PERSON })
     .from(deletionRequests)
     .innerJoin(users, eq(users.id, deletionRequests.userId))
     .where(condition);

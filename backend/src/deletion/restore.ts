@@ -1,11 +1,10 @@
 import { found } from "@expense/domain/errors";
 
-import type { Change } from "../audit/change";
+import { asSystem, type Change } from "../audit/change";
 import { withdraw } from "../claims/workflow";
 import type { Context } from "../context";
 import { inChunks } from "../database/rows";
 import { findColleague } from "../users/repository";
-import { asSystem } from "./erase-records";
 import { beginErasure, runErasure } from "./erasure";
 import { insertHold } from "./holds-repository";
 import { everyJudged } from "./inventory";

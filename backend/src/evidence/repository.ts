@@ -9,7 +9,7 @@ import { and, desc, eq, gte, inArray, isNull, lt, lte, sql, type SQL } from "dri
 import type { Database } from "../database/connection";
 import { paged, type Window } from "../database/paging";
 import { auditEntries, auditValues } from "../database/schema/audit";
-import { users } from "../database/schema/people";
+import { PERSON, users } from "../database/schema/people";
 import { AWAITING_PAPER, PAYEE_CHARACTERS, receiptImages, receipts } from "../database/schema/receipts";
 import { within, type Scope } from "../database/scope";
 
@@ -17,7 +17,7 @@ const selectEvidence = (db: Database, condition: SQL | undefined) =>
   db
     .select({
       receipt: receipts,
-      owner: { id: users.id, displayName: users.displayName },
+      owner: PERSON,
       enteredAt: receiptImages.storedAt,
     })
     .from(receipts)

@@ -9,7 +9,7 @@ import { firstRow, onlyRow } from "../database/rows";
 import { exportClaims, exportJobs, type ExportRow } from "../database/schema/books";
 import { cardLines } from "../database/schema/cards";
 import { claims, IS_APPROVED, items } from "../database/schema/claims";
-import { users } from "../database/schema/people";
+import { PERSON, users } from "../database/schema/people";
 import { receipts } from "../database/schema/receipts";
 import { within, type Scope } from "../database/scope";
 
@@ -126,7 +126,7 @@ export const listLines = (db: Database, piece: SQL | undefined) =>
         mismatchNote: receipts.mismatchNote,
       },
       cardDescription: cardLines.description,
-      employee: { id: users.id, displayName: users.displayName },
+      employee: PERSON,
     })
     .from(exportClaims)
     .innerJoin(claims, eq(claims.id, exportClaims.claimId))

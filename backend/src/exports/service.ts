@@ -5,7 +5,7 @@ import { exportFileName, whyNoFile, type ExportFormat } from "@expense/domain/ex
 import { randomUUID } from "node:crypto";
 
 import type { Employee } from "../actor";
-import { changeAs, changeCompany, type Change } from "../audit/change";
+import { asSystem, changeAs, type Change } from "../audit/change";
 import { saveClaim } from "../claims/save";
 import { getCompany } from "../companies/repository";
 import type { Context } from "../context";
@@ -62,10 +62,7 @@ const changeExport = <Result>(
   context: Context,
   { companyId, id }: ExportRow,
   work: (change: Change, job: ExportRow) => Promise<Result>,
-) =>
-  changeCompany(context, { companyId, actorId: null }, async (change) =>
-    work(change, found(await findExport(change.tx, change, id))),
-  );
+) => asSystem(context, { companyId }, async (change) => work(change, found(await findExport(change.tx, change, id))));
 
 const lacksFile = (job: ExportRow) => job.state === "queued" && job.fileKey === null;
 

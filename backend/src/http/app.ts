@@ -25,6 +25,8 @@ const REQUEST_TIMEOUT_MS = 10 * 60_000;
 export async function buildApp(context: Context, routes: readonly Route[], transport?: Transport) {
   const options: FastifyServerOptions = {
     loggerInstance: context.log,
+    // A path that the router cannot read names nothing.
+    frameworkErrors: (_error, request, reply) => void sendError(new Refusal("not_found"), request, reply),
     forceCloseConnections: "idle",
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: transport?.trustedProxies ?? false,

@@ -25,6 +25,8 @@ const selectItems = (db: Database, condition: SQL | undefined) =>
 
 export type LoadedItem = Awaited<ReturnType<typeof selectItems>>[number];
 
+export const receiptsOf = (loaded: LoadedItem[]) => loaded.flatMap(({ receipt }) => receipt ?? []);
+
 export const findItem = (db: Database, scope: Scope, id: string) =>
   firstRow(selectItems(db, within(scope, items, eq(items.id, id))));
 

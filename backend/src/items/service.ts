@@ -9,7 +9,7 @@ import type { Employee } from "../actor";
 import type { Change } from "../audit/change";
 import { findLine, updateLine } from "../cards/line-repository";
 import { checkAgainstLine, checkPayer, freeLine, matchLine } from "../cards/match";
-import { retotalClaim } from "../claims/save";
+import { retotalClaim, UNSEEN_BY_APPROVERS } from "../claims/save";
 import { foundIf } from "../claims/visibility";
 import { findCategory } from "../companies/repository";
 import type { ItemRow } from "../database/schema/claims";
@@ -110,27 +110,20 @@ export async function updateItem(change: Change, owner: Employee, id: string, in
   const { receiptId = item.receiptId, cardLineId = item.cardLineId } = input;
   if (input.categoryId !== item.categoryId) await checkCategory(change, input.categoryId);
   const sameReceipt = receiptId === item.receiptId;
+  const sameLine = cardLineId === item.cardLineId;
   const receipt = sameReceipt ? loaded.receipt : await exchangeReceipt(change, owner, loaded, receiptId);
   const edited = await itemRows.update(change, item, "edited", {
     ...(receipt && !sameReceipt && followedValues(item, receipt)),
-    ...(cardLineId !== item.cardLineId && (await exchangeLine(change, owner, item, cardLineId))),
+    ...(!sameLine && (await exchangeLine(change, owner, item, cardLineId))),
     ...input,
     ...ownValues(change, input, receipt),
   });
   const line = cardLineId && (await findLine(change.tx, owner, cardLineId));
   // An item that its receipt has taken above its line can still be edited. It cannot be submitted.
-  const sameMoney = sameReceipt && cardLineId === item.cardLineId && edited.amountYen === item.amountYen;
+  const sameMoney = sameReceipt && sameLine && edited.amountYen === item.amountYen;
   if (line) (sameMoney ? checkPayer : checkAgainstLine)(edited, line);
-  if (claim) await retotalClaim(change, claim);
-}
-
-export async function attachCardLine(change: Change, owner: Employee, id: string, cardLineId: string) {
-  const line = await freeLine(change, owner, cardLineId);
-  const { item, claim } = await editableItem(change, owner, id);
-  if (item.cardLineId) throw Refusal.ofField("receiptId", "receipt_has_card_line");
-  checkAgainstLine(await itemRows.update(change, item, "matched_card_line", { cardLineId, paidBy: line.paidBy }), line);
-  await matchLine(change, line, item);
-  if (claim) await retotalClaim(change, claim);
+  const gainedEvidence = (!sameReceipt && receiptId !== null) || (!sameLine && cardLineId !== null);
+  if (claim) await retotalClaim(change, claim, gainedEvidence ? UNSEEN_BY_APPROVERS : {});
 }
 
 export async function removeItem(change: Change, owner: Employee, id: string) {

@@ -69,9 +69,15 @@ export async function startJobQueue(connection: Connection, kinds: readonly JobK
   }
 
   return {
-    /** The job exists if and only if `tx` commits. */
-    async send<Payload extends object>(tx: Database, kind: JobKind<Payload>, payload: NoInfer<Payload>) {
-      await boss.send(kind.name, payload, { db: sqlOn(tx), expireInSeconds: kind.timeoutSeconds, ...RETRIES });
+    /** A job for each payload. They exist if and only if `tx` commits. */
+    async send<Payload extends object>(tx: Database, kind: JobKind<Payload>, ...payloads: NoInfer<Payload>[]) {
+      const jobs = payloads.map((data) => ({
+        name: kind.name,
+        data,
+        expireInSeconds: kind.timeoutSeconds,
+        ...RETRIES,
+      }));
+      await boss.insert(jobs, { db: sqlOn(tx) });
     },
     /** Spares this process's workers the wait for their next poll. */
     wake,

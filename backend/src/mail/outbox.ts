@@ -1,29 +1,51 @@
+import dayjs from "dayjs";
+
 import type { Context } from "../context";
 import type { Database } from "../database/connection";
+import { inChunks } from "../database/rows";
 import { handleJob } from "../jobs/handler";
 import type { JobKind } from "../jobs/queue";
 import type { Mail } from "./mailer";
-import { deleteExpiredMail, deleteMail, findMail, insertMail } from "./repository";
+import { deleteExpiredMail, deleteMail, findMail, insertMails } from "./repository";
 
-const SEND_MAIL: JobKind<{ mailId: string }> = { name: "send-mail", timeoutSeconds: 120 };
+type Sending = JobKind<{ mailId: string }>;
+const SEND_MAIL: Sending = { name: "send-mail", timeoutSeconds: 120 };
+const SEND_URGENT_MAIL: Sending = { name: "send-urgent-mail", timeoutSeconds: 120 };
 const SWEEP_OUTBOX: JobKind = { name: "sweep-outbox", timeoutSeconds: 120, cron: "*/10 * * * *" };
 
-/** Sends once `tx` commits, and keeps trying until `expiresAt`. The message waits encrypted. */
-export async function queueMail(context: Context, tx: Database, userId: string | null, mail: Mail, expiresAt: Date) {
-  const { id } = await insertMail(tx, {
-    userId,
-    sealed: await context.vault.seal(mail),
-    expiresAt: expiresAt.toISOString(),
-  });
-  await context.jobs.send(tx, SEND_MAIL, { mailId: id });
+const KEEP_TRYING_MINUTES = 72 * 60;
+
+export type Outgoing = { userId: string | null; mail: Mail };
+
+async function queue(context: Context, tx: Database, kind: Sending, mails: Outgoing[], minutes: number) {
+  const expiresAt = dayjs(context.now()).add(minutes, "minute").toISOString();
+  for (const chunk of inChunks(mails)) {
+    const sealing = chunk.map(async ({ userId, mail }) => ({
+      userId,
+      sealed: await context.vault.seal(mail),
+      expiresAt,
+    }));
+    await context.jobs.send(tx, kind, ...(await insertMails(tx, await Promise.all(sealing))));
+  }
+}
+
+/** Sends once `tx` commits, and keeps trying for three days. A message waits encrypted. */
+export const queueMails = (context: Context, tx: Database, mails: Outgoing[]) =>
+  queue(context, tx, SEND_MAIL, mails, KEEP_TRYING_MINUTES);
+
+/** For what is useless after `minutes`. It has its own queue, so it never waits behind a payday's alerts. */
+export const queueUrgentMail = (context: Context, tx: Database, mail: Outgoing, minutes: number) =>
+  queue(context, tx, SEND_URGENT_MAIL, [mail], minutes);
+
+async function sendQueued({ db, mailer, vault, now }: Context, { mailId }: { mailId: string }) {
+  const queued = await findMail(db, mailId);
+  if (queued && new Date(queued.expiresAt) > now())
+    await mailer.send(await vault.unseal<Mail>(queued.sealed), queued.userId);
+  await deleteMail(db, mailId);
 }
 
 export const mailJobs = [
-  handleJob(SEND_MAIL, async ({ db, mailer, vault, now }, { mailId }) => {
-    const queued = await findMail(db, mailId);
-    if (queued && new Date(queued.expiresAt) > now())
-      await mailer.send(await vault.unseal<Mail>(queued.sealed), queued.userId);
-    await deleteMail(db, mailId);
-  }),
+  handleJob(SEND_MAIL, sendQueued),
+  handleJob(SEND_URGENT_MAIL, sendQueued),
   handleJob(SWEEP_OUTBOX, async ({ db, now }) => void (await deleteExpiredMail(db, now().toISOString()))),
 ];

@@ -1,11 +1,11 @@
 import { eq, lt } from "drizzle-orm";
 
 import type { Database } from "../database/connection";
-import { firstRow, onlyRow } from "../database/rows";
+import { firstRow } from "../database/rows";
 import { outbox } from "../database/schema/messages";
 
-export const insertMail = (db: Database, mail: typeof outbox.$inferInsert) =>
-  onlyRow(db.insert(outbox).values(mail).returning({ id: outbox.id }));
+export const insertMails = (db: Database, mails: (typeof outbox.$inferInsert)[]) =>
+  db.insert(outbox).values(mails).returning({ mailId: outbox.id });
 
 export const findMail = (db: Database, id: string) => firstRow(db.select().from(outbox).where(eq(outbox.id, id)));
 

@@ -5,7 +5,7 @@ import type { Database } from "../database/connection";
 import { paged } from "../database/paging";
 import { onlyRow } from "../database/rows";
 import { claims, IS_OWED } from "../database/schema/claims";
-import { users } from "../database/schema/people";
+import { PERSON, users } from "../database/schema/people";
 import { within, type Scope } from "../database/scope";
 
 export const listPeopleOwed = (db: Database, scope: Scope, query: PageQuery) =>
@@ -13,7 +13,7 @@ export const listPeopleOwed = (db: Database, scope: Scope, query: PageQuery) =>
     query,
     ({ after, orderBy, limit }) =>
       db
-        .selectDistinct({ id: users.id, displayName: users.displayName })
+        .selectDistinct(PERSON)
         .from(claims)
         .innerJoin(users, eq(users.id, claims.ownerId))
         .where(and(within(scope, claims, IS_OWED), after))

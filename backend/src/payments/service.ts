@@ -15,7 +15,7 @@ import { everyPage, mapPage } from "../database/paging";
 import { CSV_TYPE, csvFile, type CsvColumns } from "../files/csv";
 import type { FileReply } from "../http/route";
 import { refuseFutureDate } from "../items/service";
-import { notify } from "../notifications/notify";
+import { notify, notifyEach } from "../notifications/notify";
 import { countClaims, listOwedClaims, listPeopleOwed } from "./repository";
 
 export async function listOwed(context: Context, admin: Employee, query: PageQuery) {
@@ -75,7 +75,11 @@ export async function recordPayment(
 
   refuseFutureDate(change, date);
   await claimRows.updateAll(change, claims, "paid", { paidOn: date, settledElsewhere: action === "settleElsewhere" });
-  for (const claim of claims) await notify(change, [claim.ownerId], "claim_paid", { claimId: claim.id });
+  await notifyEach(
+    change,
+    "claim_paid",
+    claims.map(({ id, ownerId }) => ({ userId: ownerId, claimId: id })),
+  );
 }
 
 export async function listPaid(context: Context, admin: Employee, query: PageQuery) {

@@ -3,7 +3,7 @@ import { isClaimableAmount } from "@expense/domain/inputs";
 import type { Proposal } from "@expense/domain/reading";
 import { isConfirmed } from "@expense/domain/receipts";
 
-import { changeCompany } from "../audit/change";
+import { asSystem } from "../audit/change";
 import type { Context } from "../context";
 import { EVERY_COMPANY } from "../database/scope";
 import { readWhole } from "../files/whole-files";
@@ -40,7 +40,7 @@ async function readImage(context: Context, { receiptId, version }: Reading) {
     return null;
   });
 
-  await changeCompany(context, { companyId: waiting.receipt.companyId, actorId: null }, async (change) => {
+  await asSystem(context, waiting.receipt, async (change) => {
     const loaded = await findReceipt(change.tx, change, receiptId);
     if (!isUnread(loaded)) return;
     const learned = read && (isConfirmed(loaded.receipt.status) ? read : await withLearnedPayee(change, read));

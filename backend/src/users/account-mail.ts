@@ -1,22 +1,21 @@
 import type { Language } from "@expense/domain/language";
-import dayjs from "dayjs";
 
 import type { Context } from "../context";
 import type { Database } from "../database/connection";
 import type { UserRow } from "../database/schema/people";
 import type { Mail } from "../mail/mailer";
-import { queueMail } from "../mail/outbox";
-
-const KEEP_TRYING_HOURS = 72;
+import { queueMails, type Outgoing } from "../mail/outbox";
 
 export type Letter = Record<Language, (webUrl: string) => Omit<Mail, "to">>;
 
 /** In the person's own language. Somebody without access gets nothing. */
-export async function writeTo(context: Context, tx: Database, user: UserRow, letter: Letter) {
-  if (!user.active || !user.email) return;
-  const mail = { to: user.email, ...letter[user.language](`${context.settings.publicUrl}/web`) };
-  await queueMail(context, tx, user.id, mail, dayjs(context.now()).add(KEEP_TRYING_HOURS, "hour").toDate());
+export function addressed({ settings }: Context, user: UserRow, letter: Letter): Outgoing[] {
+  if (!user.active || !user.email) return [];
+  return [{ userId: user.id, mail: { to: user.email, ...letter[user.language](`${settings.publicUrl}/web`) } }];
 }
+
+export const writeTo = (context: Context, tx: Database, user: UserRow, letter: Letter) =>
+  queueMails(context, tx, addressed(context, user, letter));
 
 // A newcomer has not chosen a language yet.
 const invitation = (webUrl: string) => ({

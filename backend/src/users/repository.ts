@@ -6,7 +6,7 @@ import { auditedTable } from "../audit/audited-table";
 import type { Database } from "../database/connection";
 import { paged } from "../database/paging";
 import { firstRow, onlyRow } from "../database/rows";
-import { companies, users, type UserRow } from "../database/schema/people";
+import { PERSON, companies, users, type UserRow } from "../database/schema/people";
 import { within, type Scope } from "../database/scope";
 
 export const userRows = auditedTable("user", users, { ownerOf: ({ id }) => id, unrecorded: ["authSubject"] });
@@ -60,7 +60,7 @@ export const findProfile = (db: Database, id: string) =>
 
 export const listPeople = (db: Database, scope: Scope, ids: string[]) =>
   db
-    .select({ id: users.id, displayName: users.displayName })
+    .select(PERSON)
     .from(users)
     .where(within(scope, users, inArray(users.id, ids)));
 

@@ -1,23 +1,8 @@
 import { expect, test } from "vitest";
 
 import { useBackend } from "../use-backend";
-import { BOOKS } from "./books";
-import { CARDS } from "./cards";
-import { ADMIN_CONSOLE } from "./admin-console";
-import { CORE } from "./core";
-import { PERSONAS, type Expectations } from "./expectation";
-import { PASSKEYS } from "./passkeys";
-import { PRIVACY } from "./privacy";
-
-const EXPECTATIONS: Expectations = {
-  // One feature a line.
-  ...PRIVACY,
-  ...CORE,
-  ...BOOKS,
-  ...CARDS,
-  ...ADMIN_CONSOLE,
-  ...PASSKEYS,
-};
+import { PERSONAS } from "./expectation";
+import { EXPECTATIONS, sendAs } from "./expectations";
 
 const backend = useBackend();
 
@@ -30,13 +15,8 @@ test("every route in the OpenAPI document has an expectation", async () => {
 });
 
 test.each(Object.entries(EXPECTATIONS))("%s", async (route, expectation) => {
-  const [method, pattern] = route.split(" ");
-  const send = (caller, { params = {}, query, body } = {}) =>
-    caller.send(
-      method,
-      `${pattern.replace(/\{(\w+)\}/g, (_, name) => params[name])}?${new URLSearchParams(query)}`,
-      body,
-    );
+  const [method] = route.split(" ");
+  const send = (caller, request?) => sendAs(caller, route, request);
   if (expectation === "public") return expect((await send(backend.signedOut)).body?.code).not.toBe("unauthenticated");
 
   const [company, other] = [await backend.addCompany(), await backend.addCompany()];

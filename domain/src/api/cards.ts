@@ -86,7 +86,7 @@ const lineIds = z.array(idSchema).min(1, "required").max(MAX_CLAIM_ITEMS, "too_m
 /** What the provider's redirect carried. */
 const consentAnswer = z.object({
   state: z.string().regex(/^[\w.-]{1,200}$/),
-  code: z.string().max(4000).optional(),
+  code: z.string().min(1).max(4000).optional(),
   error: z.string().max(200).optional(),
 });
 export type ConsentAnswer = z.infer<typeof consentAnswer>;

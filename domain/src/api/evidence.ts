@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { FINDING_KINDS } from "../findings";
-import { dayInput, nameInput, orBlank, yenInput } from "../inputs";
+import { dayInput, nameInput, orBlank, searchYenInput } from "../inputs";
 import { payeeKey } from "../receipts";
 import { ADMINS } from "../roles";
 import { day, endpoint, instant, pageOf, pageQuery, personSchema } from "./endpoint";
@@ -24,14 +24,12 @@ export const evidenceSchema = receiptSchema
   .extend({ owner: personSchema, claimId: z.string().nullable(), enteredOn: day, lateEntry: z.boolean() });
 export type Evidence = z.infer<typeof evidenceSchema>;
 
-const amount = orBlank(z.string().pipe(yenInput as z.ZodType<number, string>));
-
 const conditions = z
   .object({
     dateFrom: orBlank(dayInput),
     dateTo: orBlank(dayInput),
-    amountFrom: amount,
-    amountTo: amount,
+    amountFrom: searchYenInput,
+    amountTo: searchYenInput,
     /** Any part of the name, whatever its width, case or spacing. */
     payee: orBlank(nameInput.refine((name) => payeeKey(name) !== "", "payee_too_vague")),
     /** Only receipts that have no amount. The amount range is then left out. */

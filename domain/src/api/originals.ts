@@ -9,7 +9,7 @@ import {
   reasonInput,
   textInput,
   typedInput,
-  yenInput,
+  searchYenInput,
 } from "../inputs";
 import { MAX_LABELS } from "../limits";
 import { ADMINS, OPERATORS } from "../roles";
@@ -53,7 +53,7 @@ const originalMoveInput = z.discriminatedUnion("status", [
 export type OriginalMove = z.output<typeof originalMoveInput>;
 
 export const paperSearchInput = z.object({
-  amountYen: orBlank(z.string().pipe(yenInput as z.ZodType<number, string>)).optional(),
+  amountYen: searchYenInput.optional(),
   date: orBlank(dayInput).optional(),
 });
 export type PaperSearch = z.output<typeof paperSearchInput>;

@@ -6,12 +6,10 @@ import type { SourceRow } from "../../database/schema/cards";
 import type { Owner } from "../../database/scope";
 import { handleJob } from "../../jobs/handler";
 import type { JobKind } from "../../jobs/queue";
-import { findSource, listSourcesToSync, takeSyncTurn, updateUnderConsent } from "../source-repository";
+import { findSource, listSourcesToSync, takeSyncTurn, updateUnderConsent, type SourceKey } from "../source-repository";
 import { WITHOUT_CONSENT } from "../sources";
 import { storeFeedPage } from "./feed-lines";
 import { connectProvider, NotAuthorised, RateLimited, type Provider, type Tokens } from "./provider";
-
-type SourceKey = Pick<SourceRow, "id" | "companyId">;
 
 /** Renewed with every page, so it only has to outlast one. */
 const TURN_SECONDS = 120;

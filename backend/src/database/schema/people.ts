@@ -53,6 +53,9 @@ export const users = pgTable(
 );
 export type UserRow = typeof users.$inferSelect;
 
+/** What is selected to name somebody. */
+export const PERSON = { id: users.id, displayName: users.displayName };
+
 export const userId = () =>
   uuid()
     .notNull()

@@ -1,0 +1,52 @@
+// Takes a request that would succeed, and replaces one documented field at a time with something odd.
+import { isErrorCode } from "@expense/domain/errors";
+import { expect, test } from "vitest";
+
+import { useBackend } from "../use-backend";
+import { EXPECTATIONS, sendAs } from "./expectations";
+
+const backend = useBackend();
+
+const ODD_TEXT = "a\0b\ud800'\"\\%$1".repeat(9);
+const ODD_VALUES = [null, ODD_TEXT, "0000-01-01", "9999-12-31", 2 ** 31, [null]];
+
+function fieldsOf({ parameters = [], requestBody }) {
+  const schema = requestBody?.content["application/json"]?.schema ?? {};
+  const names = (schema.oneOf ?? schema.anyOf ?? [schema]).flatMap(({ properties = {} }) => Object.keys(properties));
+  return [
+    ...parameters.map((one) => [one.in === "path" ? "params" : "query", one.name]),
+    ...[...new Set(names)].map((name) => ["body", name]),
+  ];
+}
+
+test("odd input to any route succeeds, or is refused with one of our codes", async () => {
+  const { paths } = await backend.signedOut.get("/openapi.json");
+  const faults = [];
+  for (const [route, expectation] of Object.entries(EXPECTATIONS)) {
+    const [method, path] = route.split(" ");
+    const { roles = [], allowed = roles, arrange = () => ({}) } = expectation;
+    const fields = fieldsOf(paths[path][method.toLowerCase()]);
+    let caller, request;
+    for (const [part, name] of fields) {
+      for (const value of part === "params" ? [ODD_TEXT.repeat(2)] : ODD_VALUES) {
+        if (!request) {
+          const isBare = fields.every(([one]) => one === "params");
+          const company = await backend.addCompany();
+          caller = company[allowed[0]] ?? backend.signedOut;
+          request = isBare ? {} : await arrange(company, caller, backend);
+        }
+        const odd = { ...request, [part]: { ...request[part], [name]: value } };
+        const { status, body } = await sendAs(caller, route, odd);
+        if (status >= 500 || (status >= 400 && !isErrorCode(body?.code)))
+          faults.push(`${route} ${name}=${JSON.stringify(value)}: ${status}`);
+        // It may have used up what was arranged.
+        if (status < 300 && ["POST", "PUT"].includes(method)) request = undefined;
+      }
+    }
+  }
+  expect(faults).toEqual([]);
+});
+
+test("a path that cannot be decoded is not found", async () => {
+  expect(await backend.signedOut.refusal("GET", "/receipts/%E0%A4%A")).toBe("404 not_found");
+});
