@@ -7,10 +7,9 @@ import CheckCheck from "lucide-react-native/icons/check-check";
 import UserRound from "lucide-react-native/icons/user-round";
 
 import { usePagedQuery } from "@expense/common/api/hooks";
-import { useClaimStrings } from "@expense/common/claims/strings";
+import { StepPill } from "@expense/common/claims/parts";
 import { DayList } from "@expense/common/components/lists/DayList";
 import { ListRow } from "@expense/common/components/lists/ListRow";
-import { Pill } from "@expense/common/components/Pill";
 import { Screen } from "@expense/common/components/Screen";
 import { useLanguage } from "@expense/common/i18n/language";
 import { useItemStrings } from "@expense/common/items/strings";
@@ -21,7 +20,6 @@ const POLL_MS = 30_000;
 
 export function ApprovalsScreen() {
   const t = useApprovalStrings();
-  const { step } = useClaimStrings();
   const { count } = useItemStrings();
   const language = useLanguage();
   const list = usePagedQuery(claimsApi.approvals, {}, { refetchInterval: () => POLL_MS });
@@ -38,11 +36,10 @@ export function ApprovalsScreen() {
             title={personName(claim.owner, language)}
             subtitle={`${claim.title} · ${count(claim.itemCount)}`}
             value={formatYen(claim.totalYen)}
-            trailing={
-              claim.approverIds.length > 1 && <Pill tone="info" label={step(claim.step, claim.approverIds.length)} />
-            }
             onPress={() => router.push(`/approvals/${claim.id}`)}
-          />
+          >
+            <StepPill claim={claim} />
+          </ListRow>
         )}
       />
     </Screen>

@@ -4,7 +4,7 @@ import Check from "lucide-react-native/icons/check";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { FlatList, View } from "react-native";
 
-import { ClaimStatusPill, OperatorWait, usePeriodText } from "@expense/common/claims/parts";
+import { ClaimStatusPill, OperatorWait, StepPill, usePeriodText } from "@expense/common/claims/parts";
 import { useClaimStrings } from "@expense/common/claims/strings";
 import { Timeline } from "@expense/common/claims/Timeline";
 import { Button, ButtonRow } from "@expense/common/components/Button";
@@ -26,22 +26,21 @@ function Heading({ claim }: { claim: Claim }) {
   const { count } = useItemStrings();
   const periodText = usePeriodText();
   return (
-    <View className="flex-row items-center gap-3 rounded-card bg-primary-container px-4 py-3">
-      <View className="flex-1">
-        <Text variant="strong" className="text-on-primary-container">
+    <View className="gap-1 rounded-card bg-primary-container px-4 py-3">
+      <View className="flex-row items-center gap-3">
+        <Text variant="strong" className="flex-1 text-on-primary-container">
           {claim.title}
         </Text>
-        <Text variant="caption" className="text-xs text-on-primary-container">
-          {periodText(claim)}
-        </Text>
-      </View>
-      <View className="items-end">
         <Text variant="title" className="text-on-primary-container">
           {formatYen(claim.totalYen)}
         </Text>
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Text variant="caption" className="text-xs text-on-primary-container">
+          {periodText(claim)} ·{" "}
           {claim.reimburseYen === claim.totalYen ? count(claim.itemCount) : t.reimburse(formatYen(claim.reimburseYen))}
         </Text>
+        <StepPill claim={claim} />
       </View>
     </View>
   );

@@ -14,7 +14,7 @@ import { PagedList } from "@expense/common/components/lists/PagedList";
 import { Screen } from "@expense/common/components/Screen";
 import { useItemStrings } from "@expense/common/items/strings";
 
-import { ClaimStatusPill, STATUS_LOOKS, usePeriodText } from "./parts";
+import { ClaimStatusPill, STATUS_LOOKS, StepPill, usePeriodText } from "./parts";
 import { useClaimStrings } from "./strings";
 import { useClaims } from "./use-claims";
 
@@ -80,6 +80,7 @@ export function ClaimsScreen() {
             onPress={() => router.push(`/claims/${claim.id}`)}
           >
             <ClaimStatusPill claim={claim} />
+            <StepPill claim={claim} />
           </ListRow>
         )}
       />

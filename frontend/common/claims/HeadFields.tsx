@@ -4,6 +4,7 @@ import { View } from "react-native";
 import type { z } from "zod";
 
 import { DateField } from "@expense/common/components/fields/DateField";
+import { FieldRow } from "@expense/common/components/fields/FieldRow";
 import { TextField } from "@expense/common/components/fields/TextField";
 import type { Form } from "@expense/common/forms/use-form";
 
@@ -17,14 +18,10 @@ export function HeadFields({ form: { control } }: { form: Form<Head, Head> }) {
   return (
     <View className="gap-1">
       <TextField control={control} name="title" label={t.title} limit={MAX_NAME_LENGTH} />
-      <View className="flex-row flex-wrap gap-3">
-        <View className="min-w-40 flex-1">
-          <DateField control={control} name="periodFrom" label={t.from} />
-        </View>
-        <View className="min-w-40 flex-1">
-          <DateField control={control} name="periodTo" label={t.to} />
-        </View>
-      </View>
+      <FieldRow>
+        <DateField control={control} name="periodFrom" label={t.from} />
+        <DateField control={control} name="periodTo" label={t.to} />
+      </FieldRow>
     </View>
   );
 }

@@ -24,9 +24,11 @@ export function decisionLabel({ action, approver }: Decision, { t, language }: O
 export function momentsOf(claim: Claim, words: Words): Moment[] {
   const { t, format, language } = words;
   const done = (at: string | null, label: string) => (at ? [{ at, label, state: "done" as const }] : []);
+  const { submittedAt } = claim;
+  const wasDecidedBefore = submittedAt && claim.decisions.some(({ at }) => Date.parse(at) < Date.parse(submittedAt));
   const past = [
     ...done(claim.createdAt, t.timeline.created),
-    ...done(claim.submittedAt, t.timeline.submitted),
+    ...done(submittedAt, wasDecidedBefore ? t.timeline.resubmitted : t.timeline.submitted),
     ...claim.decisions.map((decision) => ({
       at: decision.at,
       label: decisionLabel(decision, words),

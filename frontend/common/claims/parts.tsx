@@ -27,11 +27,16 @@ export const STATUS_LOOKS: Record<ClaimStatus, { icon: Glyph; tone: Tone }> = {
   exported: { icon: BookCheck, tone: "primary" },
 };
 
-export function ClaimStatusPill({ claim: { status, step, approverIds, paidOn } }: { claim: ClaimSummary }) {
+export function ClaimStatusPill({ claim: { status, paidOn } }: { claim: ClaimSummary }) {
   const t = useClaimStrings();
   if (paidOn) return <Pill tone="success" label={t.paid} />;
-  const position = status === "submitted" && approverIds.length > 1 ? ` · ${t.step(step, approverIds.length)}` : "";
-  return <Pill tone={STATUS_LOOKS[status].tone} label={t.statuses[status] + position} />;
+  return <Pill tone={STATUS_LOOKS[status].tone} label={t.statuses[status]} />;
+}
+
+/** How far a waiting claim has come. Nothing on a route of one step. */
+export function StepPill({ claim: { status, step, approverIds } }: { claim: ClaimSummary }) {
+  const t = useClaimStrings();
+  return status === "submitted" && approverIds.length > 1 && <Pill label={t.step(step, approverIds.length)} />;
 }
 
 export function usePeriodText() {

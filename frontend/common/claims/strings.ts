@@ -55,6 +55,7 @@ export const useClaimStrings = defineStrings({
       title: "Progress",
       created: "Created",
       submitted: "Submitted",
+      resubmitted: "Submitted again",
       approved: (name: string) => `Approved by ${name}`,
       waiting: (name: string) => `Waiting for ${name}`,
       upcoming: (name: string) => `Then ${name}`,
@@ -113,11 +114,12 @@ export const useClaimStrings = defineStrings({
     withdrawMessage: "下書きに戻ります。これまでの承認は無効になります。",
     withdrawn: "下書きに戻しました",
     waitsForOperator: (count) =>
-      `暫定の領収書${count}件をオペレーターが確定すると、最終承認できます。自動読み取りの値のまま支払われることはありません。`,
+      `仮の値の領収書${count}件をオペレーターが確定すると、最終承認できます。自動読み取りの値のまま支払われることはありません。`,
     timeline: {
       title: "進捗",
       created: "作成",
       submitted: "申請",
+      resubmitted: "再申請",
       approved: (name) => `${name}さんが承認`,
       waiting: (name) => `${name}さんの承認待ち`,
       upcoming: (name) => `次は${name}さん`,

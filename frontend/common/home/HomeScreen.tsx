@@ -1,7 +1,8 @@
 import { operatorApi } from "@expense/domain/api/operator";
 import { Redirect, router } from "expo-router";
 import Bell from "lucide-react-native/icons/bell";
-import Camera from "lucide-react-native/icons/camera";
+import CreditCard from "lucide-react-native/icons/credit-card";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useApiQuery } from "@expense/common/api/hooks";
@@ -22,8 +23,8 @@ import { Overview } from "./Overview";
 import { useHomeStrings } from "./strings";
 import { useHome } from "./use-home";
 
-/** `hasQueued` says that receipts wait on this device, which the server cannot know. */
-type Props = IntakeSlots & { hasQueued?: boolean };
+/** `queued` shows the receipts that wait on this device, which the server cannot know of. */
+type Props = IntakeSlots & { queued?: ReactNode };
 
 function InboxButton({ unread }: { unread: number }) {
   return (
@@ -41,27 +42,42 @@ function InboxButton({ unread }: { unread: number }) {
   );
 }
 
-function EmployeeHome({ header, floating, hasQueued }: Props) {
+function EmployeeHome({ header, floating, queued }: Props) {
   const t = useHomeStrings();
   const controller = useHome();
   const { counts, recent } = controller;
+  const home = counts.data;
+  const isNew = !queued && !home?.hasReceipts && home?.unclaimedCount === 0;
   return (
     <Screen
       title={t.title}
       scroll={false}
       floating={floating}
-      actions={CLIENT === "phone" && <InboxButton unread={counts.data?.unreadNotifications ?? 0} />}
+      actions={
+        CLIENT === "phone" && (
+          <>
+            <IconButton
+              icon={CreditCard}
+              color="primary"
+              label={t.cardLines}
+              onPress={() => router.push("/card-lines")}
+            />
+            <InboxButton unread={home?.unreadNotifications ?? 0} />
+          </>
+        )
+      }
     >
       <PagedList
         list={recent}
         header={
           <View>
-            {counts.data && <Overview home={counts.data} controller={controller} />}
+            {queued}
+            {home && <Overview home={home} controller={controller} isNew={isNew} />}
             {header}
             {!!recent.rows?.length && <GroupHeader title={t.recent} />}
           </View>
         }
-        empty={hasQueued ? null : { icon: Camera, title: t.first, message: t.firstMessage }}
+        empty={null}
         renderRow={(receipt) => <ReceiptRow receipt={receipt} withDate />}
       />
     </Screen>

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import Briefcase from "lucide-react-native/icons/briefcase";
 import Camera from "lucide-react-native/icons/camera";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import CreditCard from "lucide-react-native/icons/credit-card";
 import FilePen from "lucide-react-native/icons/file-pen";
 import Mailbox from "lucide-react-native/icons/mailbox";
 import ScanText from "lucide-react-native/icons/scan-text";
@@ -67,14 +68,26 @@ function Shortcut({ path, ...row }: ComponentProps<typeof ListRow> & { path: str
   );
 }
 
+/** Stands where the unclaimed total will, so that a small phone shows it without scrolling. */
+function FirstReceipt() {
+  const t = useHomeStrings();
+  return (
+    <View className="grow justify-center gap-2 rounded-card bg-primary-container p-5">
+      <Icon icon={Camera} color="onPrimaryContainer" size={32} />
+      <Text variant="heading" className="text-on-primary-container">
+        {t.first}
+      </Text>
+      <Text variant="caption" className="text-on-primary-container">
+        {t.firstMessage}
+      </Text>
+    </View>
+  );
+}
+
+type Props = { home: Home; controller: HomeController; isNew: boolean };
+
 /** What waits for this person, their own expenses, and the four counts. */
-export function Overview({
-  home,
-  controller: { claimAll, decides, isAdmin },
-}: {
-  home: Home;
-  controller: HomeController;
-}) {
+export function Overview({ home, controller: { claimAll, decides, isAdmin, hasCardLines }, isNew }: Props) {
   const t = useHomeStrings();
   const isWide = useIsWide();
   const { waitingApprovals, needingRetake, unclaimedCount } = home;
@@ -86,7 +99,6 @@ export function Overview({
           icon={Stamp}
           tone={waitingApprovals > 0 ? "warning" : "neutral"}
           title={t.approvals(waitingApprovals)}
-          subtitle={t.approvalsNote}
         />
       )}
       {isAdmin && <Shortcut path="/admin" icon={Briefcase} title={t.admin} subtitle={t.adminNote} />}
@@ -101,9 +113,13 @@ export function Overview({
       )}
       <View className={classes("gap-3", isWide && "flex-row")}>
         <View className={classes(isWide && "flex-1")}>
-          <SummaryCard label={t.unclaimed} figure={formatYen(home.unclaimedYen)} note={t.expenses(unclaimedCount)}>
-            {unclaimedCount > 0 && <Button label={t.claimAll} busy={claimAll.isPending} onPress={claimAll.mutate} />}
-          </SummaryCard>
+          {isNew ? (
+            <FirstReceipt />
+          ) : (
+            <SummaryCard label={t.unclaimed} figure={formatYen(home.unclaimedYen)} note={t.expenses(unclaimedCount)}>
+              {unclaimedCount > 0 && <Button label={t.claimAll} busy={claimAll.isPending} onPress={claimAll.mutate} />}
+            </SummaryCard>
+          )}
         </View>
         <View className={classes("flex-row flex-wrap content-stretch gap-3", isWide && "flex-1")}>
           {TILES.map((tile) => (
@@ -111,6 +127,7 @@ export function Overview({
           ))}
         </View>
       </View>
+      {hasCardLines && <Shortcut path="/card-lines" icon={CreditCard} tone="info" title={t.linesWaiting} />}
     </View>
   );
 }

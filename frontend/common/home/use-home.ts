@@ -1,6 +1,8 @@
+import { cardLinesApi } from "@expense/domain/api/cards";
 import { DECIDERS, hasRole } from "@expense/domain/roles";
 import { useEffect } from "react";
 
+import { useApiQuery } from "@expense/common/api/hooks";
 import { useClaimAll } from "@expense/common/claims/use-claim-all";
 import { useReceiptList } from "@expense/common/receipts/use-receipt-list";
 import { useMe } from "@expense/common/session/store";
@@ -11,11 +13,19 @@ export function useHome() {
   const { role } = useMe();
   const counts = useHomeCounts();
   const recent = useReceiptList();
+  const hasCardLines = !!useApiQuery(cardLinesApi.list, { query: { limit: 1 } }).data?.items.length;
 
   // The list polls while receipts are being read, and the counts above it must not lag behind.
   const { refetch } = counts;
   useEffect(() => void refetch({ cancelRefetch: false }), [recent.rows, refetch]);
 
-  return { counts, recent, claimAll: useClaimAll(), decides: hasRole(role, DECIDERS), isAdmin: role === "admin" };
+  return {
+    counts,
+    recent,
+    hasCardLines,
+    claimAll: useClaimAll(),
+    decides: hasRole(role, DECIDERS),
+    isAdmin: role === "admin",
+  };
 }
 export type HomeController = ReturnType<typeof useHome>;

@@ -17,7 +17,7 @@ import { useItemStrings } from "./strings";
 const WARNING_TONES: Record<ItemWarning, Tone> = {
   no_receipt: "warning",
   outside_period: "warning",
-  provisional: "info",
+  provisional: "warning",
   duplicate: "warning",
   differs: "error",
   mismatch: "error",

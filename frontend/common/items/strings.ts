@@ -55,7 +55,7 @@ export const useItemStrings = defineStrings({
     warnings: {
       no_receipt: "領収書なし",
       outside_period: "期間外",
-      provisional: "暫定",
+      provisional: "仮の値",
       duplicate: "重複の可能性",
       differs: "領収書と相違",
       mismatch: "原本不一致",

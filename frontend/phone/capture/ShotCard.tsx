@@ -1,4 +1,3 @@
-import { ApiError, failureMessage } from "@expense/common/api/errors";
 import { Button, ButtonRow } from "@expense/common/components/Button";
 import { Icon, IconDisc } from "@expense/common/components/Icon";
 import { Pill } from "@expense/common/components/Pill";
@@ -12,7 +11,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { View } from "react-native";
 
 import { QueuedPhoto } from "../queue/QueuedPhoto";
-import { useQueueStrings } from "../queue/strings";
+import { refusalMessage, useQueueStrings } from "../queue/strings";
 import { useCaptureStrings } from "./strings";
 import type { Shot } from "./use-shots";
 
@@ -27,7 +26,7 @@ export function ShotCard({ shot: { entry, receipt, warning, isPaper }, reminder,
   const { amountYen, date } = entry?.provisional ?? receipt?.best ?? {};
   const reading = [amountYen && formatYen(amountYen), date && format.day(date)].filter(Boolean).join("  ");
   const isBeingRead = !entry && (receipt?.reading ?? "pending") === "pending";
-  const fault = entry?.refusal ? failureMessage(new ApiError(400, entry.refusal)) : warning && words.warnings[warning];
+  const fault = entry?.refusal ? refusalMessage(entry.refusal) : warning && words.warnings[warning];
 
   return (
     <View aria-live="polite" className="gap-2 rounded-card bg-surface p-3">

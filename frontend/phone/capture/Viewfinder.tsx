@@ -29,7 +29,7 @@ function RoundButton({ icon: Drawing, label, onPress }: { icon: Glyph; label: st
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      className="h-12 w-12 items-center justify-center rounded-full bg-white/15"
+      className="h-11 w-11 items-center justify-center rounded-full bg-white/15"
     >
       <Drawing color="white" size={22} />
     </Touchable>
@@ -71,7 +71,7 @@ export function Viewfinder({ capture, onMountError, children }: Props) {
           onMountError={onMountError}
           style={StyleSheet.absoluteFill}
         />
-        <View pointerEvents="none" className="absolute bottom-5 left-8 right-8 top-5 items-center">
+        <View pointerEvents="none" className="mx-8 mb-3 mt-5 flex-1 items-center">
           {CORNERS.map((corner) => (
             <View key={corner} className={`absolute h-10 w-10 border-cyan-300 ${corner}`} />
           ))}
@@ -84,11 +84,11 @@ export function Viewfinder({ capture, onMountError, children }: Props) {
             </Text>
           )}
         </View>
-        <View className="absolute bottom-2 w-full max-w-lg gap-2 self-center px-2">{children}</View>
+        <View className="w-full max-w-lg gap-2 self-center px-2 pb-2">{children}</View>
       </View>
 
       <View className="w-full max-w-lg flex-row items-center self-center px-4 py-5">
-        <View className="flex-1 flex-row gap-2">
+        <View className="flex-1 flex-row gap-1.5">
           <RoundButton icon={Images} label={t.gallery} onPress={() => capture.choose("gallery")} />
           <RoundButton icon={FileText} label={t.pdf} onPress={() => capture.choose("pdf")} />
         </View>
@@ -103,7 +103,7 @@ export function Viewfinder({ capture, onMountError, children }: Props) {
         <View className="flex-1 items-end">
           <Touchable
             onPress={isRetaking ? capture.cancelRetake : capture.finish}
-            className="min-h-12 justify-center rounded-full bg-white/15 px-4"
+            className="min-h-11 justify-center rounded-full bg-white/15 px-3.5"
           >
             <Text variant="label" className="text-white" maxFontSizeMultiplier={1.3}>
               {isRetaking ? common.cancel : t.done(count)}

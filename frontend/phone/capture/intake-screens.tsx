@@ -16,14 +16,14 @@ function CaptureButton() {
   );
 }
 
-const SLOTS = { header: <QueuedCaptures className="mx-4 mb-2" />, floating: <CaptureButton /> };
+const QUEUED = <QueuedCaptures className="mx-4 mb-3" />;
 
 export function PhoneHomeScreen() {
-  return <HomeScreen {...SLOTS} hasQueued={useQueue().length > 0} />;
+  return <HomeScreen queued={useQueue().length > 0 && QUEUED} floating={<CaptureButton />} />;
 }
 
 export function PhoneReceiptsScreen() {
-  return <ReceiptsScreen {...SLOTS} />;
+  return <ReceiptsScreen header={QUEUED} floating={<CaptureButton />} />;
 }
 
 export function PhonePrivacyScreen() {

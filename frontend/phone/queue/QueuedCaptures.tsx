@@ -1,4 +1,3 @@
-import { ApiError, failureMessage } from "@expense/common/api/errors";
 import { Button, ButtonRow, IconButton } from "@expense/common/components/Button";
 import { Card } from "@expense/common/components/Card";
 import { ListRow } from "@expense/common/components/lists/ListRow";
@@ -15,7 +14,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { View } from "react-native";
 
 import { QueuedPhoto } from "./QueuedPhoto";
-import { useQueueStrings } from "./strings";
+import { refusalMessage, useQueueStrings } from "./strings";
 import { useQueuedCaptures } from "./use-queued-captures";
 
 /** The photos that have not reached the server. Nothing when there are none. */
@@ -57,7 +56,7 @@ export function QueuedCaptures({ className }: { className?: string }) {
             {refusal && (
               <>
                 <Text variant="caption" role="alert" className="text-error">
-                  {failureMessage(new ApiError(400, refusal))}
+                  {refusalMessage(refusal)}
                 </Text>
                 <ButtonRow>
                   <Button variant="text" destructive label={t.discard} onPress={() => discard(entry)} />

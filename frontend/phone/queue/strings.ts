@@ -1,4 +1,8 @@
+import { ApiError, failureMessage } from "@expense/common/api/errors";
 import { counted, defineStrings } from "@expense/common/i18n/strings";
+import type { ErrorReply } from "@expense/domain/errors";
+
+export const refusalMessage = (refusal: ErrorReply) => failureMessage(new ApiError(400, refusal));
 
 export const useQueueStrings = defineStrings({
   en: {

@@ -20,7 +20,7 @@ import { LINE_VIEWS, useCardLines } from "./use-card-lines";
 export function CardLinesScreen() {
   const t = useLineStrings();
   const { add } = useSourceStrings();
-  const { list, show, setShow, selected, isSelected, toggle, clear } = useCardLines();
+  const { list, show, setShow, selected, selectAll, isSelected, toggle, clear } = useCardLines();
   const views = LINE_VIEWS.map((value) => ({ value, label: t.views[value] }));
   const nothingToSort = {
     icon: WalletCards,
@@ -45,7 +45,10 @@ export function CardLinesScreen() {
       actions={<Button variant="tonal" icon={WalletCards} label={t.sources} onPress={() => router.push("/sources")} />}
       footer={footer}
     >
-      <Chips scroll label={t.show} options={views} value={show} onChange={setShow} />
+      <View className="min-h-12 flex-row flex-wrap items-center justify-between pl-4 pr-1">
+        <Chips label={t.show} options={views} value={show} onChange={setShow} />
+        {selectAll && <Button variant="text" label={t.selectAll} onPress={selectAll} />}
+      </View>
       <DayList
         list={list}
         dayOf={({ date }) => date}

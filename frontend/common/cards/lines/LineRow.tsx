@@ -11,7 +11,7 @@ import { Icon } from "@expense/common/components/Icon";
 import { ListRow } from "@expense/common/components/lists/ListRow";
 import { Pill } from "@expense/common/components/Pill";
 import { Touchable } from "@expense/common/components/Touchable";
-import { classes } from "@expense/common/theme/theme";
+import { classes, useIsWide } from "@expense/common/theme/theme";
 
 import { useLineStrings } from "./strings";
 
@@ -19,6 +19,7 @@ type Props = { line: CardLine; selected: boolean; onToggle: () => void };
 
 export function LineRow({ line, selected, onToggle }: Props) {
   const t = useLineStrings();
+  const hasRoom = useIsWide();
   const title = line.description || t.unnamed;
   const amount = formatYen(line.amountYen);
   return (
@@ -33,7 +34,7 @@ export function LineRow({ line, selected, onToggle }: Props) {
         <Icon icon={selected ? SquareCheck : Square} color={selected ? "primary" : "outline"} />
       </Touchable>
       <ListRow
-        icon={SOURCE_ICONS[line.sourceType]}
+        icon={hasRoom ? SOURCE_ICONS[line.sourceType] : undefined}
         title={title}
         subtitle={line.sourceLabel}
         value={amount}

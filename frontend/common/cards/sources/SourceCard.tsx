@@ -1,5 +1,6 @@
 import type { CardSource } from "@expense/domain/api/cards";
 import { router } from "expo-router";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import FileUp from "lucide-react-native/icons/file-up";
 import Link from "lucide-react-native/icons/link";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
@@ -8,6 +9,7 @@ import { View } from "react-native";
 import { SOURCE_ICONS } from "@expense/common/cards/source-icons";
 import { Button, ButtonRow } from "@expense/common/components/Button";
 import { Card } from "@expense/common/components/Card";
+import { Icon } from "@expense/common/components/Icon";
 import { ListRow } from "@expense/common/components/lists/ListRow";
 import { Notice } from "@expense/common/components/Notice";
 import { Pill } from "@expense/common/components/Pill";
@@ -34,6 +36,8 @@ export function SourceCard({ source }: { source: CardSource }) {
           icon={SOURCE_ICONS[type]}
           title={label}
           subtitle={lastSyncAt ? lastUpdate(format.instant(lastSyncAt)) : t.nothingYet}
+          trailing={!!lastSyncAt && <Icon icon={ChevronRight} />}
+          onPress={lastSyncAt ? () => router.dismissTo("/card-lines") : undefined}
           className="p-0"
         >
           <Pill label={t.states[state]} tone={STATE_TONES[state]} />

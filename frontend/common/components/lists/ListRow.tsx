@@ -14,9 +14,9 @@ type Props = {
   tone?: Tone;
   /** In place of the icon's disc. */
   leading?: ReactNode;
-  /** Text on the right, such as an amount. */
+  /** Beside the title, such as an amount. */
   value?: string;
-  /** Under the value. */
+  /** Under the value, or at the end of a row that has none. */
   trailing?: ReactNode;
   /** Under the subtitle, side by side: pills, mostly. */
   children?: ReactNode;
@@ -40,24 +40,28 @@ export function ListRow({
   className,
 }: Props) {
   const frame = classes("min-h-16 flex-row items-center gap-3 px-4 py-2.5", className);
+  const hasValue = value !== undefined;
   const content = (
     <>
       {leading ?? (icon && <IconDisc icon={icon} tone={tone} />)}
       <View className="flex-1 gap-0.5">
-        <Text variant="strong" numberOfLines={2}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="caption" numberOfLines={2}>
-            {subtitle}
+        <View className="flex-row gap-3">
+          <Text variant="strong" numberOfLines={2} className="flex-1">
+            {title}
           </Text>
+          {hasValue && <Text variant="strong">{value}</Text>}
+        </View>
+        {!!(subtitle || (hasValue && trailing)) && (
+          <View className="flex-row items-center gap-3">
+            <Text variant="caption" numberOfLines={2} className="flex-1">
+              {subtitle}
+            </Text>
+            {hasValue && !!trailing && <View>{trailing}</View>}
+          </View>
         )}
         {!!children && <View className="flex-row flex-wrap gap-1.5 pt-0.5">{children}</View>}
       </View>
-      <View className="items-end gap-1">
-        {value !== undefined && <Text variant="strong">{value}</Text>}
-        {!!trailing && <View>{trailing}</View>}
-      </View>
+      {!hasValue && !!trailing && <View>{trailing}</View>}
     </>
   );
   if (!onPress) return <View className={frame}>{content}</View>;

@@ -51,6 +51,7 @@ export function ValuesCard({ receipt, isOwner }: { receipt: Receipt; isOwner: bo
   const [editing, setEditing] = useState(false);
   const { best, status, taxLines, payeeRegNo } = receipt;
   const confirmed = isConfirmed(status);
+  const locked = status === "digitized";
   const unknown = status === "digitizing" && receipt.reading === "pending" ? words.reading : t.notRead;
   const action = {
     uploading: t.editValues,
@@ -61,7 +62,7 @@ export function ValuesCard({ receipt, isOwner }: { receipt: Receipt; isOwner: bo
 
   return (
     <Card>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Text variant="figure" selectable>
           {best.amountYen === null ? "¥ —" : formatYen(best.amountYen)}
         </Text>
@@ -79,9 +80,9 @@ export function ValuesCard({ receipt, isOwner }: { receipt: Receipt; isOwner: bo
       ))}
       {!!payeeRegNo && <Fact label={t.regNo}>{payeeRegNo}</Fact>}
       <View className="flex-row items-center gap-2">
-        <Icon icon={confirmed ? Lock : Hourglass} size={16} />
+        <Icon icon={locked ? Lock : Hourglass} size={16} />
         <Text variant="caption" className="flex-1">
-          {confirmed ? t.lockedNote : t.provisionalNote}
+          {locked ? t.lockedNote : t.provisionalNote}
         </Text>
       </View>
       {isOwner && <Button variant="text" className="-my-2 self-end" label={action} onPress={() => setEditing(true)} />}
