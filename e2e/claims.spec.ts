@@ -230,7 +230,7 @@ test("expenses are added, picked for a claim, reduced, taken out, withdrawn and 
   await button(page, "Delete").click();
   await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
   await expect(shown(page, "No claims yet")).toBeVisible();
-  await button(page, "Review").click();
+  await button(page, /^Unclaimed expenses/).click();
   await expect(button(page, /客先訪問|喫茶こもれび/)).toHaveCount(3);
   await screenshot(page, "phone-unclaimed");
 });

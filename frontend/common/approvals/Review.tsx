@@ -59,7 +59,7 @@ export function Review({ claim }: { claim: Claim }) {
       title={review.owner}
       width={hasImages ? "wide" : "narrow"}
       scroll={false}
-      actions={<ClaimStatusPill claim={claim} />}
+      actions={!claim.canDecide && <ClaimStatusPill claim={claim} />}
       footer={
         claim.canDecide && (
           <ButtonRow>

@@ -1,14 +1,16 @@
 import { formatYen } from "@expense/domain/money";
 import { router } from "expo-router";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import FileText from "lucide-react-native/icons/file-text";
 import PenLine from "lucide-react-native/icons/pen-line";
 import Plus from "lucide-react-native/icons/plus";
 import Wallet from "lucide-react-native/icons/wallet";
 import { View } from "react-native";
 
-import { Button, ButtonRow } from "@expense/common/components/Button";
+import { Button } from "@expense/common/components/Button";
 import { Chips } from "@expense/common/components/Chips";
 import { FloatingButton } from "@expense/common/components/FloatingButton";
+import { Icon } from "@expense/common/components/Icon";
 import { ListRow } from "@expense/common/components/lists/ListRow";
 import { PagedList } from "@expense/common/components/lists/PagedList";
 import { Screen } from "@expense/common/components/Screen";
@@ -33,13 +35,10 @@ export function ClaimsScreen() {
         title={items.unclaimedTitle}
         subtitle={items.count(home.unclaimedCount)}
         value={formatYen(home.unclaimedYen)}
+        trailing={<Icon icon={ChevronRight} size={20} />}
+        onPress={() => router.push("/items")}
       />
-      <View className="px-4">
-        <ButtonRow>
-          <Button variant="text" label={t.seeUnclaimed} onPress={() => router.push("/items")} />
-          <Button label={t.claimAll} busy={claimAll.isPending} onPress={claimAll.mutate} />
-        </ButtonRow>
-      </View>
+      <Button label={t.claimAll} busy={claimAll.isPending} onPress={claimAll.mutate} className="px-4 md:self-end" />
     </View>
   );
   return (

@@ -79,7 +79,7 @@ export function Screen({
           className={classes(column, "min-h-16 flex-row items-center gap-1 py-2 pr-4", isTopLevel ? "pl-4" : "pl-1")}
         >
           {!isTopLevel && <IconButton icon={ArrowLeft} color="primary" label={t.back} onPress={goBack} />}
-          <Text variant="title" role="heading" numberOfLines={2} className="flex-1 text-primary">
+          <Text variant="title" role="heading" numberOfLines={2} className="min-w-0 flex-1 text-primary">
             {title}
           </Text>
           <View className="flex-row items-center gap-2">{actions}</View>

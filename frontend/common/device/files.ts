@@ -2,7 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-export type FileContent = { bytes: Uint8Array<ArrayBuffer>; type: string };
+type FileContent = { bytes: Uint8Array<ArrayBuffer>; type: string };
 export type PickedFile = { name: string; size: number; file: Blob };
 
 const imageFolder = (userId: string) => new Directory(Paths.cache, "images", userId);

@@ -5,7 +5,7 @@ import { create } from "zustand";
 
 import { storageKey } from "@expense/common/client";
 
-export type LanguageChoice = Language | "system";
+type LanguageChoice = Language | "system";
 
 const KEY = storageKey("language");
 

@@ -2,7 +2,7 @@ import { focusManager } from "@tanstack/react-query";
 import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from "expo-image-picker";
 import { useCallback, useEffect, useState } from "react";
 
-export type CameraAccess = "asking" | "granted" | "denied" | "unavailable";
+type CameraAccess = "asking" | "granted" | "denied" | "unavailable";
 
 export function useCameraAccess() {
   const [access, setAccess] = useState<CameraAccess>("asking");

@@ -17,7 +17,7 @@ function TabBar({ routeName = "index" }: { routeName?: string }) {
   return (
     <View
       role="tablist"
-      className="flex-row gap-1 bg-surface-container px-2 pt-1.5"
+      className="flex-row bg-surface-container px-1.5 pt-1.5"
       style={{ paddingBottom: Math.max(bottom, 6) }}
     >
       {tabs.map(({ path, icon, label, count }) => {

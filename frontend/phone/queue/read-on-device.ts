@@ -4,7 +4,7 @@ import TextRecognition, { TextRecognitionScript } from "@react-native-ml-kit/tex
 
 import type { QueueEntry } from "./entry";
 
-export type RoughReading = Pick<QueueEntry, "provisional" | "warnings">;
+type RoughReading = Pick<QueueEntry, "provisional" | "warnings">;
 
 const GIVE_UP_MS = 8000;
 

@@ -46,6 +46,7 @@ test("acceptance check 5: a rejected claim shows its reason, is edited and resub
     await press("Done");
   }
   await press("Resubmit");
+  await screen.findByText("Submitted again");
   await screen.findByText("Waiting for 鈴木 一郎");
   expect(await applicant.get(`/claims/${id}`)).toMatchObject({
     status: "submitted",
