@@ -37,10 +37,11 @@ export function UnclaimedRow({ expense, checked, onPress }: Props) {
       title={expense.payee || expense.purpose || t.unnamed}
       subtitle={isChoice ? `${expense.date ? format.day(expense.date) : noDate} · ${category}` : category}
       value={amountText(expense.amountYen)}
-      trailing={expense.provisional && <Pill tone="warning" label={t.warnings.provisional} />}
       checked={checked}
       onPress={onPress}
       className={isChoice ? "px-0" : undefined}
-    />
+    >
+      {expense.provisional && <Pill tone="warning" label={t.warnings.provisional} />}
+    </ListRow>
   );
 }

@@ -15,15 +15,15 @@ import { ReceiptViewer } from "./ReceiptViewer";
 const FIELDS = ["date", "amountYen", "payee", "taxRate", "payeeRegNo"] as const;
 const REASONS = ["correctionReason", "declinedReason", "returnedReason", "mismatchNote", "mismatchAcceptedReason"];
 
-function written(field: (typeof FIELDS)[number], value: unknown) {
-  if (value == null) return "–";
-  if (field === "amountYen") return formatYen(Number(value));
-  return field === "taxRate" ? `${value}%` : String(value);
-}
-
 function Entry({ entry: { action, at, by, change } }: { entry: History["entries"][number] }) {
   const t = useHistoryStrings();
   const format = useFormat();
+  function written(field: (typeof FIELDS)[number], value: unknown) {
+    if (value == null) return "–";
+    if (field === "amountYen") return formatYen(Number(value));
+    if (field === "date") return format.day(String(value));
+    return field === "taxRate" ? `${value}%` : String(value);
+  }
   const values = FIELDS.flatMap((field) => {
     const [before, after] = change?.[field] ?? [];
     if (before == null && after == null) return [];
