@@ -103,7 +103,7 @@ for (const client of ["web", "phone"] as const) {
       await fill(page, "Account code", "７０１");
       await page.getByRole("radio", { name: "8%" }).click();
       await press(page, "Save");
-      await press(page, /手土産.*701.*8%/);
+      await press(page, /手土産.*8%.*701/);
       await page.getByRole("switch", { name: "In use" }).click();
       await screenshot(page, `admin-category-${client}`);
       await press(page, "Save");

@@ -104,7 +104,7 @@ test("the admin searches receipts, and downloads the result", async ({ open, com
   await page.getByLabel("From date").fill("2025-03-01");
   await page.getByLabel("Lowest").fill("１，０００");
   await page.getByLabel("Payee").pressSequentially("こもれび\n");
-  await expect(results).toHaveText([/喫茶こもれび.*Late entry.*¥3,300/]);
+  await expect(results).toHaveText([/喫茶こもれび.*¥3,300.*Late entry/]);
   const paths = Object.keys(unzipSync(await downloaded(page, "Download (zip)")));
   expect(paths.filter((path) => path.startsWith("images/"))).toEqual([`images/${wanted.id}-1.jpeg`]);
 
