@@ -11,8 +11,7 @@ import { parseRegNo } from "./registration-number";
 export const lengthOf = (text: string): number => [...text.trim()].length;
 
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
-const storable = (text: string) =>
-  [...text].filter((character) => character !== "\0" && !/^[\ud800-\udfff]$/.test(character)).join("");
+const storable = (text: string) => text.replace(/[\0\p{Cs}]/gu, "");
 
 /** For a schema's own error: "required" only when nothing was given. */
 export const missingOr = (code: ErrorCode) => ({
@@ -25,7 +24,7 @@ const anyText = z.string(missingOr("not_text"));
 const LONGEST_TYPED = 5000;
 
 /** The start of every text field: what is too long is refused before anything works on it. */
-export const typedInput = anyText.max(LONGEST_TYPED, { error: "too_long", abort: true });
+export const typedInput = anyText.max(LONGEST_TYPED, { error: "too_long", abort: true }).overwrite(storable);
 
 function readWith<T>(parse: (typed: string) => T | null, code: ErrorCode) {
   return (typed: string | number, context: z.RefinementCtx) => {
@@ -38,10 +37,7 @@ function readWith<T>(parse: (typed: string) => T | null, code: ErrorCode) {
 }
 
 export const textInput = (maxLength: number) =>
-  typedInput
-    .overwrite(storable)
-    .trim()
-    .refine((text) => lengthOf(text) <= maxLength, "too_long");
+  typedInput.trim().refine((text) => lengthOf(text) <= maxLength, "too_long");
 
 export const nameInput = textInput(MAX_NAME_LENGTH).min(1, "required");
 

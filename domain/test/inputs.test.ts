@@ -16,6 +16,7 @@ test("a megabyte of combining marks or spaces is refused before it is worked on"
 });
 
 test("what a form accepts, the server accepts unchanged", () => {
+  expect(codeInput.parse("123\0\ud800456")).toBe("123456");
   expect(orBlank(noteInput).parse("\0")).toBeNull();
   expect(errorOf(labelInput, "㈱".repeat(30))).toBe("too_long");
 });

@@ -66,7 +66,7 @@ function contextOf(printed: PrintedDate, row: Row, above: Row | undefined) {
 
 /**
  * The day of the purchase, among the coupon, expiry and travel dates that receipts also print. `misreadsDigits` says
- * that digits elsewhere on the paper looked clear and were wrong.
+ * that digits elsewhere on the paper failed their check or were hard to read.
  */
 export function findDate(rows: readonly Row[], today: Day, misreadsDigits: boolean): Finding<Day> | null {
   const oldest = addToDay(today, -OLDEST_YEARS, "year");

@@ -11,7 +11,7 @@ import { findPhone } from "./phone";
 import { findRegistrationNumber } from "./registration";
 import { findTaxes, type Taxes } from "./tax";
 import { tidy } from "./text";
-import type { Finding, TextLine } from "./text-line";
+import { digitConfidenceOf, type Finding, type TextLine } from "./text-line";
 import { findTotal } from "./total";
 
 export { cornersOf, type Point, type TextLine } from "./text-line";
@@ -49,7 +49,8 @@ export function findFields(lines: readonly TextLine[], today: Day): Findings {
   const rows = arrangeRows(texts);
   const entries = readEntries(rows);
   const payeeRegNo = findRegistrationNumber(rows);
-  const date = findDate(rows, today, payeeRegNo?.sure === false);
+  const misreadsDigits = payeeRegNo !== null && !(payeeRegNo.sure && digitConfidenceOf(payeeRegNo.lines) >= 0.8);
+  const date = findDate(rows, today, misreadsDigits);
   const isForeign = isInForeignCurrency(rows);
   if (!looksLikeReceipt(rows, entries, date !== null)) return NOT_A_RECEIPT;
 

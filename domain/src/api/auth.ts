@@ -37,7 +37,7 @@ export const authApi = {
     access: "public",
     body: z.object({
       email: emailInput,
-      code: typedCode.optional(),
+      code: typedCode.max(100, "too_long").optional(),
       passkey: assertionSchema.optional(),
       cookie: z.boolean().optional(),
     }),

@@ -161,6 +161,12 @@ describe("a plain file", () => {
     ]);
   });
 
+  test("cuts a long description to what a note holds", () => {
+    expect(read(`日付,内容,金額\n2026/12/1,${"店 ".repeat(300)},100`).lines[0].description).toBe(
+      "店 ".repeat(250).trim(),
+    );
+  });
+
   test("reads past an endless cell and an endless row", () => {
     const rows = [
       `2026/12/1,${"\u0301\u0316".repeat(3e5)},100`,

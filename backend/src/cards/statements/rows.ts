@@ -29,7 +29,7 @@ const tidy = (text: string): string =>
     .replaceAll("〜", "~")
     .trim();
 
-export const tidyDescription = (text: string): string => [...tidy(text)].slice(0, MAX_NOTE_LENGTH).join("");
+export const tidyDescription = (text: string): string => [...tidy(text)].slice(0, MAX_NOTE_LENGTH).join("").trimEnd();
 
 /** Every row, blank ones too, or only the first `limit`. */
 export function splitRows(text: string, delimiter: string, limit?: number): Row[] {
