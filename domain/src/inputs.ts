@@ -39,7 +39,9 @@ function readWith<T>(parse: (typed: string) => T | null, code: ErrorCode) {
 export const textInput = (maxLength: number) =>
   typedInput.trim().refine((text) => lengthOf(text) <= maxLength, "too_long");
 
-export const nameInput = textInput(MAX_NAME_LENGTH).min(1, "required");
+const isVisible = (text: string) => /[^\s\p{Cc}\p{Cf}]/u.test(text);
+
+export const nameInput = textInput(MAX_NAME_LENGTH).refine(isVisible, "required");
 
 export const noteInput = textInput(MAX_NOTE_LENGTH);
 

@@ -30,7 +30,9 @@ async function readUpload(request: FastifyRequest, field: string | undefined, ma
   const part = await request.file({ limits: { fileSize: maxBytes } }).catch(() => undefined);
   if (!part || part.fieldname !== field) throw Refusal.ofField(field ?? "", "file_missing");
   // Not `toBuffer`, which misses a cut that falls between two chunks and returns the cut file.
-  const bytes = await buffer(part.file);
+  const bytes = await buffer(part.file).catch(() => {
+    throw new Refusal("upload_cut_short");
+  });
   if (part.file.truncated) throw new Refusal(tooLarge);
   return bytes;
 }
@@ -72,6 +74,7 @@ export function registerRoute(app: FastifyInstance, context: Context, { endpoint
       if (!hasRole(request.actor.role, access)) throw new Refusal("forbidden");
     },
     async preValidation(request) {
+      if (endpoint.body && request.isMultipart()) throw new Refusal("json_expected");
       request.body ??= {};
     },
     async handler(request, reply) {

@@ -36,6 +36,16 @@ export const GENERAL_ERRORS = {
     en: "This account's data has been erased.",
   },
   request_too_large: { status: 413, ja: "送信する内容が大きすぎます。", en: "The request is too large." },
+  upload_cut_short: {
+    status: 408,
+    ja: "ファイルが途中までしか届きませんでした。もう一度送信してください。",
+    en: "Only part of the file arrived. Please send it again.",
+  },
+  json_expected: {
+    status: 415,
+    ja: "フォームではなくJSONで送信してください。",
+    en: "Send this as JSON, not as a form.",
+  },
   too_many_requests: {
     status: 429,
     ja: "操作が多すぎます。しばらくしてからお試しください。",
