@@ -5,6 +5,7 @@ import { createHash } from "node:crypto";
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { fileURLToPath } from "node:url";
+import { brotliCompressSync, gzipSync } from "node:zlib";
 
 export const root = fileURLToPath(new URL("..", import.meta.url));
 
@@ -14,6 +15,8 @@ const TOOL_SETTINGS = {
   EXPO_OFFLINE: "1",
   EXPO_NO_TELEMETRY: "1",
 };
+// Syntax trees die young, and a larger nursery spares most of their collection.
+export const FOR_BABEL = { NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ""} --max-semi-space-size=64` };
 const GENERATED_FOLDERS = new Set(["node_modules", "dist", ".expo", "android", "ios", "test"]);
 
 export function run(command, args, { cwd = root, env, stdio = ["inherit", 2, 2] } = {}) {
@@ -57,16 +60,31 @@ export function buildServer() {
   execFileSync(process.execPath, [join(root, "scripts/build-server.mjs")], { stdio: ["ignore", 2, 2] });
 }
 
+/** The server sends these copies as they are. */
+function precompress(folder) {
+  for (const file of filesUnder(folder).map((name) => join(root, name))) {
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.br`, brotliCompressSync(bytes));
+    writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+  }
+}
+
 export function buildClient(client) {
   const folders = ["domain/src", "reader/fields", "frontend/common", `frontend/${client}`];
   const sources = folders.flatMap(filesUnder).filter((file) => !/\.test\.tsx?$|\.tsbuildinfo$|expo-env/.test(file));
   const message = `Building the ${client} client for browsers (a minute or two the first time)`;
-  whenChanged(["package-lock.json", ...sources], `dist/.${client}-built`, message, () =>
-    run("npx", ["expo", "export", "--platform", "web", "--output-dir", join(root, "dist", client)], {
-      cwd: join(root, "frontend", client),
-      env: { BROWSER_BUILD: "1" },
-    }),
-  );
+  whenChanged(["package-lock.json", ...sources], `dist/.${client}-built`, message, () => {
+    run(
+      "npx",
+      ["expo", "export", "--platform", "web", "--max-workers", "2", "--output-dir", join(root, "dist", client)],
+      {
+        cwd: join(root, "frontend", client),
+        // The phone's stays in one piece, since it must go on working offline.
+        env: { ...FOR_BABEL, BROWSER_BUILD: "1", EXPO_NO_BUNDLE_SPLITTING: String(client === "phone") },
+      },
+    );
+    if (client === "web") precompress("dist/web/_expo");
+  });
 }
 
 export function buildAll() {

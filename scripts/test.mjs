@@ -1,6 +1,6 @@
 // Runs every suite, or those named: `npm test -- server browser`.
 import { ensureChromium } from "./chromium.mjs";
-import { buildAll, buildServer, install, run } from "./prepare.mjs";
+import { buildAll, buildServer, FOR_BABEL, install, run } from "./prepare.mjs";
 
 const stdio = "inherit";
 
@@ -8,7 +8,7 @@ const SUITES = {
   server: () => run("npx", ["vitest", "run"], { stdio }),
   phone() {
     buildServer();
-    run("npm", ["test", "--workspace", "frontend/phone"], { stdio });
+    run("npm", ["test", "--workspace", "frontend/phone"], { stdio, env: FOR_BABEL });
   },
   async browser() {
     const env = { CHROMIUM_PATH: await ensureChromium() };

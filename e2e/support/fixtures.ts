@@ -4,7 +4,7 @@ import { startBackend, type Backend, type Company } from "../../backend/test/bac
 
 export type Client = "phone" | "web";
 
-const DEVICES: Record<Client, BrowserContextOptions> = {
+export const DEVICES: Record<Client, BrowserContextOptions> = {
   phone: { viewport: { width: 390, height: 844 }, hasTouch: true, permissions: ["camera"] },
   web: { viewport: { width: 1280, height: 800 } },
 };

@@ -1,2 +1,7 @@
 /// <reference types="nativewind/types" />
 /// <reference types="expo/types" />
+
+declare module "*.woff2" {
+  const address: string;
+  export default address;
+}

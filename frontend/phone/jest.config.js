@@ -1,10 +1,17 @@
 const ESM_PACKAGES = ["nativewind", "@noble", "@material"];
+const SCRIPTS = "\\.[jt]sx?$";
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const { watchPlugins, ...options } = preset;
   return {
     ...options,
+    // The id names the folder of compiled modules, which the two projects share.
+    id: "phone",
+    transform: {
+      ...preset.transform,
+      [SCRIPTS]: [require.resolve("@expense/common/build/jest-transformer"), preset.transform[SCRIPTS][1]],
+    },
     testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
     testEnvironment: "<rootDir>/test/support/environment.mjs",
     setupFilesAfterEnv: ["<rootDir>/test/support/set-up.ts"],

@@ -12,7 +12,7 @@ export async function serveClients(app: FastifyInstance, clients: string[]) {
     const root = packagePath(join("dist", client));
     await app.register(
       async (scope) => {
-        await scope.register(fastifyStatic, { root, suppressWarning: true, logLevel: "warn" });
+        await scope.register(fastifyStatic, { root, preCompressed: true, suppressWarning: true, logLevel: "warn" });
         scope.addHook("onSend", async (request, reply) => {
           // Built files carry a hash of their content in their names.
           const lasting = reply.statusCode === 200 && BUILT_FILE.test(request.url);

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { Modal, ScrollView, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { KeyboardAvoidingView } from "@expense/common/device/input";
 
 import { ButtonRow } from "./Button";
 import { Text } from "./Text";

@@ -2,15 +2,12 @@ import { useIsFocused } from "expo-router";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import { createContext, useContext, useEffect, useState, type ComponentProps, type ReactNode, type Ref } from "react";
 import { Platform, View } from "react-native";
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
-} from "react-native-keyboard-controller";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { isRefusal } from "@expense/common/api/errors";
 import { CLIENT } from "@expense/common/client";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "@expense/common/device/input";
 import { useOnline } from "@expense/common/device/use-online";
 import { useCommonStrings } from "@expense/common/i18n/common-strings";
 import { goBack } from "@expense/common/navigation/go-back";

@@ -6,14 +6,13 @@ import { DefaultTheme, Slot, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useCallback, useEffect, useState } from "react";
 import { Platform, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { PaperProvider } from "react-native-paper";
 
 import { queryClient } from "@expense/common/api/query-client";
 import { ConfirmHost } from "@expense/common/components/confirm";
 import { Loaded } from "@expense/common/components/states";
 import { ToastHost } from "@expense/common/components/toast";
+import { InputProviders } from "@expense/common/device/input";
 import { watchPresence } from "@expense/common/device/presence";
 import { restoreLanguage, useLanguage } from "@expense/common/i18n/language";
 import { watchErasures } from "@expense/common/session/erasure-watch";
@@ -47,23 +46,21 @@ export function RootLayout() {
   }, [language]);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
-      <KeyboardProvider>
-        <QueryClientProvider client={queryClient}>
-          <PaperProvider theme={PAPER_THEMES[scheme]}>
-            <ThemeProvider
-              value={{ ...DefaultTheme, dark: scheme === "dark", colors: { ...DefaultTheme.colors, background } }}
-            >
-              <View className="flex-1 justify-center bg-surface">
-                <Loaded query={startUp}>{() => <Slot />}</Loaded>
-              </View>
-              <ConfirmHost />
-              <ToastHost />
-              <StatusBar style="auto" />
-            </ThemeProvider>
-          </PaperProvider>
-        </QueryClientProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <InputProviders>
+      <QueryClientProvider client={queryClient}>
+        <PaperProvider theme={PAPER_THEMES[scheme]}>
+          <ThemeProvider
+            value={{ ...DefaultTheme, dark: scheme === "dark", colors: { ...DefaultTheme.colors, background } }}
+          >
+            <View className="flex-1 justify-center bg-surface">
+              <Loaded query={startUp}>{() => <Slot />}</Loaded>
+            </View>
+            <ConfirmHost />
+            <ToastHost />
+            <StatusBar style="auto" />
+          </ThemeProvider>
+        </PaperProvider>
+      </QueryClientProvider>
+    </InputProviders>
   );
 }

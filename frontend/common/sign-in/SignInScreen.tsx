@@ -4,7 +4,6 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import ReceiptJapaneseYen from "lucide-react-native/icons/receipt-japanese-yen";
 import { useState } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { failureMessage, NetworkError } from "@expense/common/api/errors";
@@ -13,6 +12,7 @@ import { TextField } from "@expense/common/components/fields/TextField";
 import { Icon } from "@expense/common/components/Icon";
 import { Notice } from "@expense/common/components/Notice";
 import { Text } from "@expense/common/components/Text";
+import { KeyboardAwareScrollView } from "@expense/common/device/input";
 import { useCommonStrings } from "@expense/common/i18n/common-strings";
 import { useLanguage } from "@expense/common/i18n/language";
 import { useSession } from "@expense/common/session/store";

@@ -1,13 +1,8 @@
-import { ADLaMDisplay_400Regular } from "@expo-google-fonts/adlam-display/400Regular";
-import { Roboto_400Regular } from "@expo-google-fonts/roboto/400Regular";
-import { Roboto_500Medium } from "@expo-google-fonts/roboto/500Medium";
 import { Platform } from "react-native";
 
-export const FONT_FILES = {
-  ADLaMDisplay: ADLaMDisplay_400Regular,
-  Roboto: Roboto_400Regular,
-  RobotoMedium: Roboto_500Medium,
-};
+import { ADLaMDisplay, Roboto, RobotoMedium } from "./font-files";
+
+export const FONT_FILES = { ADLaMDisplay, Roboto, RobotoMedium };
 
 // A phone falls back to its Japanese face by itself. A browser must be told, or it picks a serif.
 const family = (name: keyof typeof FONT_FILES) =>

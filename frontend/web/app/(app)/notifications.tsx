@@ -1,1 +1,3 @@
-export { InboxScreen as default } from "@expense/common/notifications/InboxScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/notifications/InboxScreen")).InboxScreen);

@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from "@expense/common/deletion/PrivacyScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/deletion/PrivacyScreen")).PrivacyScreen);

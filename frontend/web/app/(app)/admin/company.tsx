@@ -1,1 +1,3 @@
-export { CompanyScreen as default } from "@expense/common/admin/company/CompanyScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/admin/company/CompanyScreen")).CompanyScreen);

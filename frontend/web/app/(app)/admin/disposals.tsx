@@ -1,1 +1,3 @@
-export { DisposalsScreen as default } from "@expense/common/deletion/admin/DisposalsScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/deletion/admin/DisposalsScreen")).DisposalsScreen);

@@ -1,1 +1,5 @@
-export { EvidenceSearchScreen as default } from "@expense/common/evidence/EvidenceSearchScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(
+  async () => (await import("@expense/common/evidence/EvidenceSearchScreen")).EvidenceSearchScreen,
+);

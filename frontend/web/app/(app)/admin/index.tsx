@@ -1,1 +1,3 @@
-export { AdminScreen as default } from "@expense/common/admin/AdminScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/admin/AdminScreen")).AdminScreen);

@@ -1,1 +1,3 @@
-export { OriginalsScreen as default } from "@expense/common/originals/OriginalsScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/originals/OriginalsScreen")).OriginalsScreen);

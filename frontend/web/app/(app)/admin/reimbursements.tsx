@@ -1,1 +1,5 @@
-export { ReimbursementsScreen as default } from "@expense/common/reimbursements/ReimbursementsScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(
+  async () => (await import("@expense/common/reimbursements/ReimbursementsScreen")).ReimbursementsScreen,
+);

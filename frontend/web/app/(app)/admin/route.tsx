@@ -1,1 +1,3 @@
-export { RouteScreen as default } from "@expense/common/admin/company/RouteScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/admin/company/RouteScreen")).RouteScreen);

@@ -1,1 +1,3 @@
-export { VerifyScreen as default } from "@expense/common/verify/VerifyScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/verify/VerifyScreen")).VerifyScreen);

@@ -1,1 +1,3 @@
-export { ClaimScreen as default } from "@expense/common/claims/ClaimScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/claims/ClaimScreen")).ClaimScreen);

@@ -1,1 +1,3 @@
-export { ApprovalsScreen as default } from "@expense/common/approvals/ApprovalsScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/approvals/ApprovalsScreen")).ApprovalsScreen);

@@ -1,1 +1,3 @@
-export { CardLineScreen as default } from "@expense/common/cards/lines/CardLineScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/cards/lines/CardLineScreen")).CardLineScreen);

@@ -1,1 +1,3 @@
-export { CardLinesScreen as default } from "@expense/common/cards/lines/CardLinesScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/cards/lines/CardLinesScreen")).CardLinesScreen);

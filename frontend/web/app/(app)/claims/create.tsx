@@ -1,1 +1,3 @@
-export { ClaimCreateScreen as default } from "@expense/common/claims/ClaimCreateScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/claims/ClaimCreateScreen")).ClaimCreateScreen);

@@ -1,1 +1,3 @@
-export { ClaimsScreen as default } from "@expense/common/claims/ClaimsScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/claims/ClaimsScreen")).ClaimsScreen);

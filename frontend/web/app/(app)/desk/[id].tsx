@@ -1,1 +1,3 @@
-export { DeskReceiptScreen as default } from "@expense/web/desk/DeskReceiptScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/web/desk/DeskReceiptScreen")).DeskReceiptScreen);

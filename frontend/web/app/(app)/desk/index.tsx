@@ -1,1 +1,3 @@
-export { DeskScreen as default } from "@expense/web/desk/DeskScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/web/desk/DeskScreen")).DeskScreen);

@@ -1,1 +1,3 @@
-export { IntakeScreen as default } from "@expense/web/intake/IntakeScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/web/intake/IntakeScreen")).IntakeScreen);

@@ -1,1 +1,3 @@
-export { LabelsScreen as default } from "@expense/web/intake/LabelsScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/web/intake/LabelsScreen")).LabelsScreen);

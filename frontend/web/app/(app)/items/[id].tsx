@@ -1,1 +1,3 @@
-export { ItemScreen as default } from "@expense/common/items/ItemScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/items/ItemScreen")).ItemScreen);

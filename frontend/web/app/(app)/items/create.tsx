@@ -1,1 +1,3 @@
-export { ItemCreateScreen as default } from "@expense/common/items/ItemCreateScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/items/ItemCreateScreen")).ItemCreateScreen);

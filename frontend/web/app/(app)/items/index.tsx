@@ -1,1 +1,3 @@
-export { UnclaimedScreen as default } from "@expense/common/items/UnclaimedScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/items/UnclaimedScreen")).UnclaimedScreen);

@@ -1,1 +1,3 @@
-export { ReceiptScreen as default } from "@expense/common/receipts/detail/ReceiptScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/receipts/detail/ReceiptScreen")).ReceiptScreen);

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from "@expense/common/settings/SettingsScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/settings/SettingsScreen")).SettingsScreen);

@@ -1,1 +1,3 @@
-export { AlertSettingsScreen as default } from "@expense/common/alerts/AlertSettingsScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/alerts/AlertSettingsScreen")).AlertSettingsScreen);

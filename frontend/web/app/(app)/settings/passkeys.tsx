@@ -1,1 +1,3 @@
-export { PasskeysScreen as default } from "@expense/common/passkeys/PasskeysScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/passkeys/PasskeysScreen")).PasskeysScreen);

@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from "@expense/common/profile/ProfileScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/profile/ProfileScreen")).ProfileScreen);

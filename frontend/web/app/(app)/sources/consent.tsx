@@ -1,1 +1,3 @@
-export { ConsentScreen as default } from "@expense/common/cards/sources/ConsentScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/cards/sources/ConsentScreen")).ConsentScreen);

@@ -1,1 +1,3 @@
-export { CatalogueScreen as default } from "@expense/common/cards/sources/CatalogueScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/cards/sources/CatalogueScreen")).CatalogueScreen);

@@ -1,1 +1,3 @@
-export { SourcesScreen as default } from "@expense/common/cards/sources/SourcesScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/cards/sources/SourcesScreen")).SourcesScreen);

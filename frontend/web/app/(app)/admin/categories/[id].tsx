@@ -1,1 +1,3 @@
-export { CategoryScreen as default } from "@expense/common/admin/categories/CategoryScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/admin/categories/CategoryScreen")).CategoryScreen);

@@ -1,1 +1,5 @@
-export { NewCategoryScreen as default } from "@expense/common/admin/categories/NewCategoryScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(
+  async () => (await import("@expense/common/admin/categories/NewCategoryScreen")).NewCategoryScreen,
+);

@@ -1,1 +1,5 @@
-export { CategoriesScreen as default } from "@expense/common/admin/categories/CategoriesScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(
+  async () => (await import("@expense/common/admin/categories/CategoriesScreen")).CategoriesScreen,
+);

@@ -1,1 +1,3 @@
-export { RequestScreen as default } from "@expense/common/deletion/admin/RequestScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/deletion/admin/RequestScreen")).RequestScreen);

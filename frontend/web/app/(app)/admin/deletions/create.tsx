@@ -1,1 +1,3 @@
-export { NewRequestScreen as default } from "@expense/common/deletion/admin/NewRequestScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/deletion/admin/NewRequestScreen")).NewRequestScreen);

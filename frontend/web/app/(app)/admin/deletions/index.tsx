@@ -1,1 +1,3 @@
-export { RequestsScreen as default } from "@expense/common/deletion/admin/RequestsScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/deletion/admin/RequestsScreen")).RequestsScreen);

@@ -1,1 +1,3 @@
-export { ExportScreen as default } from "@expense/common/exports/ExportScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/exports/ExportScreen")).ExportScreen);

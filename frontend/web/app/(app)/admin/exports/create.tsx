@@ -1,1 +1,3 @@
-export { NewExportScreen as default } from "@expense/common/exports/NewExportScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/exports/NewExportScreen")).NewExportScreen);

@@ -1,1 +1,3 @@
-export { ExportsScreen as default } from "@expense/common/exports/ExportsScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/exports/ExportsScreen")).ExportsScreen);

@@ -1,1 +1,3 @@
-export { NewHoldScreen as default } from "@expense/common/deletion/holds/NewHoldScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/deletion/holds/NewHoldScreen")).NewHoldScreen);

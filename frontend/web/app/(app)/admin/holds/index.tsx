@@ -1,1 +1,3 @@
-export { HoldsScreen as default } from "@expense/common/deletion/holds/HoldsScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/deletion/holds/HoldsScreen")).HoldsScreen);

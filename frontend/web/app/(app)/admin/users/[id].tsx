@@ -1,1 +1,3 @@
-export { UserScreen as default } from "@expense/common/admin/users/UserScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/admin/users/UserScreen")).UserScreen);

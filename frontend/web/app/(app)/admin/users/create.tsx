@@ -1,1 +1,3 @@
-export { NewUserScreen as default } from "@expense/common/admin/users/NewUserScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/admin/users/NewUserScreen")).NewUserScreen);

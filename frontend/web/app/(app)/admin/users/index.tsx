@@ -1,1 +1,3 @@
-export { UsersScreen as default } from "@expense/common/admin/users/UsersScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/admin/users/UsersScreen")).UsersScreen);

@@ -1,1 +1,3 @@
-export { PaperCheckScreen as default } from "@expense/web/intake/PaperCheckScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/web/intake/PaperCheckScreen")).PaperCheckScreen);

@@ -1,1 +1,3 @@
-export { BatchScreen as default } from "@expense/web/intake/BatchScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/web/intake/BatchScreen")).BatchScreen);

@@ -1,1 +1,3 @@
-export { BankFormScreen as default } from "@expense/common/bank/BankFormScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/bank/BankFormScreen")).BankFormScreen);

@@ -1,1 +1,3 @@
-export { BankScreen as default } from "@expense/common/bank/BankScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/bank/BankScreen")).BankScreen);

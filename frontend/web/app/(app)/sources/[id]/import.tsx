@@ -1,1 +1,3 @@
-export { ImportScreen as default } from "@expense/common/cards/sources/ImportScreen";
+import { onDemand } from "@expense/common/components/on-demand";
+
+export default onDemand(async () => (await import("@expense/common/cards/sources/ImportScreen")).ImportScreen);
