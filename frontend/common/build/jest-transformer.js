@@ -3,21 +3,28 @@ const babelJest = require("babel-jest");
 const { createHash } = require("node:crypto");
 const { readFileSync } = require("node:fs");
 
-const { isSameForBothPhones } = require("./same-output");
+const { isSameForBothApps, isSameForBothPhones } = require("./same-output");
 const toolsVersion = require("./tools-version");
 
 const hashOf = (...parts) => createHash("sha1").update(parts.join("\0")).digest("hex");
 const packagesVersion = hashOf(readFileSync(require.resolve("../../../package-lock.json")));
 
-exports.createTransformer = (options) => ({
-  process: babelJest.createTransformer(options).process,
-  getCacheKey: (source, path, { instrument }) =>
-    hashOf(
-      toolsVersion,
-      packagesVersion,
-      path,
-      source,
-      instrument,
-      isSameForBothPhones(source) || options.caller.platform,
-    ),
-});
+/** Published as plain CommonJS, and large. */
+const READY_TO_RUN = /(expo-router[\\/]build(?![\\/]testing-library)|Renderer[\\/]implementations)[\\/].*\.js$/;
+
+exports.createTransformer = (options) => {
+  const babel = babelJest.createTransformer(options);
+  return {
+    process: (source, path, settings) =>
+      READY_TO_RUN.test(path) && isSameForBothApps(source) ? { code: source } : babel.process(source, path, settings),
+    getCacheKey: (source, path, { instrument }) =>
+      hashOf(
+        toolsVersion,
+        packagesVersion,
+        path,
+        source,
+        instrument,
+        isSameForBothPhones(source) || options.caller.platform,
+      ),
+  };
+};
