@@ -13,22 +13,22 @@ import { packagePath } from "../src/paths";
 /** A PostgreSQL server on which tests may create databases. Without one they use PGlite. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
-async function onServer(statement: string) {
+export async function onServer(statement: string) {
   const client = new pg.Client(POSTGRES_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
-export async function emptyPostgres() {
+export async function emptyPostgres(options = "") {
   if (!POSTGRES_URL) throw new Error("Set TEST_DATABASE_URL to a PostgreSQL server on which databases may be created.");
   const name = `test_${randomUUID().replaceAll("-", "")}`;
-  await onServer(`create database ${name}`);
+  await onServer(`create database ${name} ${options}`);
   const url = Object.assign(new URL(POSTGRES_URL), { pathname: name }).href;
   return { url, drop: () => onServer(`drop database ${name} with (force)`) };
 }
 
-export async function freshPostgres(log: FastifyBaseLogger) {
-  const { url, drop } = await emptyPostgres();
+export async function freshPostgres(log: FastifyBaseLogger, options?: string) {
+  const { url, drop } = await emptyPostgres(options);
   const connection = await openPostgres(url, log);
   return { ...connection, url, close: () => connection.close().then(drop) };
 }

@@ -148,6 +148,7 @@ describe("lists", () => {
       expect((await applicant.get(`/receipts?filter=${filter}`)).items).toHaveLength(4);
     expect(await applicant.refusal("GET", "/receipts?cursor=WyJ4Il0")).toBe("400 cursor_invalid");
     expect(await applicant.refusal("GET", "/receipts/not-an-id")).toBe("404 not_found");
+    expect(await applicant.refusal("GET", "/receipts/%zz")).toBe("404 not_found");
   });
 });
 

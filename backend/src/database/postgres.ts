@@ -9,7 +9,7 @@ const POOL_SIZE = 20;
 
 /** PostgreSQL, migrated. */
 export async function openPostgres(connectionString: string, log: FastifyBaseLogger): Promise<Connection> {
-  const pool = new pg.Pool({ connectionString, max: POOL_SIZE });
+  const pool = new pg.Pool({ connectionString, max: POOL_SIZE, keepAlive: true });
   // A dropped connection emits an error, which would end the process if nothing listened.
   const reportLost = (err: Error) => log.warn({ err }, "lost a database connection");
   pool.on("error", reportLost).on("connect", (client) => client.on("error", reportLost));

@@ -3,6 +3,8 @@ import { languageOf } from "@expense/domain/language";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
 
+import { isOutage } from "../database/outage";
+
 const CODE_OF_STATUS: Record<number, ErrorCode> = {
   404: "not_found",
   413: "request_too_large",
@@ -26,14 +28,15 @@ function explain(error: FastifyError | Refusal): Explained {
     }));
     return { code: "invalid_request", issues };
   }
-  if (statusCode >= 500) return { code: "internal", issues: [] };
+  if (statusCode >= 500) return { code: isOutage(error) ? "database_unavailable" : "internal", issues: [] };
   const code = CODE_OF_STATUS[statusCode];
   return code ? { code, issues: [] } : { code: "invalid_request", issues: [{ path: "", detail: message }] };
 }
 
 export function sendError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply) {
   const { code, issues } = explain(error);
-  if (code === "internal") request.log.error({ err: error }, "request failed");
+  const { status } = ERRORS[code];
+  if (status >= 500 && !(error instanceof Refusal)) request.log.error({ err: error }, "request failed");
   const language = languageOf(request.headers["accept-language"]);
   const body: ErrorReply = { code, message: errorMessage(code, language) };
   if (issues.length > 0) {
@@ -43,5 +46,5 @@ export function sendError(error: FastifyError | Refusal, request: FastifyRequest
       message: errorMessage(detail, language),
     }));
   }
-  return reply.code(ERRORS[code].status).type("application/json").send(body);
+  return reply.code(status).type("application/json").send(body);
 }

@@ -18,6 +18,8 @@ export type JobKind<Payload extends object = object> = {
 
 // The waits double up to about a day. Together they outlast the 72 hours for which mail is tried.
 const RETRIES = { retryLimit: 18, retryDelay: 2, retryBackoff: true };
+// Left to itself, pg-boss drops a job that no worker took in 14 days, as after restoring an old backup.
+const NEVER_DROPPED = new Date("9999-01-01");
 
 /** Lets pg-boss write its job inside our transaction. */
 const sqlOn = (tx: Database): PgBoss.Db => ({
@@ -75,6 +77,7 @@ export async function startJobQueue(connection: Connection, kinds: readonly JobK
         name: kind.name,
         data,
         expireInSeconds: kind.timeoutSeconds,
+        keepUntil: NEVER_DROPPED,
         ...RETRIES,
       }));
       await boss.insert(jobs, { db: sqlOn(tx) });

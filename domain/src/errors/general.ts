@@ -56,6 +56,11 @@ export const GENERAL_ERRORS = {
     ja: "サーバーで問題が発生しました。もう一度お試しください。",
     en: "Something went wrong on the server. Please try again.",
   },
+  database_unavailable: {
+    status: 503,
+    ja: "データベースを利用できません。しばらくしてからお試しください。",
+    en: "The database is unavailable. Please try again shortly.",
+  },
   storage_unavailable: {
     status: 503,
     ja: "ファイルの保存先を利用できません。しばらくしてからお試しください。",
