@@ -1,25 +1,20 @@
-import { execFile } from "node:child_process";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { promisify } from "node:util";
 import { afterAll, expect, test } from "vitest";
 
-import { packagePath } from "../src/paths";
 import { openTrial } from "../src/trial/server";
 import { createClient } from "./client";
+import { runCommand } from "./production/deployment";
 
 const folder = await mkdtemp(join(tmpdir(), "provider-"));
 afterAll(() => rm(folder, { recursive: true }));
 
 /** What the command printed: its JSON, or its complaint. */
-const run = (...args: string[]) =>
-  promisify(execFile)(process.execPath, ["--import", "tsx", packagePath("backend/src/cli.ts"), ...args], {
-    env: { ...process.env, DATABASE_URL: "", DATA_DIR: folder },
-  }).then(
-    ({ stdout }) => JSON.parse(stdout),
-    ({ stderr }) => stderr.trim(),
-  );
+async function run(...args: string[]) {
+  const command = runCommand(args, { DATA_DIR: folder });
+  return (await command.ended) === 0 ? JSON.parse(command.output) : command.output.trim();
+}
 
 const createCompany = (email) =>
   run("create-company", "--name", "あおば工業", "--admin-email", email, "--admin-name", "森 大輔");
