@@ -3,9 +3,9 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, expect, test } from "vitest";
 
-import { openTrial } from "../src/trial/server";
-import { createClient } from "./client";
-import { runCommand } from "./production/deployment";
+import { openTrial } from "../../src/trial/server";
+import { createClient } from "../client";
+import { runCommand } from "../production/deployment";
 
 const folder = await mkdtemp(join(tmpdir(), "provider-"));
 afterAll(() => rm(folder, { recursive: true }));

@@ -3,12 +3,12 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { expect, onTestFinished, test } from "vitest";
 
-import { openEmbeddedDatabase } from "../src/database/embedded";
-import { createFolderStore } from "../src/files/folder-store";
-import { createLog } from "../src/log";
-import { startBackend } from "./backend";
-import { runCommand } from "./production/deployment";
-import { capture } from "./steps";
+import { openEmbeddedDatabase } from "../../src/database/embedded";
+import { createFolderStore } from "../../src/files/folder-store";
+import { createLog } from "../../src/log";
+import { startBackend } from "../backend";
+import { runCommand } from "../production/deployment";
+import { capture } from "../steps";
 
 test("the verify command passes intact books, and names an altered image with a failing exit code", async () => {
   const folder = await mkdtemp(join(tmpdir(), "verify-"));

@@ -4,10 +4,10 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { expect, onTestFinished, test } from "vitest";
 
-import { packagePath } from "../src/paths";
-import { createClient } from "./client";
-import { freePort, runCommand } from "./production/deployment";
-import { capture, eventually } from "./steps";
+import { packagePath } from "../../src/paths";
+import { createClient } from "../client";
+import { freePort, runCommand } from "../production/deployment";
+import { capture, eventually } from "../steps";
 
 async function signIn(url, email) {
   const { accessToken } = await createClient(url).post("/auth/verify", { email, code: "000000" });
