@@ -57,7 +57,7 @@ test("acceptance check 9: April's journal has a row for each item, and its claim
   expect(await Promise.all(statuses)).toEqual(["exported", "approved"]);
 });
 
-test("the admin downloads what is owed, plans a payment and records it, and the applicant sees it paid", async ({
+test("the admin downloads what is owed, plans and records a payment that the applicant sees, and takes it back", async ({
   open,
   company,
 }) => {
@@ -89,6 +89,15 @@ test("the admin downloads what is owed, plans a payment and records it, and the 
   const applicant = await open("phone", company.applicant);
   await applicant.goto(`/phone/claims/${claim.id}`);
   await expect(applicant.getByText(/Apr 24, 2025/)).toBeVisible();
+
+  await page.getByRole("radio", { name: "Payment history" }).click();
+  await screenshot(page, "payment-history");
+  await page.getByRole("button", { name: /佐藤 花子.*Apr 24, 2025/s }).click();
+  await screenshot(page, "payment-undo");
+  await button(page, "Take back").click();
+  await expect(page.getByText("No payment is recorded")).toBeVisible();
+  await page.getByRole("radio", { name: "To pay" }).click();
+  await expect(page.getByText("¥3,720")).toBeVisible();
 });
 
 test("the admin searches receipts, and downloads the result", async ({ open, company }) => {

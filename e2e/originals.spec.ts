@@ -1,5 +1,5 @@
 import { exportedRows, mismatch, moveOriginal, openBatch, receive, runExport } from "../backend/test/books-steps";
-import { addItem, approvedClaim, confirmedReceipt } from "../backend/test/steps";
+import { addItem, approvedClaim, confirm, confirmedReceipt } from "../backend/test/steps";
 import { expect, screenshot, test } from "./support/fixtures";
 
 const button = (page, name) => page.getByRole("button", { name, exact: true });
@@ -47,6 +47,14 @@ test("acceptance check 7: a posted original is logged, matched and shelved on 20
   const applicant = await open("phone", company.applicant);
   await applicant.goto(`/phone/receipts/${receipt.id}`);
   await expect(applicant.getByText(/Apr 1, 2035/)).toBeVisible();
+
+  await company.applicant.post(`/receipts/${receipt.id}/corrections`, { reason: "日付が違います" });
+  await confirm(company, receipt.id, { date: "2025-03-11" });
+  await page.goto("/web/intake");
+  await screenshot(page, "intake-rechecks");
+  await page.getByRole("button", { name: /Box code: A-12/ }).click();
+  await button(page, "Matches").click();
+  await expect(page.getByRole("row", { name: /喫茶こもれび.*Matched/ })).toBeVisible();
 });
 
 test("acceptance check 8: a matched original marked as a mismatch notifies both, and its exported line is flagged", async ({
