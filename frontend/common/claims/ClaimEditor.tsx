@@ -1,4 +1,5 @@
 import type { Claim } from "@expense/domain/api/claims";
+import { router } from "expo-router";
 import PenLine from "lucide-react-native/icons/pen-line";
 import Plus from "lucide-react-native/icons/plus";
 import Trash from "lucide-react-native/icons/trash";
@@ -115,7 +116,7 @@ export function ClaimEditor({ claim }: { claim: Claim }) {
               icon={PenLine}
               label={t.withoutReceipt}
               className="grow"
-              onPress={() => editor.open(`/items/create?claimId=${claim.id}`)}
+              onPress={() => router.push(`/items/create?claimId=${claim.id}`)}
             />
           </View>
         </ClaimColumns>

@@ -1,5 +1,6 @@
 import type { Item } from "@expense/domain/api/items";
 import { errorMessage } from "@expense/domain/errors";
+import { router } from "expo-router";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import X from "lucide-react-native/icons/x";
 import type { Ref } from "react";
@@ -61,7 +62,7 @@ export function EditableItem({ item, editor, ref }: Props) {
         <ItemRow
           item={item}
           className="flex-1 pl-3 pr-0"
-          onPress={() => editor.open(needsRetake ? `/receipts/${item.receiptId}` : `/items/${item.id}`)}
+          onPress={() => router.push(needsRetake ? `/receipts/${item.receiptId}` : `/items/${item.id}`)}
         />
         <IconButton
           icon={X}

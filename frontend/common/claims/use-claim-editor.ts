@@ -11,7 +11,7 @@ import { useAction } from "@expense/common/api/hooks";
 import { confirm } from "@expense/common/components/confirm";
 import { showFailure, showSuccess } from "@expense/common/components/toast";
 import { useLiveForm, useSubmit } from "@expense/common/forms/use-form";
-import { mayLeave, useLeaveGuard } from "@expense/common/forms/use-leave-guard";
+import { useLeaveGuard } from "@expense/common/forms/use-leave-guard";
 import { useCommonStrings } from "@expense/common/i18n/common-strings";
 
 import { headSchema, type Head } from "./HeadFields";
@@ -100,8 +100,6 @@ export function useClaimEditor(claim: Claim) {
         await call(itemsApi.update, { params: { id }, body: { categoryId } });
         return call(claimsApi.get, { params });
       }),
-    /** The web client keeps no screen behind another, so a typed title would be lost there. */
-    open: async (path: string) => void ((await mayLeave()) && router.push(path)),
     async remove() {
       const question = {
         title: t.deleteTitle,

@@ -51,7 +51,7 @@ export function SummaryCard({ label, figure, note, children }: SummaryProps) {
 export function Fact({ label, children }: { label: string; children: ReactNode }) {
   return (
     <View className="flex-row items-center justify-between gap-4">
-      <Text variant="caption" className="max-w-[50%]">
+      <Text variant="caption" className="max-w-[50%] shrink-0">
         {label}
       </Text>
       {typeof children === "string" || typeof children === "number" ? (

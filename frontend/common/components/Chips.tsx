@@ -1,4 +1,5 @@
-import { ScrollView, View } from "react-native";
+import type { Ref } from "react";
+import { Platform, ScrollView, View } from "react-native";
 
 import { classes } from "@expense/common/theme/theme";
 
@@ -17,10 +18,13 @@ type Props<Value> = {
   disabled?: boolean;
   /** One line that scrolls sideways, as above a list. Otherwise they wrap. */
   scroll?: boolean;
+  /** Gets the chip that Tab stops at. */
+  ref?: Ref<View>;
 };
 
 /** One of a few, in one tap. */
-export function Chips<Value>({ label, options, value, onChange, disabled, scroll }: Props<Value>) {
+export function Chips<Value>({ label, options, value, onChange, disabled, scroll, ref }: Props<Value>) {
+  const tabStop = options.find((option) => option.value === value) ?? options[0];
   const chips = (
     <View role="radiogroup" aria-label={label} className={classes("flex-row gap-x-2", scroll ? "px-4" : "flex-wrap")}>
       {options.map((option) => {
@@ -28,11 +32,13 @@ export function Chips<Value>({ label, options, value, onChange, disabled, scroll
         return (
           <Touchable
             key={String(option.value)}
+            ref={option === tabStop ? ref : undefined}
+            tabIndex={Platform.OS === "web" && (disabled || option !== tabStop) ? -1 : 0}
             role="radio"
             aria-checked={chosen}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            className="max-w-full justify-center py-1"
+            className="max-w-full justify-center rounded-2xl py-1 web:outline-offset-0"
           >
             <View
               className={classes(

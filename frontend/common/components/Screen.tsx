@@ -1,7 +1,6 @@
-import { useIsFocused } from "expo-router";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import { createContext, useContext, useEffect, useState, type ComponentProps, type ReactNode, type Ref } from "react";
-import { Platform, View } from "react-native";
+import { createContext, useContext, useState, type ComponentProps, type ReactNode, type Ref } from "react";
+import { View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -16,6 +15,7 @@ import { classes, useIsWide } from "@expense/common/theme/theme";
 import { IconButton } from "./Button";
 import { Loaded } from "./states";
 import { Text } from "./Text";
+import { usePage } from "./use-page";
 
 /** True for a screen that the tabs or the side navigation lead to. It has no back button. */
 export const TopLevelContext = createContext(false);
@@ -31,7 +31,7 @@ type Props = {
   actions?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
-  /** A `FloatingButton`. */
+  /** A `FloatingButton`. On a wide screen it stands beside the title. */
   floating?: ReactNode;
   /** False for a child that scrolls itself, such as a list. It then gets no padding. */
   scroll?: boolean;
@@ -39,14 +39,6 @@ type Props = {
   width?: keyof typeof WIDTHS;
   children: ReactNode;
 };
-
-function useDocumentTitle(title: string) {
-  const { product } = useCommonStrings();
-  const focused = useIsFocused();
-  useEffect(() => {
-    if (Platform.OS === "web" && focused) document.title = `${title} | ${product}`;
-  }, [title, product, focused]);
-}
 
 export function Screen({
   title,
@@ -64,13 +56,13 @@ export function Screen({
   const isWide = useIsWide();
   const online = useOnline();
   const [footerHeight, setFooterHeight] = useState(0);
-  useDocumentTitle(title);
+  const page = usePage(title);
   const column = classes("w-full self-center", WIDTHS[width]);
   // The tab bar already keeps clear of the home bar.
   const bottom = isTopLevel && CLIENT === "phone" ? 0 : insets.bottom;
 
   return (
-    <View role="main" className={classes("flex-1 bg-surface", isWide && "px-4 pt-3")}>
+    <View ref={page} role="main" className={classes("flex-1 bg-surface", isWide && "px-4 pt-3")}>
       <View style={{ paddingTop: insets.top }}>
         <View
           className={classes(column, "min-h-16 flex-row items-center gap-1 py-2 pr-4", isTopLevel ? "pl-4" : "pl-1")}
@@ -79,7 +71,10 @@ export function Screen({
           <Text variant="title" role="heading" numberOfLines={2} className="min-w-0 flex-1 text-primary">
             {title}
           </Text>
-          <View className="flex-row items-center gap-2">{actions}</View>
+          <View className="flex-row items-center gap-2">
+            {actions}
+            {isWide && floating}
+          </View>
         </View>
       </View>
       {!online && (
@@ -88,6 +83,16 @@ export function Screen({
         </Text>
       )}
       <View className="flex-1">
+        {/* Before the content, so that the keyboard reaches it without passing through an endless list. */}
+        {!!floating && !isWide && (
+          <View
+            pointerEvents="box-none"
+            className={classes(column, "absolute z-10 items-end px-4")}
+            style={{ bottom: (footer ? 0 : bottom) + 16 }}
+          >
+            {floating}
+          </View>
+        )}
         {scroll ? (
           <KeyboardAwareScrollView ref={scrollRef} bottomOffset={footerHeight + 40} keyboardShouldPersistTaps="handled">
             <View
@@ -102,15 +107,6 @@ export function Screen({
             {children}
           </View>
         )}
-        {!!floating && (
-          <View
-            pointerEvents="box-none"
-            className={classes(column, "absolute items-end px-4")}
-            style={{ bottom: (footer ? 0 : bottom) + 16 }}
-          >
-            {floating}
-          </View>
-        )}
       </View>
       {!!footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>
@@ -119,7 +115,9 @@ export function Screen({
             style={{ paddingBottom: bottom }}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
-            <View className={classes(column, "gap-3 px-4 py-3")}>{footer}</View>
+            <View className={classes(column, "px-4 py-3")}>
+              <View className={classes("gap-3", isWide && "min-w-40 max-w-full self-end")}>{footer}</View>
+            </View>
           </View>
         </KeyboardStickyView>
       )}

@@ -5,7 +5,7 @@ import { classes, useIsWide } from "@expense/common/theme/theme";
 
 import { Card, Fact } from "./Card";
 
-export type Column<Row> = { header: string; cell: (row: Row) => ReactNode; align?: "right" };
+export type Column<Row> = { header: string; cell: (row: Row) => ReactNode; align?: "right"; wraps?: boolean };
 
 type Props<Row> = { label: string; columns: Column<Row>[]; rows: readonly Row[]; keyOf: (row: Row) => string };
 
@@ -28,7 +28,8 @@ export function Table<Row>({ label, columns, rows, keyOf }: Props<Row>) {
       </View>
     );
   }
-  const cellClass = ({ align }: Column<Row>) => classes("px-4 py-3", align ? "text-right tabular-nums" : "text-left");
+  const cellClass = ({ align, wraps }: Column<Row>) =>
+    classes("px-4 py-3", align ? "text-right tabular-nums" : "text-left", !wraps && "whitespace-nowrap");
   return (
     <div className="shrink-0 overflow-x-auto rounded-2xl border border-outline-variant">
       <table aria-label={label} className="w-full text-sm">

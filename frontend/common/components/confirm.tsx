@@ -1,3 +1,5 @@
+import { usePathname } from "expo-router";
+import { useEffect } from "react";
 import { create } from "zustand";
 
 import { useCommonStrings } from "@expense/common/i18n/common-strings";
@@ -25,6 +27,9 @@ export function confirm(question: Question) {
 export function ConfirmHost() {
   const t = useCommonStrings();
   const { open } = useQuestion();
+  // A question is about the screen that asked it, and must not outlast it or the session.
+  const pathname = usePathname();
+  useEffect(() => () => useQuestion.getState().open?.answer(false), [pathname]);
   if (!open) return null;
   const { title, message, confirmLabel, cancelLabel = t.cancel, destructive, answer } = open;
   return (

@@ -24,5 +24,6 @@ export const receiveFile: typeof Native.receiveFile = async (name, response) => 
 
 export const pickFiles: typeof Native.pickFiles = async (options) => {
   const { assets } = await getDocumentAsync({ ...options, base64: false });
+  for (const { uri } of assets ?? []) URL.revokeObjectURL(uri);
   return (assets ?? []).flatMap(({ name, file }) => (file ? [{ name, size: file.size, file }] : []));
 };

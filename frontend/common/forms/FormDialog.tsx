@@ -4,9 +4,11 @@ import type { FieldValues } from "react-hook-form";
 import { failureMessage } from "@expense/common/api/errors";
 import { Button } from "@expense/common/components/Button";
 import { Dialog } from "@expense/common/components/Dialog";
+import { SubmitContext } from "@expense/common/components/fields/field";
 import { Notice } from "@expense/common/components/Notice";
 import { useCommonStrings } from "@expense/common/i18n/common-strings";
 
+import { useBrowserGuard } from "./unsaved";
 import { useSubmit, type Form } from "./use-form";
 
 type Props<Values extends FieldValues, Parsed> = {
@@ -17,8 +19,7 @@ type Props<Values extends FieldValues, Parsed> = {
   /** The dialog closes once this has succeeded. */
   onSubmit: (values: Parsed) => Promise<unknown>;
   onClose: () => void;
-  /** As a function, it is given `submit`, for a field that submits on Enter. */
-  children: ReactNode | ((submit: () => void) => ReactNode);
+  children: ReactNode;
 };
 
 /** A short form in a dialog. Once something is typed, only its buttons close it. */
@@ -36,6 +37,7 @@ export function FormDialog<Values extends FieldValues, Parsed>(props: Props<Valu
     },
     setFailure,
   );
+  useBrowserGuard(isDirty && !busy);
   return (
     <Dialog
       title={title}
@@ -47,7 +49,7 @@ export function FormDialog<Values extends FieldValues, Parsed>(props: Props<Valu
         </>
       }
     >
-      {typeof children === "function" ? children(submit) : children}
+      <SubmitContext value={submit}>{children}</SubmitContext>
       {failure !== null && <Notice tone="error" message={failureMessage(failure)} />}
     </Dialog>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Button, ButtonRow } from "@expense/common/components/Button";
+import { SubmitContext } from "@expense/common/components/fields/field";
 import { Screen } from "@expense/common/components/Screen";
 import { useCommonStrings } from "@expense/common/i18n/common-strings";
 import { classes, useIsWide } from "@expense/common/theme/theme";
@@ -26,7 +27,7 @@ export function FormScreen({ title, actions: { busy, save, saveAndNext }, titleA
   );
   return (
     <Screen title={title} actions={titleActions} footer={footer}>
-      {children}
+      <SubmitContext value={save}>{children}</SubmitContext>
     </Screen>
   );
 }

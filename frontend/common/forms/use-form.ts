@@ -43,7 +43,8 @@ export function useLiveForm<Values extends FieldValues, Parsed>(
 function placeIssues<Values extends FieldValues, Parsed>(form: Form<Values, Parsed>, error: unknown) {
   const issues = error instanceof ApiError ? error.issues : [];
   const placed = issues.filter(({ path }) => get(form.getValues(), path) !== undefined);
-  for (const { path, message } of placed) form.setError(path as FieldPath<Values>, { message });
+  for (const [index, { path, message }] of placed.entries())
+    form.setError(path as FieldPath<Values>, { message }, { shouldFocus: index === 0 });
   return issues.length > 0 && placed.length === issues.length;
 }
 

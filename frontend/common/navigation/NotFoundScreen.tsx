@@ -9,7 +9,7 @@ import { useCommonStrings } from "@expense/common/i18n/common-strings";
 export function NotFoundScreen() {
   const t = useCommonStrings();
   return (
-    <Screen title={t.product}>
+    <Screen title={t.notFound}>
       <EmptyState icon={Compass} title={t.noSuchPage}>
         <Button variant="tonal" label={t.goHome} onPress={() => router.replace("/")} />
       </EmptyState>

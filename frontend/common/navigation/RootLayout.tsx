@@ -1,3 +1,4 @@
+import "@expense/common/forms/unsaved";
 import "@expense/common/theme/styles";
 
 import { QueryClientProvider } from "@tanstack/react-query";

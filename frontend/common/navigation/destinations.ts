@@ -32,8 +32,8 @@ const DESTINATIONS: Destination[] = [
   { path: "/", icon: House, label: { en: "Home", ja: "ホーム" }, roles: ROLES, phone: "tab" },
 
   { path: "/desk", icon: Keyboard, label: { en: "Desk", ja: "入力デスク" }, roles: OPERATORS },
-
-  { path: "/admin/disposals", icon: Shredder, label: { en: "Disposal", ja: "原本の廃棄" }, roles: OPERATORS },
+  { path: "/intake", icon: ScanBarcode, label: { en: "Original intake", ja: "原本の受付" }, roles: OPERATORS },
+  { path: "/admin/disposals", icon: Shredder, label: { en: "Paper to dispose of", ja: "廃棄する原本" }, roles: OPERATORS },
 
   { path: "/receipts", icon: ReceiptText, label: { en: "Receipts", ja: "領収書" }, roles: EMPLOYEES, phone: "tab" },
 
@@ -45,8 +45,6 @@ const DESTINATIONS: Destination[] = [
   { path: "/sources", icon: WalletCards, label: { en: "Linked sources", ja: "カード・口座の連携" }, roles: EMPLOYEES, phone: "settings" },
 
   { path: "/admin", icon: Briefcase, label: { en: "Admin", ja: "管理" }, roles: ADMINS, phone: "settings" },
-
-  { path: "/intake", icon: ScanBarcode, label: { en: "Original intake", ja: "原本の受付" }, roles: OPERATORS },
 
   { path: "/notifications", icon: Bell, label: { en: "Notifications", ja: "お知らせ" }, roles: EMPLOYEES, badge: "unreadNotifications" },
 

@@ -41,9 +41,7 @@ function NewPasskeyDialog({ onClose }: { onClose: () => void }) {
   const { form, onSubmit } = useNewPasskey();
   return (
     <FormDialog title={t.add} form={form} submitLabel={t.create} onSubmit={onSubmit} onClose={onClose}>
-      {(submit) => (
-        <TextField control={form.control} name="name" label={t.name} hint={t.nameHint} autoFocus onSubmit={submit} />
-      )}
+      <TextField control={form.control} name="name" label={t.name} hint={t.nameHint} autoFocus />
     </FormDialog>
   );
 }

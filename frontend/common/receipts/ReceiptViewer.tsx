@@ -56,13 +56,14 @@ export function ReceiptViewer({ receipt: { id, image, proposal }, className }: P
   const page = Math.min(chosenPage, pageCount);
   const rotation = (proposal?.rotation ?? 0) + turns * 90;
   const size = rotation % 180 === 0 ? frame : { width: frame.height, height: frame.width };
-  const { gesture, style, zoomed, zoomBy } = useZoom(frame);
+  const { gesture, style, zoomed, zoomBy, keys } = useZoom(frame);
   const preview = useQuery({
     ...imageQuery(receiptsApi.preview, { params: { id }, query: { version: image?.version, page } }),
     enabled: image !== null,
   });
   return (
     <View
+      {...keys}
       onLayout={({ nativeEvent: { layout } }) => setFrame({ width: layout.width, height: layout.height })}
       className={classes("h-80 justify-center overflow-hidden rounded-card bg-surface-variant", className)}
     >

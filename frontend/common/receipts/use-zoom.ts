@@ -1,10 +1,18 @@
 import { Gesture } from "react-native-gesture-handler";
 import { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { useState } from "react";
+import { useState, type KeyboardEvent } from "react";
+import { Platform } from "react-native";
 
 const MAX_ZOOM = 8;
 const DOUBLE_TAP_ZOOM = 3;
+const KEY_STEP = 80;
+const ARROWS: Record<string, [x: number, y: number]> = {
+  ArrowLeft: [KEY_STEP, 0],
+  ArrowRight: [-KEY_STEP, 0],
+  ArrowUp: [0, KEY_STEP],
+  ArrowDown: [0, -KEY_STEP],
+};
 
 export type Frame = { width: number; height: number };
 
@@ -31,6 +39,17 @@ export function useZoom({ width, height }: Frame) {
     scale.value = animated ? withTiming(zoom) : zoom;
     scheduleOnRN(setZoomed, zoom > 1);
   }
+  function moveBy(changeX: number, changeY: number) {
+    "worklet";
+    x.value = within(x.value + changeX, width, scale.value);
+    y.value = within(y.value + changeY, height, scale.value);
+  }
+  function onKeyDown(event: KeyboardEvent) {
+    const step = ARROWS[event.key];
+    if (!zoomed || !step || event.altKey) return;
+    event.preventDefault();
+    moveBy(...step);
+  }
 
   const gesture = Gesture.Simultaneous(
     Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) =>
@@ -41,14 +60,13 @@ export function useZoom({ width, height }: Frame) {
       .onEnd((at) => zoomTo(scale.value > 1 ? 1 : DOUBLE_TAP_ZOOM, at, true)),
     Gesture.Pan()
       .enabled(zoomed)
-      .onChange(({ changeX, changeY }) => {
-        x.value = within(x.value + changeX, width, scale.value);
-        y.value = within(y.value + changeY, height, scale.value);
-      }),
+      .onChange(({ changeX, changeY }) => moveBy(changeX, changeY)),
   );
   return {
     gesture,
     zoomed,
+    /** For the frame: the arrows move the image while one of its buttons has the focus. */
+    keys: Platform.OS === "web" ? { onKeyDown } : {},
     zoomBy: (factor: number) => zoomTo(scale.value * factor, { x: width / 2, y: height / 2 }, true),
     style: useAnimatedStyle(() => ({
       transform: [{ translateX: x.value }, { translateY: y.value }, { scale: scale.value }],

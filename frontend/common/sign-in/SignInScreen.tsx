@@ -12,6 +12,7 @@ import { TextField } from "@expense/common/components/fields/TextField";
 import { Icon } from "@expense/common/components/Icon";
 import { Notice } from "@expense/common/components/Notice";
 import { Text } from "@expense/common/components/Text";
+import { usePage } from "@expense/common/components/use-page";
 import { KeyboardAwareScrollView } from "@expense/common/device/input";
 import { useCommonStrings } from "@expense/common/i18n/common-strings";
 import { useLanguage } from "@expense/common/i18n/language";
@@ -101,10 +102,11 @@ export function SignInScreen() {
   const { next } = useLocalSearchParams();
   const [sent, setSent] = useState<SentCode | null>(null);
   const emailStep = useEmailStep(setSent);
+  const page = usePage(t.title);
   if (user) return <Redirect href={insideApp(next)} />;
 
   return (
-    <View role="main" className="flex-1 bg-primary-container">
+    <View ref={page} role="main" className="flex-1 bg-primary-container">
       <KeyboardAwareScrollView
         bottomOffset={110}
         keyboardShouldPersistTaps="handled"

@@ -13,7 +13,21 @@ body {
 
 :focus-visible {
   outline: 2px solid rgb(var(--primary));
+}
+
+/* Weaker than a class, so that a row which fills a list can draw the ring inside itself. */
+:where(:focus-visible) {
   outline-offset: 2px;
+}
+
+/* A heading takes the focus only to start the keyboard there. It cannot be pressed. */
+h1:focus-visible {
+  outline: none;
+}
+
+/* Tailwind's own grey is too faint, and on the desk a placeholder is the value that will be saved. */
+body input::placeholder {
+  color: rgb(var(--on-surface-variant));
 }
 
 /* Plain elements get the medium face as `Text` does: it is a family of its own. */

@@ -27,7 +27,7 @@ const LOOKS = {
 } as const;
 
 const INPUT =
-  "h-11 w-full min-w-0 rounded-xl border border-outline bg-surface px-3 text-base tabular-nums text-on-surface outline-offset-0 placeholder:text-on-surface-variant aria-[invalid=true]:border-error";
+  "h-11 w-full min-w-0 rounded-xl border border-outline bg-surface px-3 text-base tabular-nums text-on-surface outline-offset-0 aria-[invalid=true]:border-error";
 
 type Props = { entry: Entry; receipt: DeskReceipt };
 type RowProps = Props & { field: ReadingField; aside?: string; warning?: string | false; children: ReactNode };

@@ -32,28 +32,17 @@ export function SendBackDialog({ receipt, onDone, onClose }: Props) {
         onDone(t.sendBack[kind].done);
       }}
     >
-      {(submit) => (
-        <>
-          <TextField
-            control={form.control}
-            name="reason"
-            label={t.reason}
-            limit={MAX_NOTE_LENGTH}
-            autoFocus
-            onSubmit={submit}
-          />
-          {kind === "return" && (
-            <Chips
-              label={t.sendBack.return.title}
-              options={t.commonReasons.map((text) => ({ value: text, label: text }))}
-              value={reason}
-              onChange={(text) => {
-                form.setValue("reason", text, { shouldValidate: true });
-                form.setFocus("reason");
-              }}
-            />
-          )}
-        </>
+      <TextField control={form.control} name="reason" label={t.reason} limit={MAX_NOTE_LENGTH} autoFocus />
+      {kind === "return" && (
+        <Chips
+          label={t.sendBack.return.title}
+          options={t.commonReasons.map((text) => ({ value: text, label: text }))}
+          value={reason}
+          onChange={(text) => {
+            form.setValue("reason", text, { shouldValidate: true });
+            form.setFocus("reason");
+          }}
+        />
       )}
     </FormDialog>
   );

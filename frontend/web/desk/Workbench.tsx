@@ -76,7 +76,9 @@ function Bench({ status, ...props }: Props) {
           className="min-h-12"
         />
         <div className="flex gap-1.5 *:grow">
-          {onSkip && <KeyButton label={t.skip} keys={SHORTCUTS.skip.label} disabled={entry.busy} onPress={onSkip} />}
+          {commands.skip && (
+            <KeyButton label={t.skip} keys={SHORTCUTS.skip.label} disabled={entry.busy} onPress={commands.skip} />
+          )}
           {commands.sendBack && (
             <KeyButton
               label={t.sendBack[sendBackKind(receipt)].button}

@@ -33,7 +33,8 @@ export function useShortcuts(handlers: Partial<Record<Command, (() => void) | fa
     const handler = command && handlers[command];
     if (!handler) return;
     event.preventDefault();
-    handler();
+    // A key that is held down would hand back the whole queue.
+    if (!(event.repeat && command === "skip")) handler();
   });
   useEffect(() => {
     window.addEventListener("keydown", onKey);

@@ -1,6 +1,7 @@
 import { call } from "@expense/common/api/call";
 import { hasCode } from "@expense/common/api/errors";
 import { showFailure, showProblem } from "@expense/common/components/toast";
+import { mayLeave } from "@expense/common/forms/unsaved";
 import { useLiveForm, useSubmit } from "@expense/common/forms/use-form";
 import { useLeaveGuard } from "@expense/common/forms/use-leave-guard";
 import { operatorApi, type DeskReceipt } from "@expense/domain/api/operator";
@@ -77,7 +78,7 @@ export function useEntry({ receipt, isLost, onDone, onSkip }: EntryProps) {
   const proceed = canEnter ? confirm : () => onDone();
 
   const commands = {
-    skip: onSkip !== undefined && !busy && onSkip,
+    skip: onSkip && (async () => void (!busy && (await mayLeave()) && onSkip())),
     sendBack: canSendBack && (() => setDialog("sendBack")),
     history: () => setDialog("history"),
   };

@@ -3,6 +3,7 @@ import { Button } from "@expense/common/components/Button";
 import { IconDisc } from "@expense/common/components/Icon";
 import { useCommonStrings } from "@expense/common/i18n/common-strings";
 import { classes } from "@expense/common/theme/theme";
+import { useIsFocused } from "expo-router";
 import FileUp from "lucide-react-native/icons/file-up";
 import { useEffect, useRef, useState } from "react";
 
@@ -12,7 +13,9 @@ import { addFiles, dismiss, isUnderWay, retry, useUploads } from "./uploads";
 /** Takes files dropped anywhere in the window, where a near miss would otherwise leave the app. True while some hover. */
 function useWindowDrop() {
   const [hovering, setHovering] = useState(false);
+  const showing = useIsFocused();
   useEffect(() => {
+    if (!showing) return;
     const listening = new AbortController();
     const on = (name: "dragover" | "dragleave" | "drop", handle: (event: DragEvent, data: DataTransfer) => void) =>
       window.addEventListener(
@@ -35,7 +38,7 @@ function useWindowDrop() {
       signal: listening.signal,
     });
     return () => listening.abort();
-  }, []);
+  }, [showing]);
   return hovering;
 }
 

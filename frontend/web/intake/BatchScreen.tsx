@@ -27,7 +27,7 @@ function Receipts({ batchId, label, empty, list }: ListProps) {
   const format = useFormat();
   const columns: Column<DeskReceipt>[] = [
     { header: t.date, cell: ({ best }) => (best.date ? format.day(best.date) : "–") },
-    { header: t.payee, cell: ({ best }) => best.payee ?? "–" },
+    { header: t.payee, wraps: true, cell: ({ best }) => best.payee ?? "–" },
     { header: t.amount, align: "right", cell: ({ best }) => (best.amountYen ? formatYen(best.amountYen) : "–") },
     {
       header: t.original,

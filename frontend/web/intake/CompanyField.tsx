@@ -5,7 +5,8 @@ import { FieldRow } from "@expense/common/components/fields/FieldRow";
 import { TextField } from "@expense/common/components/fields/TextField";
 import { ListEnd } from "@expense/common/components/lists/PagedList";
 import { originalsApi } from "@expense/domain/api/originals";
-import { useForm, useWatch, type FieldValues } from "react-hook-form";
+import { useEffect } from "react";
+import { useController, useForm, useWatch, type FieldValues } from "react-hook-form";
 
 import { useIntakeStrings } from "./strings";
 
@@ -15,6 +16,10 @@ export function CompanyField<Values extends FieldValues, Parsed>(props: Omit<Fie
   const name = useWatch({ control, name: "name" }).trim() || undefined;
   const list = usePagedQuery(originalsApi.companies, { query: { name } });
   const options = (list.rows ?? []).map((company) => ({ value: company.id, label: company.name }));
+  // A company that the search has hidden must not stay chosen unseen.
+  const { value, onChange } = useController(props).field;
+  const isHidden = !!value && list.rows?.every(({ id }) => id !== value);
+  useEffect(() => void (isHidden && onChange("")), [isHidden, onChange]);
   return (
     <>
       <FieldRow>

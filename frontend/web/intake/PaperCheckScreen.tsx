@@ -38,7 +38,7 @@ function Values({ receipt: { best, claimed } }: { receipt: DeskReceipt }) {
       keyOf={({ field }) => field}
       columns={[
         { header: t.field, cell: ({ field }) => field },
-        { header: t.keyed, cell: ({ keyed }) => <Text variant="strong">{keyed}</Text> },
+        { header: t.keyed, wraps: true, cell: ({ keyed }) => <Text variant="strong">{keyed}</Text> },
         { header: t.claimed, cell: (row) => row.claimed },
       ]}
     />
@@ -55,7 +55,7 @@ export function PaperCheckScreen() {
           const toDesk = () => router.push(`/desk/${receipt.id}`);
           return (
             <View className="flex-row flex-wrap items-start gap-4">
-              <ReceiptViewer receipt={receipt} className="h-[78vh] min-w-80 flex-1" />
+              <ReceiptViewer receipt={receipt} className="h-80 min-w-80 lg:h-[78vh] flex-1" />
               <Card
                 className="min-w-80 flex-1"
                 title={receipt.companyName}

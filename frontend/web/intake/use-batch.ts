@@ -4,8 +4,8 @@ import { showSuccess } from "@expense/common/components/toast";
 import { useSchemaForm, useSubmit } from "@expense/common/forms/use-form";
 import { useFormat } from "@expense/common/i18n/format";
 import { originalsApi, paperSearchInput } from "@expense/domain/api/originals";
-import { useLocalSearchParams } from "expo-router";
-import { useState } from "react";
+import { useFocusEffect, useLocalSearchParams } from "expo-router";
+import { useCallback, useState } from "react";
 import type { z } from "zod";
 
 import { useIntakeStrings } from "./strings";
@@ -18,6 +18,16 @@ export function useBatch() {
   const finding = useSchemaForm(paperSearchInput, { amountYen: "", date: "" });
   const shelving = useSchemaForm(originalsApi.shelveBatch.body, { boxCode: "" });
   const candidates = usePagedQuery(originalsApi.findPaper, { params, query: query ?? {} }, { enabled: query !== null });
+  // Back from one sheet, the operator types the next one's amount.
+  const { setValue, setFocus } = finding;
+  useFocusEffect(
+    useCallback(() => {
+      setQuery(null);
+      setValue("amountYen", "");
+      setValue("date", "");
+      setFocus("amountYen");
+    }, [setValue, setFocus]),
+  );
   return {
     batch: useApiQuery(originalsApi.batch, { params }),
     finding: { control: finding.control, ...useSubmit(finding, async () => setQuery(finding.getValues())) },

@@ -19,7 +19,6 @@ export function usePaperCheck() {
   const params = { id: receiptId };
   const query = useApiQuery(operatorApi.get, { params }, { gcTime: 0 });
   const form = useSchemaForm(noteSchema, { note: "" });
-  useLeaveGuard(form);
 
   const status = query.data?.originalStatus ?? "stored";
   const isNewArrival = originalCanMove(status, "received");
@@ -32,11 +31,15 @@ export function usePaperCheck() {
     router.dismissTo(`/intake/${batchId}`);
   }
 
+  const match = useAction(() => record({ status: "matched" }, t.matched));
+  const mismatch = useSubmit(form, ({ note }) => record({ status: "mismatch", note }, t.reported));
+  useLeaveGuard({ formState: { isDirty: form.formState.isDirty, isSubmitting: match.isPending || mismatch.busy } });
+
   return {
     query,
     control: form.control,
     canMark: (verdict: OriginalStatus) => originalCanMove(isNewArrival ? "received" : status, verdict),
-    match: useAction(() => record({ status: "matched" }, t.matched)),
-    mismatch: useSubmit(form, ({ note }) => record({ status: "mismatch", note }, t.reported)),
+    match,
+    mismatch,
   };
 }

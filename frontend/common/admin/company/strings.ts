@@ -38,7 +38,7 @@ export const useCompanyStrings = defineStrings({
     retentionYears: "保存年数",
     years: (years) => `${years}年`,
     retentionHint: "その年度の申告期限から数えます。承認済みの申請の保存期限は変わりません。",
-    journal: "仕訳のエクスポート",
+    journal: "仕訳の出力",
     creditName: "貸方科目",
     creditCode: "貸方科目コード",
     routeTitle: "承認ルート",

@@ -13,19 +13,19 @@ type Props<Values extends FieldValues, Parsed> = FieldProps<Values, Parsed> & {
 };
 
 export function ChoiceField<Values extends FieldValues, Parsed>(props: Props<Values, Parsed>) {
-  const { label, hint, options, disabled, chips } = props;
-  const { field, error } = useField(props);
+  const { label, options, disabled, chips } = props;
+  const { field, error, described, notes } = useField(props);
   const choice = { label, options, disabled, value: field.value as string | number | null, onChange: field.onChange };
   return (
-    <WithNotes error={error} hint={hint}>
+    <WithNotes {...notes} flush={chips}>
       {chips ? (
         <>
           <Text variant="caption">{label}</Text>
-          <Chips {...choice} />
+          <Chips {...choice} ref={field.ref} />
         </>
       ) : (
         <Outline label={label} invalid={!!error}>
-          <Select {...choice} />
+          <Select {...choice} {...described} ref={field.ref} />
         </Outline>
       )}
     </WithNotes>

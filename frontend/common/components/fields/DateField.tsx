@@ -6,12 +6,20 @@ import { Outline, useField, WithNotes, type FieldProps } from "./field";
 
 /** Holds `YYYY-MM-DD`, or "" for none. */
 export function DateField<Values extends FieldValues, Parsed>(props: FieldProps<Values, Parsed> & { max?: Day }) {
-  const { label, hint, max, disabled } = props;
-  const { field, error } = useField(props);
+  const { label, max, disabled } = props;
+  const { field, error, described, notes } = useField(props);
   return (
-    <WithNotes error={error} hint={hint}>
+    <WithNotes {...notes}>
       <Outline label={label} invalid={!!error}>
-        <DayPicker label={label} value={field.value ?? ""} max={max} disabled={disabled} onChange={field.onChange} />
+        <DayPicker
+          {...described}
+          ref={field.ref}
+          label={label}
+          value={field.value ?? ""}
+          max={max}
+          disabled={disabled}
+          onChange={field.onChange}
+        />
       </Outline>
     </WithNotes>
   );

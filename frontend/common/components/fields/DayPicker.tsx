@@ -10,9 +10,16 @@ import { today, useFormat } from "@expense/common/i18n/format";
 import { useLanguage } from "@expense/common/i18n/language";
 import { useColors } from "@expense/common/theme/theme";
 
+import type { BrowserControl } from "./field";
 import { PickerButton } from "./PickerButton";
 
-export type DayPickerProps = { label: string; value: Day; max?: Day; disabled?: boolean; onChange: (day: Day) => void };
+export type DayPickerProps = BrowserControl & {
+  label: string;
+  value: Day;
+  max?: Day;
+  disabled?: boolean;
+  onChange: (day: Day) => void;
+};
 
 // The picker thinks in the phone's zone. A day goes in and comes out by its local parts, so no zone can shift it.
 function localNoon(day: Day) {

@@ -8,9 +8,10 @@ import { Icon } from "@expense/common/components/Icon";
 import { Text } from "@expense/common/components/Text";
 import { Touchable } from "@expense/common/components/Touchable";
 
+import type { BrowserControl } from "./field";
 import { PickerButton } from "./PickerButton";
 
-export type SelectProps<Value> = {
+export type SelectProps<Value> = BrowserControl & {
   label: string;
   options: readonly Option<Value>[];
   value: Value;

@@ -1,8 +1,10 @@
 import { lengthOf } from "@expense/domain/inputs";
+import { useContext } from "react";
 import type { FieldValues } from "react-hook-form";
+import { Platform } from "react-native";
 import { TextInput, type TextInputProps } from "react-native-paper";
 
-import { useField, WithNotes, type FieldProps } from "./field";
+import { SubmitContext, useField, WithNotes, type FieldProps } from "./field";
 
 type InputProps = Pick<
   TextInputProps,
@@ -29,20 +31,24 @@ type Props<Values extends FieldValues, Parsed> = FieldProps<Values, Parsed> &
 
 export function TextField<Values extends FieldValues, Parsed>(props: Props<Values, Parsed>) {
   const { control, name, label, hint, disabled, limit, onSubmit, ...input } = props;
-  const { field, error } = useField(props);
+  const { field, error, described, notes } = useField(props);
+  const submitForm = useContext(SubmitContext);
+  const inBrowser = Platform.OS === "web";
+  const submit = onSubmit ?? (inBrowser ? submitForm : undefined);
   const text = String(field.value ?? "");
   return (
-    <WithNotes error={error} hint={hint} count={limit ? `${lengthOf(text)}/${limit}` : undefined}>
+    <WithNotes {...notes} count={limit ? `${lengthOf(text)}/${limit}` : undefined}>
       <TextInput
         ref={field.ref}
         mode="outlined"
         label={label}
         aria-label={label}
-        aria-invalid={!!error}
+        {...described}
         value={text}
         onChangeText={field.onChange}
         onBlur={field.onBlur}
-        onSubmitEditing={onSubmit && (() => onSubmit())}
+        onSubmitEditing={submit && (() => submit())}
+        blurOnSubmit={inBrowser ? false : undefined}
         error={!!error}
         editable={!disabled}
         numberOfLines={input.multiline ? 3 : undefined}

@@ -1,5 +1,5 @@
 import { errorMessage } from "@expense/domain/errors";
-import type { ReactNode } from "react";
+import { createContext, useId, type ReactNode } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
 import { View } from "react-native";
 
@@ -16,25 +16,45 @@ export type FieldProps<Values extends FieldValues, Parsed> = {
   disabled?: boolean;
 };
 
-export function useField<Values extends FieldValues, Parsed>({ control, name }: FieldProps<Values, Parsed>) {
+/** What Enter in a one-line field does in a browser. */
+export const SubmitContext = createContext<(() => void) | undefined>(undefined);
+
+/** Ties a control to the error or hint under it, for a screen reader. */
+type Described = { "aria-invalid": boolean; "aria-describedby": string | undefined };
+
+/** What a browser's own control takes, so that a refused form can move the focus to it and say why. */
+export type BrowserControl = Partial<Described> & { ref?: (control: unknown) => void };
+
+export function useField<Values extends FieldValues, Parsed>({ control, name, hint }: FieldProps<Values, Parsed>) {
   const { field, fieldState } = useController({ control, name });
   const language = useLanguage();
   const code = fieldState.error?.message;
-  return { field, error: code ? errorMessage(code, language) : undefined };
+  const error = code ? errorMessage(code, language) : undefined;
+  const id = useId();
+  const described: Described = { "aria-invalid": !!error, "aria-describedby": error || hint ? id : undefined };
+  return { field, error, described, notes: { id, error, hint } };
 }
 
-type NotesProps = { error?: string; hint?: string; count?: string; children: ReactNode };
+type NotesProps = {
+  id?: string;
+  /** For a control with no outline to stand in from. */ flush?: boolean;
+  error?: string;
+  hint?: string;
+  count?: string;
+  children: ReactNode;
+};
 
 /** A control with its error or hint, and its character count, under it. */
-export function WithNotes({ error, hint, count, children }: NotesProps) {
+export function WithNotes({ id, flush, error, hint, count, children }: NotesProps) {
   const note = error ?? hint;
   return (
     <View className="gap-1">
       {children}
       {!!(note || count) && (
-        <View className="flex-row gap-3 px-4">
+        <View className={classes("flex-row gap-3", !flush && "px-4")}>
           <Text
             variant="caption"
+            id={id}
             role={error ? "alert" : undefined}
             className={classes("flex-1 text-xs", error && "text-error")}
           >

@@ -53,7 +53,7 @@ export function ListRow({
         </View>
         {!!(subtitle || (hasValue && trailing)) && (
           <View className="flex-row items-center gap-3">
-            <Text variant="caption" numberOfLines={2} className="flex-1">
+            <Text variant="caption" numberOfLines={subtitle?.includes("\n") ? 3 : 2} className="flex-1">
               {subtitle}
             </Text>
             {hasValue && !!trailing && <View>{trailing}</View>}
@@ -70,7 +70,7 @@ export function ListRow({
       role={checked === undefined ? "button" : "checkbox"}
       aria-checked={checked}
       onPress={() => onPress()}
-      className={frame}
+      className={classes("web:rounded-xl web:hover:bg-surface-container-low", frame)}
     >
       {content}
     </Touchable>
@@ -84,7 +84,7 @@ export function MenuRow({ icon, label, value, destructive, onPress }: MenuRowPro
   return (
     <Touchable
       onPress={() => onPress()}
-      className="min-h-14 flex-row items-center gap-4 border-b border-surface-container-high py-2"
+      className="min-h-14 flex-row items-center gap-4 border-b border-surface-container-high py-2 web:outline-offset-2 web:hover:bg-surface-container-low"
     >
       <Icon icon={icon} color={destructive ? "error" : "primary"} />
       <Text className={classes("flex-1", destructive && "text-error")}>{label}</Text>
