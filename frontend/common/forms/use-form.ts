@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import {
   get,
   useForm,
@@ -48,6 +48,13 @@ function placeIssues<Values extends FieldValues, Parsed>(form: Form<Values, Pars
   return issues.length > 0 && placed.length === issues.length;
 }
 
+/** Gives a function that resolves once React has drawn what is pending. */
+function useNextDraw() {
+  const [waiting, setWaiting] = useState<{ resolve: () => void }>();
+  useEffect(() => waiting?.resolve(), [waiting]);
+  return () => new Promise<void>((resolve) => setWaiting({ resolve }));
+}
+
 /** Checks the form, runs `save` once at a time, shows any failure and reloads the data on screen. */
 export function useSubmit<Values extends FieldValues, Parsed>(
   form: Form<Values, Parsed>,
@@ -55,6 +62,7 @@ export function useSubmit<Values extends FieldValues, Parsed>(
   onFailure: (error: unknown) => void = showFailure,
 ) {
   const running = useRef(false);
+  const nextDraw = useNextDraw();
   const run = form.handleSubmit(async (values) => {
     try {
       await save(values);
@@ -62,6 +70,8 @@ export function useSubmit<Values extends FieldValues, Parsed>(
       if (!placeIssues(form, error)) onFailure(error);
     }
     void reloadData();
+    // The router acts on the next draw. If the submission had ended by then, leaving would count as losing the form.
+    await nextDraw();
   });
   function submit() {
     if (running.current) return;
