@@ -1,4 +1,4 @@
-import type { Ref } from "react";
+import { useEffect, useRef, useState, type Ref } from "react";
 import { Platform, ScrollView, View } from "react-native";
 
 import { classes } from "@expense/common/theme/theme";
@@ -22,9 +22,16 @@ type Props<Value> = {
   ref?: Ref<View>;
 };
 
+/** A line that scrolls keeps this much in sight before its chosen chip. */
+const LEAD_IN = 112;
+
 /** One of a few, in one tap. */
 export function Chips<Value>({ label, options, value, onChange, disabled, scroll, ref }: Props<Value>) {
   const tabStop = options.find((option) => option.value === value) ?? options[0];
+  const strip = useRef<ScrollView>(null);
+  const [places, setPlaces] = useState<Record<string, number>>({});
+  const place = places[String(value)];
+  useEffect(() => void (place !== undefined && strip.current?.scrollTo({ x: Math.max(0, place - LEAD_IN) })), [place]);
   const chips = (
     <View role="radiogroup" aria-label={label} className={classes("flex-row gap-x-2", scroll ? "px-4" : "flex-wrap")}>
       {options.map((option) => {
@@ -36,6 +43,12 @@ export function Chips<Value>({ label, options, value, onChange, disabled, scroll
             tabIndex={Platform.OS === "web" && (disabled || option !== tabStop) ? -1 : 0}
             role="radio"
             aria-checked={chosen}
+            onLayout={
+              scroll
+                ? ({ nativeEvent: { layout } }) =>
+                    setPlaces((known) => ({ ...known, [String(option.value)]: layout.x }))
+                : undefined
+            }
             disabled={disabled}
             onPress={() => onChange(option.value)}
             className="max-w-full justify-center rounded-2xl py-1 web:outline-offset-0"
@@ -61,7 +74,7 @@ export function Chips<Value>({ label, options, value, onChange, disabled, scroll
   );
   if (!scroll) return chips;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0">
+    <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0">
       {chips}
     </ScrollView>
   );

@@ -80,7 +80,6 @@ export function BatchScreen() {
     control: finding.control,
     onSubmit: finding.submit,
     autoComplete: "off",
-    selectTextOnFocus: true,
   } as const;
   return (
     <Screen title={t.batch(batch.data?.barcode ?? "")} width="wide">

@@ -27,7 +27,6 @@ export function IntakeScreen() {
           hint={t.scanHint}
           autoFocus
           autoComplete="off"
-          selectTextOnFocus
           onSubmit={submit}
         />
         {needsCompany && <CompanyField control={control} name="companyId" />}

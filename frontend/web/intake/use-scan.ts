@@ -13,8 +13,12 @@ export function useScan() {
     try {
       const body = { barcode, companyId: barcode === unknown ? companyId : undefined };
       router.push(`/intake/${(await call(originalsApi.openBatch, { body })).id}`);
+      form.setValue("barcode", "");
+      setUnknown(null);
     } catch (error) {
-      form.setFocus("barcode", { shouldSelect: true });
+      // The next scan replaces this one. Paper's field has no `select` for the form to call.
+      form.setFocus("barcode");
+      if (document.activeElement instanceof HTMLInputElement) document.activeElement.select();
       if (!hasCode(error, "batch_company_needed")) throw error;
       setUnknown(barcode);
       form.setError("companyId", { message: "batch_company_needed" });

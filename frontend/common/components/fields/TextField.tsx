@@ -18,7 +18,6 @@ type InputProps = Pick<
   | "onFocus"
   | "placeholder"
   | "right"
-  | "selectTextOnFocus"
 >;
 
 type Props<Values extends FieldValues, Parsed> = FieldProps<Values, Parsed> &
