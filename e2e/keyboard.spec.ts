@@ -244,7 +244,8 @@ test("Back, the navigation and closing the tab ask before typed text is lost", a
     await answer("Keep editing");
     await isStillThere();
   }
-  await page.close({ runBeforeUnload: true });
+  // As the tab's own button does. Playwright would close the whole context, and ask nothing.
+  await (await page.context().newCDPSession(page)).send("Page.close");
   expect(await warning).toBe("beforeunload");
   await isStillThere();
 

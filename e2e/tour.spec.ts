@@ -54,6 +54,7 @@ const goTo = (page: Page, url: string) =>
   page.evaluate((url) => {
     history.pushState(null, "", url);
     dispatchEvent(new PopStateEvent("popstate"));
+    return new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
   }, url);
 
 async function faultsOf(page: Page, { language }: Variant) {

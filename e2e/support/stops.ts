@@ -51,7 +51,11 @@ const viewsOf = (scene: Scene, company: Company): Record<string, View[]> => ({
     { press: [/^(Mismatch|不一致)$/] },
     { name: "accept", press: [/^(Mismatch|不一致)$/, /Accept the difference|不一致を承認/] },
   ],
-  "/admin/reimbursements": [{}, { name: "record", press: [/Select everyone|全員を選択/, /Record payment|支払を記録/] }],
+  "/admin/reimbursements": [
+    {},
+    { name: "paid", press: [/^(Paid|支払済み)$/] },
+    { name: "record", press: [/Select everyone|全員を選択/, /Record payment|支払を記録/] },
+  ],
   "/admin/deletions/[id]": [
     { ids: [scene.request.id] },
     { name: "withdraw", ids: [scene.request.id], press: [/^(Withdraw|取り下げる)$/] },
