@@ -3,6 +3,7 @@ import { DECIDERS, hasRole } from "@expense/domain/roles";
 import { useEffect } from "react";
 
 import { useApiQuery } from "@expense/common/api/hooks";
+import { reloadData } from "@expense/common/api/query-client";
 import { useClaimAll } from "@expense/common/claims/use-claim-all";
 import { useReceiptList } from "@expense/common/receipts/use-receipt-list";
 import { useMe } from "@expense/common/session/store";
@@ -21,7 +22,8 @@ export function useHome() {
 
   return {
     counts,
-    recent,
+    // A pull or a retry loads the counts too.
+    recent: { ...recent, refetch: reloadData },
     hasCardLines,
     claimAll: useClaimAll(),
     decides: hasRole(role, DECIDERS),

@@ -5,6 +5,12 @@ import { receiptsApi } from "@expense/domain/api/receipts";
 import type { QueueEntry } from "./entry";
 import { openPhoto } from "./photo-files";
 
+/** A receipt whose only photo will never come would sit in the list with no image. A retry announces it again. */
+export const withdrawIfEmpty = (userId: string, id: string) =>
+  call(receiptsApi.get, { params: { id } }, { userId })
+    .then(({ image }) => image ?? call(receiptsApi.discard, { params: { id } }, { userId }))
+    .catch(() => {});
+
 /** Every step can be repeated, so a lost reply costs only a retry. */
 export async function sendEntry(
   userId: string,
@@ -14,12 +20,14 @@ export async function sendEntry(
   if (!file) throw new ApiError(400, { code: "photo_lost", message: "" });
 
   const { status } = await call(receiptsApi.create, { body: { id, capturedAt, provisional } }, { userId });
-  const hasImage = status !== "uploading";
   try {
-    await call(hasImage && isRetake ? receiptsApi.retake : receiptsApi.upload, { params: { id }, file }, { userId });
+    await call(
+      isRetake && status !== "uploading" ? receiptsApi.retake : receiptsApi.upload,
+      { params: { id }, file },
+      { userId },
+    );
   } catch (error) {
-    // A receipt whose only file was refused would sit in the list with no image. A retry announces it again.
-    if (isRefusal(error) && !hasImage) await call(receiptsApi.discard, { params: { id } }, { userId }).catch(() => {});
+    if (isRefusal(error)) await withdrawIfEmpty(userId, id);
     throw error;
   }
 }

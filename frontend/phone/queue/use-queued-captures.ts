@@ -5,6 +5,7 @@ import { useState } from "react";
 
 import type { QueueEntry } from "./entry";
 import { retryNow } from "./runner";
+import { withdrawIfEmpty } from "./send-entry";
 import { removeEntry, updateEntry, useQueue } from "./store";
 import { useQueueStrings } from "./strings";
 
@@ -26,7 +27,9 @@ export function useQueuedCaptures() {
     retry: useAction((entry: QueueEntry) => updateEntry(userId, entry, { refusal: null, retryAt: 0 })).mutate,
     discard: useAction(async (entry: QueueEntry) => {
       const question = { title: t.discardTitle, message: t.discardMessage, confirmLabel: t.discard, destructive: true };
-      if (await confirm(question)) await removeEntry(userId, entry);
+      if (!(await confirm(question))) return;
+      await removeEntry(userId, entry);
+      if (entry.attempts > 0) await withdrawIfEmpty(userId, entry.receiptId);
     }).mutate,
   };
 }

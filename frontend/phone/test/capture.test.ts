@@ -6,7 +6,7 @@ import { useSession } from "@expense/common/session/store";
 import { uploadRetryDelayMs } from "@expense/domain/upload-retry";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import TextRecognition from "@react-native-ml-kit/text-recognition";
-import { cleanup, screen } from "@testing-library/react-native";
+import { cleanup, fireEvent, screen } from "@testing-library/react-native";
 import * as ImagePicker from "expo-image-picker";
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
@@ -205,6 +205,18 @@ test("known fault 3: a lost reply gives one receipt, and a refused file blocks n
   await steps.eventually(() => entriesOf(applicant.id).length === 1);
   expect(network.loseReplyTo).toBeNull();
   expect(await receiptsOf(applicant)).toMatchObject([{ status: "digitizing" }]);
+});
+
+test("discarding a photo that never got through leaves no empty receipt", async () => {
+  const { applicant } = await backend.addCompany();
+  await enqueue(applicant.id, await photoInCache());
+  backend.files.failNext(100);
+  await renderApp(applicant);
+  await screen.findByText("Upload now");
+  await press("Discard");
+  fireEvent.press(await screen.findByText("Discard"));
+  await steps.eventually(async () => (await receiptsOf(applicant)).length === 0);
+  backend.files.failNext(0);
 });
 
 test("retries double up to an hour, and the 101st photo is refused", async () => {
