@@ -5,7 +5,7 @@ import { endpoint } from "./endpoint";
 import { meSchema } from "./me";
 import { assertionSchema, requestOptionsSchema } from "./passkeys";
 
-const typedCode = typedInput.normalize("NFKC").overwrite((typed) => typed.replace(/[\s-]/g, ""));
+const typedCode = typedInput.normalize("NFKC").overwrite((typed) => typed.replace(/[\s\p{M}-]/gu, ""));
 export const codeInput = typedCode.regex(/^\d{6}$/, "code_invalid");
 
 /** `refreshToken` is left out when the session lives in the HttpOnly cookie. */
