@@ -8,7 +8,7 @@ import { openPhoto } from "./photo-files";
 /** A receipt whose only photo will never come would sit in the list with no image. A retry announces it again. */
 export const withdrawIfEmpty = (userId: string, id: string) =>
   call(receiptsApi.get, { params: { id } }, { userId })
-    .then(({ image }) => image ?? call(receiptsApi.discard, { params: { id } }, { userId }))
+    .then(({ image }) => (image ? undefined : call(receiptsApi.discard, { params: { id } }, { userId })))
     .catch(() => {});
 
 /** Every step can be repeated, so a lost reply costs only a retry. */
