@@ -132,6 +132,8 @@ describe("statements", () => {
     const send = (file) => applicant.refusal("POST", `/card-sources/${id}/statements`, statementForm(file));
     expect(await send("日付,内容\n2025/03/10,喫茶ミナモ")).toBe("400 statement_no_amount_column");
     expect(await send(Buffer.alloc(MAX_STATEMENT_BYTES + 1, "a"))).toBe("413 statement_too_large");
+    const yearZero = plainStatement("0000-01-01T00:00:00Z,喫茶ミナモ,580");
+    expect(await importInto(applicant, { id }, yearZero)).toMatchObject({ newCount: 0, unreadableCount: 1 });
     await applicant.post(`/card-sources/${id}/unlink`);
     expect(await send(plainStatement(FARE))).toBe("409 source_unlinked");
   });

@@ -20,7 +20,7 @@ function send(change: Change, request: RequestRow, userId: string | null, { to, 
   const label = { ja: "受付番号", en: "Reference" }[language];
   const { subject, text } = letter[language];
   const mail = { to, subject: `${subject} (${reference})`, text: `${label}: ${reference}\n\n${text}` };
-  return queueMails(change.context, change.tx, [{ userId, mail }]);
+  return queueMails(change.context, change.tx, [{ userId, mail }], change.at);
 }
 
 export async function queueAcknowledgement(change: Change, request: RequestRow, person: UserRow) {

@@ -1,4 +1,4 @@
-import dayjs from "dayjs";
+import dayjs, { type Dayjs } from "dayjs";
 
 import type { Context } from "../context";
 import type { Database } from "../database/connection";
@@ -13,12 +13,12 @@ const SEND_MAIL: Sending = { name: "send-mail", timeoutSeconds: 120 };
 const SEND_URGENT_MAIL: Sending = { name: "send-urgent-mail", timeoutSeconds: 120 };
 const SWEEP_OUTBOX: JobKind = { name: "sweep-outbox", timeoutSeconds: 120, cron: "*/10 * * * *" };
 
-const KEEP_TRYING_MINUTES = 72 * 60;
+const KEEP_TRYING_HOURS = 72;
 
 export type Outgoing = { userId: string | null; mail: Mail };
 
-async function queue(context: Context, tx: Database, kind: Sending, mails: Outgoing[], minutes: number) {
-  const expiresAt = dayjs(context.now()).add(minutes, "minute").toISOString();
+async function queue(context: Context, tx: Database, kind: Sending, mails: Outgoing[], until: Dayjs) {
+  const expiresAt = until.toISOString();
   for (const chunk of inChunks(mails)) {
     const sealing = chunk.map(async ({ userId, mail }) => ({
       userId,
@@ -29,13 +29,13 @@ async function queue(context: Context, tx: Database, kind: Sending, mails: Outgo
   }
 }
 
-/** Sends once `tx` commits, and keeps trying for three days. A message waits encrypted. */
-export const queueMails = (context: Context, tx: Database, mails: Outgoing[]) =>
-  queue(context, tx, SEND_MAIL, mails, KEEP_TRYING_MINUTES);
+/** Sends once `tx` commits, and keeps trying for three days from `at`. A message waits encrypted. */
+export const queueMails = (context: Context, tx: Database, mails: Outgoing[], at: Date | string = context.now()) =>
+  queue(context, tx, SEND_MAIL, mails, dayjs(at).add(KEEP_TRYING_HOURS, "hour"));
 
 /** For what is useless after `minutes`. It has its own queue, so it never waits behind a payday's alerts. */
 export const queueUrgentMail = (context: Context, tx: Database, mail: Outgoing, minutes: number) =>
-  queue(context, tx, SEND_URGENT_MAIL, [mail], minutes);
+  queue(context, tx, SEND_URGENT_MAIL, [mail], dayjs(context.now()).add(minutes, "minute"));
 
 async function sendQueued({ db, mailer, vault, now }: Context, { mailId }: { mailId: string }) {
   const queued = await findMail(db, mailId);

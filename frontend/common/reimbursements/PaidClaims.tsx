@@ -31,7 +31,7 @@ export function PaidClaims() {
           icon={Banknote}
           tone="success"
           title={personName(claim.owner, language)}
-          subtitle={`${claim.title}\n${claim.paidOn && format.day(claim.paidOn)} · ${t.actions[claim.settledElsewhere ? "settleElsewhere" : "pay"]}`}
+          subtitle={`${claim.paidOn && format.day(claim.paidOn)} · ${t.actions[claim.settledElsewhere ? "settleElsewhere" : "pay"]}\n${claim.title}`}
           value={formatYen(claim.reimburseYen)}
           onPress={() => undo(claim)}
         />

@@ -62,7 +62,7 @@ export const useReimbursementStrings = defineStrings({
     undoTitle: "支払の記録を取り消しますか？",
     undoMessage: (title, amount) =>
       `「${title}」の${amount}を未払いに戻し、申請者に通知します。実際の送金は取り消されません。`,
-    undo: "取り消す",
+    undo: "未払いに戻す",
     undone: "未払いに戻しました",
   },
 });
