@@ -53,7 +53,7 @@ const viewsOf = (scene: Scene, company: Company): Record<string, View[]> => ({
   ],
   "/admin/reimbursements": [
     {},
-    { name: "paid", press: [/^(Paid|支払済み)$/] },
+    { name: "paid", press: [/Payment history|支払履歴/] },
     { name: "record", press: [/Select everyone|全員を選択/, /Record payment|支払を記録/] },
   ],
   "/admin/deletions/[id]": [
