@@ -131,7 +131,7 @@ for (const variant of VARIANTS) {
       });
       if (state === "loading" || state === "failed") {
         await page.route("**/*", (route) => {
-          if (route.request().resourceType() !== "fetch") return route.continue();
+          if (!route.request().headers().authorization) return route.continue();
           if (state === "failed") return route.abort();
         });
       }

@@ -53,8 +53,8 @@ const viewsOf = (scene: Scene, company: Company): Record<string, View[]> => ({
   ],
   "/admin/reimbursements": [
     {},
-    { name: "paid", press: [/Payment history|支払履歴/] },
     { name: "record", press: [/Select everyone|全員を選択/, /Record payment|支払を記録/] },
+    { name: "paid", press: [/Payment history|支払履歴/] },
   ],
   "/admin/deletions/[id]": [
     { ids: [scene.request.id] },

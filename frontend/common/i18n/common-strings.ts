@@ -59,6 +59,6 @@ export const useCommonStrings = defineStrings({
     notFound: "見つかりません",
     noSuchPage: "このページはありません",
     goHome: "ホームへ",
-    trial: "お試し版です。実際の帳簿には使えません。",
+    trial: "お試し版：帳簿には使えません",
   },
 });

@@ -25,8 +25,10 @@ h1:focus-visible {
   outline: none;
 }
 
-/* Tailwind's own grey is too faint, and on the desk a placeholder is the value that will be saved. */
-body input::placeholder {
+/* Tailwind's own grey is too faint, and on the desk a placeholder is the value that will be saved. Once compiled, its
+   rule also colours the empty field itself. */
+body input::placeholder,
+body input:placeholder-shown {
   color: rgb(var(--on-surface-variant));
 }
 
