@@ -4,7 +4,6 @@ import { fileURLToPath } from "node:url";
 
 /** The targets, and how many cases the short form gives each. */
 export const TARGETS = { fields: 150, typed: 600, statements: 150, location: 250 };
-export type TargetName = keyof typeof TARGETS;
 
 export const fileOf = (name: string): string => new URL(`targets/${name}.ts`, import.meta.url).href;
 
@@ -15,7 +14,7 @@ export type Progress = { input: string; error?: string };
 export const CAPS = { caseSeconds: 60, heapMiB: 768, processMiB: 1280 };
 const WATCH_MS = 500;
 
-export type Report = {
+type Report = {
   cases: number;
   slowest: { ms: number; input: string };
   peakMiB: number;

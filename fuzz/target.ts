@@ -2,7 +2,7 @@ import { Refusal } from "@expense/domain/errors";
 import fc from "fast-check";
 
 /** An input is a short recipe, so that it can be printed and shrunk however large the text or file it makes. */
-export type Target<Input> = { inputs: fc.Arbitrary<Input>; check(input: Input): unknown };
+type Target<Input> = { inputs: fc.Arbitrary<Input>; check(input: Input): unknown };
 
 /** `scale` is the share of each size limit that inputs may reach. */
 export type TargetAt<Input> = (scale: number) => Target<Input> | Promise<Target<Input>>;

@@ -4,10 +4,10 @@ import { crc32, deflateSync } from "node:zlib";
 import sharp from "sharp";
 
 export const FORMATS = ["jpeg", "png", "webp", "heic"] as const;
-export type Format = (typeof FORMATS)[number];
+type Format = (typeof FORMATS)[number];
 
-export type Field = { at: number; size: 2 | 4; littleEndian: boolean };
-export type Span = { start: number; end: number };
+type Field = { at: number; size: 2 | 4; littleEndian: boolean };
+type Span = { start: number; end: number };
 
 export function write(file: Buffer, { at, size, littleEndian }: Field, value: number) {
   file[littleEndian ? "writeUIntLE" : "writeUIntBE"]((value >>> 0) % 2 ** (8 * size), at, size);
@@ -64,7 +64,7 @@ export const packedPngText = (keyword: string, text: Buffer): Buffer =>
 
 export const headerOf = (file: Buffer) => sharp(file, { unlimited: true }).metadata();
 
-export const tiffIn = (exif: Buffer): Buffer => exif.subarray(exif.toString("latin1").search(/II\*\0|MM\0\*/));
+const tiffIn = (exif: Buffer): Buffer => exif.subarray(exif.toString("latin1").search(/II\*\0|MM\0\*/));
 
 export async function takePhoto(format: Format) {
   const file: Buffer = format === "heic" ? convertedPhoto(format) : await photo(format);
