@@ -3,7 +3,7 @@ import { strFromU8, unzipSync } from "fflate";
 import { expect, test } from "vitest";
 
 import { digestOf, sha256 } from "../src/audit/chain";
-import { receipts } from "../src/database/schema/receipts";
+import { payeeNames, receipts } from "../src/database/schema/receipts";
 import { csvRows } from "./books-steps";
 import { fileForm } from "./client";
 import { afterReading, capture, confirm, confirmedReceipt, photo } from "./steps";
@@ -35,6 +35,27 @@ test("receipts are found by date range, amount range and payee, alone and combin
 
   const { nextCursor } = await company.admin.get("/evidence?limit=2");
   expect(await amounts({ cursor: nextCursor })).toEqual([2000, 1000]);
+});
+
+test("a payee is found for as long as one receipt bears its name", async () => {
+  const company = await backend.addCompany();
+  const [first, second, third] = [
+    await confirmedReceipt(company, { amountYen: 1000 }),
+    await confirmedReceipt(company, { amountYen: 2000 }),
+    await confirmedReceipt(company, { amountYen: 3000 }),
+  ];
+  const amounts = async (query) => (await search(company, query)).map(({ best }) => best.amountYen).sort();
+  expect(await amounts({ payee: "こもれび", amountFrom: "3000" })).toEqual([3000]);
+
+  await company.applicant.post(`/receipts/${first.id}/corrections`, { reason: "店名が違います" });
+  await confirm(company, first.id, { amountYen: 1000, payee: "みなも文具店" });
+  expect(await amounts({ payee: "みなも" })).toEqual([1000]);
+  expect(await amounts({ payee: "こもれび" })).toEqual([2000, 3000]);
+  await company.applicant.delete(`/receipts/${second.id}`);
+  expect(await amounts({ payee: "こもれび" })).toEqual([3000]);
+  await company.applicant.delete(`/receipts/${third.id}`);
+  const names = await backend.context.db.select().from(payeeNames).where(eq(payeeNames.companyId, company.id));
+  expect(names).toMatchObject([{ payeeKey: "みなも文具店" }]);
 });
 
 test.each([

@@ -19,6 +19,8 @@ export const IN_OPERATOR_QUEUE = sql`receipts.status in ('digitizing', 'correcti
 export const AWAITING_PAPER = sql`receipts.original_status in ('none', 'posted') and receipts.kind = 'paper'`;
 
 export const TO_RECHECK = sql`receipts.box_code is not null and receipts.original_status <> 'stored'`;
+export const HAS_IMAGE = sql`receipts.image_version is not null`;
+
 /** Indexed, so that any part of a name is found quickly without a text search extension. */
 export const PAYEE_CHARACTERS = sql`string_to_array(payee_key, null)`;
 
@@ -87,8 +89,13 @@ export const receipts = pgTable(
     index().on(receipt.digitizedAt),
     index("receipts_by_day").on(receipt.companyId, receipt.listedOn, receipt.id),
     index("receipts_by_values").on(receipt.companyId, receipt.listedOn, receipt.bestAmountYen),
-    index("receipts_by_amount").on(receipt.companyId, receipt.bestAmountYen, receipt.listedOn, receipt.id),
-    index("receipts_by_payee_characters").using("gin", PAYEE_CHARACTERS),
+    // Each ends in the other's column, so that a search for both reads no row that it does not show.
+    index("receipts_search_amount")
+      .on(receipt.companyId, receipt.bestAmountYen, receipt.listedOn, receipt.id, receipt.payeeKey)
+      .where(HAS_IMAGE),
+    index("receipts_search_payee")
+      .on(receipt.companyId, receipt.payeeKey, receipt.listedOn, receipt.id, receipt.bestAmountYen)
+      .where(HAS_IMAGE),
     index("receipts_by_original").on(
       receipt.companyId,
       receipt.kind,
@@ -105,6 +112,16 @@ export const receipts = pgTable(
   ],
 );
 export type ReceiptRow = typeof receipts.$inferSelect;
+
+/** Each payee once, with one receipt that bears it. A trigger on `receipts` keeps it so. */
+export const payeeNames = pgTable(
+  "payee_names",
+  { companyId: companyId(), payeeKey: text().notNull(), receiptId: uuid().notNull() },
+  (name) => [
+    primaryKey({ columns: [name.companyId, name.payeeKey] }),
+    index("payee_names_by_characters").using("gin", PAYEE_CHARACTERS),
+  ],
+);
 
 export const receiptImages = pgTable(
   "receipt_images",

@@ -5,7 +5,7 @@ import { auditEntries, auditValues } from "../../database/schema/audit";
 import { cardLines, cardSources, type SourceRow } from "../../database/schema/cards";
 import { claims, decisions, items } from "../../database/schema/claims";
 import { keptExports, legalHolds } from "../../database/schema/deletion";
-import { receiptImages, receipts, type ReceiptRow } from "../../database/schema/receipts";
+import { payeeNames, receiptImages, receipts, type ReceiptRow } from "../../database/schema/receipts";
 import { policyFor } from "./declare";
 
 /** What the machine read from a receipt is no evidence. */
@@ -70,6 +70,13 @@ export const EVIDENCE_TABLES = [
     ],
     download: { name: "receipts", without: ["leasedBy", "leasedUntil"] },
     note: "A kept receipt no longer feeds payee and category suggestions or duplicate warnings.",
+  }),
+  policyFor(payeeNames, {
+    rows: "judge",
+    of: (id) => sql`${payeeNames.receiptId} in (select id from receipts where owner_id = ${id})`,
+    evidence: ["payeeKey"],
+    impersonal: ["companyId", "receiptId"],
+    note: "For search. A name goes with the last receipt that bears it.",
   }),
   policyFor(receiptImages, {
     rows: "judge",
