@@ -33,7 +33,7 @@ export function EvidenceRow({ receipt, note }: { receipt: Evidence; note?: strin
     >
       {receipt.kind === "paper" && <OriginalStatusPill status={receipt.originalStatus} />}
       {receipt.mismatchAcceptedReason !== null && <Pill tone="warning" label={t.accepted} />}
-      {!isConfirmed(receipt.status) && <Pill tone="info" label={provisional} />}
+      {!isConfirmed(receipt.status) && <Pill tone="warning" label={provisional} />}
       {receipt.lateEntry && <Pill tone="warning" label={t.late} />}
     </ListRow>
   );

@@ -45,7 +45,7 @@ export const useHomeStrings = defineStrings({
     retakes: (count) => `撮り直しが必要な領収書が${count}枚あります`,
     retakesNote: "オペレーターが写真を読み取れませんでした。",
     cardLines: "利用明細",
-    linesWaiting: "未処理の利用明細があります",
+    linesWaiting: "未処理の利用明細",
     first: "最初の領収書を撮影しましょう",
     firstMessage: "撮影して、原本を投函するだけ。日付・金額・支払先は自動で読み取ります。",
     recent: "最近追加した領収書",

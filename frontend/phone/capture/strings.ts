@@ -32,7 +32,7 @@ export const useCaptureStrings = defineStrings({
     capture: "撮影",
     title: "領収書を撮影",
     retakeTitle: "撮り直し",
-    guide: "領収書全体を枠に収めてください",
+    guide: "全体を枠に収めてください",
     shutter: "シャッター",
     torchOn: "ライトをつける",
     torchOff: "ライトを消す",
