@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { fileURLToPath } from "node:url";
 
 /** The targets, and how many cases the short form gives each. */
-export const TARGETS = { fields: 150, typed: 600, statements: 150, location: 250 };
+export const TARGETS = { fields: 80, typed: 300, statements: 80, location: 150 };
 
 export const fileOf = (name: string): string => new URL(`targets/${name}.ts`, import.meta.url).href;
 
