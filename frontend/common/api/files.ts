@@ -1,5 +1,5 @@
 import type { Endpoint } from "@expense/domain/api/endpoint";
-import { queryOptions } from "@tanstack/react-query";
+import { queryOptions, type Query } from "@tanstack/react-query";
 
 import { keepImage, keptImage, receiveFile, releaseImage } from "@expense/common/device/files";
 import { currentUser } from "@expense/common/session/store";
@@ -9,6 +9,8 @@ import { queryClient, queryKeys } from "./query-client";
 import { pathOf, type CallOf, type LooseCall } from "./transport";
 
 const IMAGE_MEMORY_MS = 5 * 60_000;
+/** Of those that nothing shows. A fast scroll passes thousands within that time. */
+const SPARE_IMAGES = 100;
 
 const readFile = async (response: Response) => ({
   bytes: new Uint8Array(await response.arrayBuffer()),
@@ -35,6 +37,17 @@ export function imageQuery<E extends Endpoint>(endpoint: E, request: CallOf<E>) 
   });
 }
 
-queryClient.getQueryCache().subscribe(({ type, query }) => {
-  if (type === "removed" && query.queryKey[0] === "image" && query.state.data) releaseImage(String(query.state.data));
+const cache = queryClient.getQueryCache();
+/** Oldest first. */
+const spare = new Set<Query>();
+
+cache.subscribe(({ type, query }) => {
+  if (query.queryKey[0] !== "image") return;
+  if (type === "removed" && query.state.data) releaseImage(String(query.state.data));
+  const isSpare =
+    cache.get(query.queryHash) === query && !query.getObserversCount() && query.state.fetchStatus === "idle";
+  if (isSpare) spare.add(query);
+  else spare.delete(query);
+  const [oldest] = spare;
+  if (oldest && spare.size > SPARE_IMAGES) cache.remove(oldest);
 });

@@ -26,6 +26,8 @@ type Entry = { key: QueryKey; data: unknown; updatedAt: number };
 
 const keyOf = (userId: string) => storageKey("cache", userId);
 
+const isSaved = ({ queryKey }: Query) => SAVED_PATHS.has(String(queryKey[1]));
+
 function entryOf({ queryKey, state }: Query): Entry {
   const paged = queryKey[2] === "pages" && (state.data as InfiniteData<unknown>);
   const data = paged ? { pages: paged.pages.slice(0, 1), pageParams: [null] } : state.data;
@@ -35,7 +37,7 @@ function entryOf({ queryKey, state }: Query): Entry {
 function newestThatFit() {
   const queries = queryClient
     .getQueryCache()
-    .findAll({ predicate: ({ queryKey }) => SAVED_PATHS.has(String(queryKey[1])) })
+    .findAll({ predicate: isSaved })
     .filter(({ state }) => state.data !== undefined && !isRefusal(state.error))
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
   const kept: string[] = [];
@@ -63,8 +65,8 @@ export async function openSavedCache(userId: string) {
     queryClient.setQueryData(key, data, { updatedAt });
   }
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
-    if (type !== "updated") return;
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (type !== "updated" || !isSaved(query)) return;
     timer ??= setTimeout(() => {
       timer = undefined;
       // A full disk costs only the offline copy.

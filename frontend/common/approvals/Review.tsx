@@ -9,6 +9,7 @@ import { useClaimStrings } from "@expense/common/claims/strings";
 import { Timeline } from "@expense/common/claims/Timeline";
 import { Button, ButtonRow } from "@expense/common/components/Button";
 import { Icon } from "@expense/common/components/Icon";
+import { MOUNTED_ROWS } from "@expense/common/components/lists/PagedList";
 import { Notice } from "@expense/common/components/Notice";
 import { Screen } from "@expense/common/components/Screen";
 import { Text } from "@expense/common/components/Text";
@@ -91,6 +92,7 @@ export function Review({ claim }: { claim: Claim }) {
         <FlatList
           className="flex-1"
           contentContainerClassName="gap-2 px-4 pb-6"
+          {...MOUNTED_ROWS}
           data={claim.items}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (

@@ -8,6 +8,7 @@ import { View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { Button, ButtonRow, IconButton } from "@expense/common/components/Button";
+import { Ranges } from "@expense/common/components/lists/Ranges";
 import { Notice } from "@expense/common/components/Notice";
 import { Screen } from "@expense/common/components/Screen";
 import { Text } from "@expense/common/components/Text";
@@ -93,16 +94,24 @@ export function ClaimEditor({ claim }: { claim: Claim }) {
             {t.items}
           </Text>
           {editor.items.length === 0 && <Text variant="caption">{t.noItems}</Text>}
-          <View role="list" className="gap-2">
-            {editor.items.map((item) => (
-              <EditableItem
-                key={item.id}
-                ref={item.id === blockedIds[0] ? firstBlocked : undefined}
-                item={item}
-                editor={editor}
-              />
-            ))}
-          </View>
+          <Ranges
+            key={editor.timesBlocked}
+            rows={editor.items}
+            startAt={editor.items.findIndex(({ id }) => id === blockedIds[0])}
+          >
+            {(items) => (
+              <View role="list" className="gap-2">
+                {items.map((item) => (
+                  <EditableItem
+                    key={item.id}
+                    ref={item.id === blockedIds[0] ? firstBlocked : undefined}
+                    item={item}
+                    editor={editor}
+                  />
+                ))}
+              </View>
+            )}
+          </Ranges>
           <View className="flex-row flex-wrap gap-2 pt-1">
             <Button
               variant="outlined"

@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { Button } from "@expense/common/components/Button";
 import { Dialog } from "@expense/common/components/Dialog";
+import { Ranges } from "@expense/common/components/lists/Ranges";
 import { EmptyState, Loaded } from "@expense/common/components/states";
 import { Text } from "@expense/common/components/Text";
 import { useCommonStrings } from "@expense/common/i18n/common-strings";
@@ -30,17 +31,21 @@ export function Picker({ picker }: { picker: PickerState }) {
               </Text>
               <Button variant="text" label={picker.hasAll ? t.selectNone : t.selectAll} onPress={picker.toggleAll} />
             </View>
-            {items.map((expense) => {
-              const key = unclaimedKey(expense);
-              return (
-                <UnclaimedRow
-                  key={key}
-                  expense={expense}
-                  checked={picker.keys.includes(key)}
-                  onPress={() => picker.toggle(key)}
-                />
-              );
-            })}
+            <Ranges rows={items}>
+              {(shown) =>
+                shown.map((expense) => {
+                  const key = unclaimedKey(expense);
+                  return (
+                    <UnclaimedRow
+                      key={key}
+                      expense={expense}
+                      checked={picker.keys.includes(key)}
+                      onPress={() => picker.toggle(key)}
+                    />
+                  );
+                })
+              }
+            </Ranges>
           </View>
         )
       }

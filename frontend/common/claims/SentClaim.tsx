@@ -7,6 +7,7 @@ import { call } from "@expense/common/api/call";
 import { useAction } from "@expense/common/api/hooks";
 import { Button } from "@expense/common/components/Button";
 import { confirm } from "@expense/common/components/confirm";
+import { Ranges } from "@expense/common/components/lists/Ranges";
 import { Screen } from "@expense/common/components/Screen";
 import { Text } from "@expense/common/components/Text";
 import { showSuccess } from "@expense/common/components/toast";
@@ -55,14 +56,18 @@ export function SentClaim({ claim }: { claim: Claim }) {
         <Text variant="strong" role="heading" aria-level={2}>
           {t.items}
         </Text>
-        {claim.items.map((item) => (
-          <ItemRow
-            key={item.id}
-            item={item}
-            className="rounded-2xl bg-surface-container-low px-3"
-            onPress={item.receiptId ? () => router.push(`/receipts/${item.receiptId}`) : undefined}
-          />
-        ))}
+        <Ranges rows={claim.items}>
+          {(items) =>
+            items.map((item) => (
+              <ItemRow
+                key={item.id}
+                item={item}
+                className="rounded-2xl bg-surface-container-low px-3"
+                onPress={item.receiptId ? () => router.push(`/receipts/${item.receiptId}`) : undefined}
+              />
+            ))
+          }
+        </Ranges>
       </ClaimColumns>
     </Screen>
   );

@@ -10,6 +10,9 @@ import { Text } from "@expense/common/components/Text";
 import { useOnline } from "@expense/common/device/use-online";
 import { useCommonStrings } from "@expense/common/i18n/common-strings";
 
+/** Rows are mounted for the screen in view and three on either side. */
+export const MOUNTED_ROWS = { initialNumToRender: 20, windowSize: 7 };
+
 export type ListProps<Row> = {
   list: Paged<Row>;
   renderRow: (row: Row) => ReactElement;
@@ -62,7 +65,8 @@ export function useListBehaviour<Row extends { id: string }>({ list, renderRow, 
       setRefreshing(true);
       void list.refetch().finally(() => setRefreshing(false));
     },
-    initialNumToRender: 20,
+    onStartReached: list.onStart,
+    ...MOUNTED_ROWS,
     keyboardShouldPersistTaps: "handled" as const,
     contentContainerStyle: { paddingBottom: END_SPACE },
   };
