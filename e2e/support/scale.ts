@@ -26,7 +26,7 @@ export async function seedReceipts({ context: { db, files } }: Backend, owner: P
 
 /** Kilobytes of script and of fonts that crossed the network since the page was loaded. */
 export async function kilobytesLoaded(page: Page) {
-  await page.waitForLoadState("networkidle");
+  await page.getByRole("heading").first().waitFor();
   const files = await page.evaluate(() => performance.getEntriesByType("resource").map((entry) => entry.toJSON()));
   const total = (kind: RegExp) =>
     Math.round(files.reduce((sum, file) => sum + (kind.test(file.name) ? file.encodedBodySize : 0), 0) / 1000);

@@ -91,7 +91,7 @@ export function Review({ claim }: { claim: Claim }) {
         )}
         <FlatList
           className="flex-1"
-          contentContainerClassName="gap-2 px-4 pb-6"
+          contentContainerClassName="px-4 pb-6"
           {...MOUNTED_ROWS}
           data={claim.items}
           keyExtractor={({ id }) => id}
@@ -99,7 +99,7 @@ export function Review({ claim }: { claim: Claim }) {
             <ReviewedItem item={item} selected={item === review.selected} onSelect={() => review.select(item.id)} />
           )}
           ListHeaderComponent={
-            <View className="gap-2">
+            <View className="gap-2 pb-2">
               {review.changed && <Notice tone="warning" message={t.changed} />}
               <Heading claim={claim} />
               <OperatorWait claim={claim} />

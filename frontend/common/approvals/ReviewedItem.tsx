@@ -30,7 +30,7 @@ export function ReviewedItem({ item, selected, onSelect }: Props) {
   return (
     <View
       className={classes(
-        "rounded-2xl border-2 bg-surface-container-low",
+        "mb-2 rounded-2xl border-2 bg-surface-container-low",
         selected ? "border-primary" : "border-transparent",
       )}
     >

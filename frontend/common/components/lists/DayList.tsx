@@ -7,6 +7,7 @@ import { Text } from "@expense/common/components/Text";
 import { useCommonStrings } from "@expense/common/i18n/common-strings";
 import { useFormat } from "@expense/common/i18n/format";
 
+import { DayCell } from "./DayCell";
 import { useListBehaviour, type ListProps } from "./PagedList";
 
 export function GroupHeader({ title, total }: { title: string; total?: string }) {
@@ -46,6 +47,7 @@ export function DayList<Row extends { id: string }>({ dayOf, amountOf, ...props 
     <SectionList
       sections={sections}
       stickySectionHeadersEnabled
+      CellRendererComponent={DayCell}
       renderSectionHeader={({ section }) => (
         <GroupHeader title={section.day ? format.dayWithWeekday(section.day) : t.noDate} total={totalOf(section)} />
       )}

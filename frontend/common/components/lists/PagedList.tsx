@@ -65,6 +65,7 @@ export function useListBehaviour<Row extends { id: string }>({ list, renderRow, 
       setRefreshing(true);
       void list.refetch().finally(() => setRefreshing(false));
     },
+    onEndReachedThreshold: 2,
     onStartReached: list.onStart,
     ...MOUNTED_ROWS,
     keyboardShouldPersistTaps: "handled" as const,

@@ -1,0 +1,2 @@
+/** A phone's own cells measure themselves rightly. */
+export const DayCell = undefined;
