@@ -6,7 +6,7 @@ import { thumbnailKey } from "../../backend/src/receipts/file-keys";
 import type { Backend, Person } from "../../backend/test/backend";
 import { photo } from "../../backend/test/steps";
 
-/** Confirmed receipts from `Shop 1`, the newest, to `Shop ${count}`, three a day. Only their thumbnails are stored. */
+/** Confirmed receipts from `Shop 1`, the newest, to `Shop ${count}`, three a day. */
 export async function seedReceipts({ context: { db, files } }: Backend, owner: Person, count: number) {
   const { rows } = await db.execute<{ id: string }>(sql`
     with added as (
@@ -19,8 +19,9 @@ export async function seedReceipts({ context: { db, files } }: Backend, owner: P
     insert into receipt_images
     select id, 1, company_id, 'receipts/' || id, md5(id::text) || md5(id::text), 'image/jpeg', 1, created_at from added
     returning receipt_id as id`);
-  const thumbnail = await photo();
-  for (const { id } of rows) await files.put(thumbnailKey(`receipts/${id}`), thumbnail);
+  const picture = await photo();
+  for (const key of rows.flatMap(({ id }) => [`receipts/${id}`, thumbnailKey(`receipts/${id}`)]))
+    await files.put(key, picture);
   return rows.map(({ id }) => id);
 }
 
