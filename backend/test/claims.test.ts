@@ -53,6 +53,15 @@ describe("items", () => {
     expect(replies.map(({ status }) => status).sort()).toEqual([201, 409]);
   });
 
+  test("an expense sent again under its id is one item, with the later values", async () => {
+    const company = await backend.addCompany();
+    const id = crypto.randomUUID();
+    await addItem(company, { id, amountYen: 420 });
+    await addItem(company, { id, amountYen: 480 });
+    await expect(addItem(company, { id }, company.colleague)).rejects.toThrow("not_found");
+    expect((await company.applicant.get("/unclaimed")).items).toMatchObject([{ itemId: id, amountYen: 480 }]);
+  });
+
   test("an item follows its receipt until its owner sets another amount", async () => {
     const company = await backend.addCompany();
     const receipts = [

@@ -14,6 +14,7 @@ import { foundIf } from "../claims/visibility";
 import { findCategory } from "../companies/repository";
 import type { ItemRow } from "../database/schema/claims";
 import type { ReceiptRow } from "../database/schema/receipts";
+import { EVERY_COMPANY } from "../database/scope";
 import { isHeld, isPersonHeld } from "../deletion/holds-repository";
 import { ownReceipt } from "../receipts/access";
 import { receiptRows } from "../receipts/repository";
@@ -50,7 +51,13 @@ async function freeReceipt(change: Change, owner: Employee, id: string) {
   return receipt;
 }
 
-export async function createItem(change: Change, owner: Employee, given: ItemInput) {
+/** A repeat, after a lost reply, brings the item up to date instead. */
+export async function createItemOnce(change: Change, owner: Employee, id: string, given: ItemInput) {
+  if (await findItem(change.tx, EVERY_COMPANY, id)) await updateItem(change, owner, id, given);
+  else await createItem(change, owner, { ...given, id });
+}
+
+export async function createItem(change: Change, owner: Employee, given: ItemInput & { id?: string }) {
   if (!given.cardLineId) return insertItem(change, owner, given);
   const line = await freeLine(change, owner, given.cardLineId);
   const fromLine = given.receiptId ? {} : { date: line.date, amountYen: line.amountYen };

@@ -66,7 +66,9 @@ export const itemsApi = {
     path: "/items",
     summary: "Add an expense. Date and amount follow the receipt, else the card line, and are required with neither.",
     access: EMPLOYEES,
-    body: itemInput,
+    body: itemInput.extend({
+      id: idSchema.optional().describe("Made by the client, so that a repeated call adds nothing"),
+    }),
     reply: itemSchema,
     status: 201,
   }),
