@@ -45,6 +45,7 @@ export function byKeyboard(page: Page) {
   return {
     page,
     find,
+    hit,
     press,
     sees: (text: string | RegExp) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible(),
     /** Presses a button of the open dialog. */
@@ -54,7 +55,7 @@ export function byKeyboard(page: Page) {
       await hit(find("link", name), "Enter");
       if (row) await press(row);
     },
-    /** Also for a date, and for a list, where typing picks the option. */
+    /** Also for a list, where typing picks the option. */
     async type(label: string, text: string) {
       await reach(page.getByLabel(label, { exact: true }).filter({ visible: true }).last());
       await keyboard.type(text);

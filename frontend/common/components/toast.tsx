@@ -5,12 +5,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 
 import { failureMessage } from "@expense/common/api/errors";
+import { useIsWide } from "@expense/common/theme/theme";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
-/** Clear of a tab bar and a floating button. */
-const BOTTOM_OFFSET = 148;
+/** Clear of a tab bar and a floating button. A wide screen has only a footer there. */
+const BOTTOM_OFFSETS = { narrow: 148, wide: 84 };
 
 function show(type: "success" | "error", text1: string, visibilityTime: number) {
   Toast.show({ type, text1, visibilityTime });
@@ -42,5 +43,6 @@ const config = { success: Message, error: Message };
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={config} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} swipeable={false} />;
+  const offset = BOTTOM_OFFSETS[useIsWide() ? "wide" : "narrow"];
+  return <Toast config={config} position="bottom" bottomOffset={bottom + offset} swipeable={false} />;
 }
