@@ -32,7 +32,7 @@ function Receipts({ batchId, label, empty, list }: ListProps) {
     {
       header: t.original,
       cell: (receipt) => (
-        <View>
+        <View className="w-max">
           {receipt.mismatchAcceptedReason ? (
             <Pill tone="warning" label={t.accepted} />
           ) : (
