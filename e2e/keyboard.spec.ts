@@ -146,7 +146,7 @@ test("a month goes through all four roles by keyboard alone", async ({ open, com
     await operator.press("Check");
     await operator.press("Matches");
     await operator.type("Box code", "A-12\n");
-    await operator.sees("1 original shelved");
+    await operator.sees("Nothing is waiting here.");
   });
 
   await test.step("the admin exports, pays, searches and verifies", async () => {
