@@ -1,8 +1,10 @@
 import { eq, sql } from "drizzle-orm";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 
 import { digestOf, hashOf } from "../src/audit/chain";
+import { asSystem } from "../src/audit/change";
 import { auditEntries, auditValues } from "../src/database/schema/audit";
+import { POSTGRES_URL } from "./database";
 import { addItem, approve, approvedClaim, confirmedReceipt, draftClaim, submittedClaim } from "./steps";
 import { useBackend } from "./use-backend";
 
@@ -52,6 +54,15 @@ test("a burst of submissions and approvals succeeds, and makes one unbroken chai
   );
   expect(claims.map(({ status }) => status)).toEqual(Array(25).fill("approved"));
   expectUnbroken(await chainOf(company));
+});
+
+test.runIf(POSTGRES_URL)("one company's waiting writes hold up no other company", async () => {
+  const [busy, other] = [await backend.addCompany(), await backend.addCompany()];
+  let finish;
+  const slowWork = new Promise((resolve) => (finish = resolve));
+  const writes = Array.from({ length: 50 }, () => asSystem(backend.context, { companyId: busy.id }, () => slowWork));
+  onTestFinished(async () => void (await Promise.all([finish(), ...writes])));
+  expect((await approvedClaim(other)).status).toBe("approved");
 });
 
 test("a discarded receipt leaves stubs that hold none of its values", async () => {

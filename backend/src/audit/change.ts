@@ -1,6 +1,7 @@
 import { tokyoDay, type Day } from "@expense/domain/dates";
 import { Refusal } from "@expense/domain/errors";
 import type { Role } from "@expense/domain/roles";
+import pLimit, { type LimitFunction } from "p-limit";
 
 import type { Employee } from "../actor";
 import type { Context } from "../context";
@@ -23,6 +24,17 @@ export type Change = {
   enqueue: <Payload extends object>(kind: JobKind<Payload>, payload: NoInfer<Payload>) => Promise<void>;
 };
 
+// One holds the lock, and the next is ready to take it.
+const CONNECTIONS_A_COMPANY = 2;
+const queues = new Map<string, LimitFunction>();
+
+/** Writers wait here. At the database each would hold a connection, and a burst would leave none for anybody else. */
+function queuedTransaction<Result>(db: Database, companyId: string, work: (tx: Database) => Promise<Result>) {
+  const queue = queues.get(companyId) ?? pLimit(CONNECTIONS_A_COMPANY);
+  queues.set(companyId, queue);
+  return queue(() => db.transaction(work));
+}
+
 /**
  * Runs `work` holding the company's lock, and appends its audit entries in the same transaction.
  * A hash chain needs its writers in single file anyway, and the same lock settles every race within a company:
@@ -34,7 +46,7 @@ export async function changeCompany<Result>(
   work: (change: Change) => Promise<Result>,
 ): Promise<Result> {
   const queued = new Set<JobKind>();
-  const result = await context.db.transaction(async (tx) => {
+  const result = await queuedTransaction(context.db, companyId, async (tx) => {
     const head = await lockChainHead(tx, companyId);
     // The actor may have lost access, or their role, while waiting for the lock.
     const actor = actorId ? await findUser(tx, actorId) : undefined;
