@@ -29,7 +29,8 @@ export async function emptyPostgres(options = "") {
 
 export async function freshPostgres(log: FastifyBaseLogger, options?: string) {
   const { url, drop } = await emptyPostgres(options);
-  const connection = await openPostgres(url, log);
+  // Benchmarks seed with statements that take minutes.
+  const connection = await openPostgres(url, log, { query_timeout: undefined });
   return { ...connection, url, close: () => connection.close().then(drop) };
 }
 
