@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { Refusal } from "@expense/domain/errors";
 import { Command, Option } from "commander";
 
 import { CommandError } from "./commands/command-error";
@@ -84,6 +85,6 @@ program
   .action(async (file, options) => (await import("./commands/statement")).printStatement(file, options));
 
 await program.parseAsync().catch((error: unknown) => {
-  if (error instanceof CommandError) program.error(error.message);
+  if (error instanceof CommandError || error instanceof Refusal) program.error(error.message);
   throw error;
 });

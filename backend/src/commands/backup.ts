@@ -20,6 +20,7 @@ import { CommandError } from "./command-error";
 import { verify } from "./verify";
 
 const DUMP = "database.dump";
+const FILES_A_REPORT = 5000;
 
 function open(folder: string) {
   const env = readEnvironment(process.env, { listens: false });
@@ -27,8 +28,12 @@ function open(folder: string) {
   return { env, log, live: productionFiles(env, log), saved: createFolderStore(join(folder, "files"), log) };
 }
 
+function onProgress(copied: number) {
+  if (copied % FILES_A_REPORT === 0) console.log(`  ${copied.toLocaleString("en-US")} files`);
+}
+
 /** Previews are drawn again when needed. */
-const worthSaving = (key: string) => !isPreviewKey(key) && !key.endsWith(".partial");
+const SAVING = { wanted: (key: string) => !isPreviewKey(key) && !key.endsWith(".partial"), onProgress };
 
 /** Somebody erased while the backup ran must not come back with it. */
 async function dropErasedFiles(live: FileStore, saved: FileStore) {
@@ -47,10 +52,10 @@ export async function backUp(folder: string) {
 
   // Files go before the dump, in case one is removed meanwhile, and after it, for those added meanwhile.
   console.log("Copying files…");
-  const before = await copyMissing(live, saved, worthSaving);
+  const before = await copyMissing(live, saved, SAVING);
   console.log("Dumping the database…");
   await dumpDatabase(env.DATABASE_URL, `${dump}.partial`);
-  const after = await copyMissing(live, saved, worthSaving);
+  const after = await copyMissing(live, saved, SAVING);
   await dropErasedFiles(live, saved);
   await rename(`${dump}.partial`, dump);
   console.log(`Backed up the database and ${before + after} files to ${folder}. Keep SECRET_KEY apart from it.`);
@@ -63,7 +68,7 @@ export async function restore(folder: string) {
 
   console.log("Loading the database…");
   await loadDatabase(env.DATABASE_URL, join(folder, DUMP));
-  console.log(`Copied ${await copyMissing(saved, live)} files that the store lacked.`);
+  console.log(`Copied ${await copyMissing(saved, live, { onProgress })} files that the store lacked.`);
 
   const parts = await productionParts(env, log);
   const rewound = await setAsideLaterHeads({ ...parts, db: parts.connection.db });

@@ -1,5 +1,5 @@
 // What only the provider may do. Each command prints JSON.
-import { errorMessage, Refusal } from "@expense/domain/errors";
+import { errorMessage } from "@expense/domain/errors";
 import { emailInput, nameInput } from "@expense/domain/inputs";
 import type { z } from "zod";
 
@@ -21,10 +21,7 @@ function read(label: string, schema: z.ZodType<string, string>, typed: string) {
 }
 
 async function print(work: (context: Context) => PromiseLike<unknown>) {
-  const result = await withServer(async (context) => work(context)).catch((error: unknown) => {
-    throw error instanceof Refusal ? new CommandError(error.message) : error;
-  });
-  console.log(JSON.stringify(result));
+  console.log(JSON.stringify(await withServer(async (context) => work(context))));
 }
 
 const printable = ({ id, email, displayName, active }: UserRow) => ({ id, email, displayName, active });

@@ -9,3 +9,6 @@ export type FileStore = {
   /** Removing what is not there is no error. */
   remove: (key: string) => Promise<void>;
 };
+
+/** For work on every file, which otherwise spends its time waiting for the store. */
+export const FILES_AT_ONCE = 16;

@@ -1,9 +1,11 @@
 import type { Finding } from "@expense/domain/api/evidence";
+import pLimit from "p-limit";
 
 import type { FieldChanges } from "../audit/chain";
 import type { Context } from "../context";
 import { findExport } from "../exports/repository";
 import { hashOfStored } from "../files/hashing";
+import { FILES_AT_ONCE } from "../files/store";
 import { listImagesOf, wasRemovedLater, type Link } from "./repository";
 
 export type Stores = Pick<Context, "db" | "files">;
@@ -42,14 +44,15 @@ export async function* checkFiles(stores: Stores, companyId: string, links: Link
   const imageLinks = links.filter(isImage);
   const receiptIds = imageLinks.map(({ entry }) => entry.entityId);
   const images = await listImagesOf(stores.db, { companyId }, receiptIds);
-  for (const link of imageLinks) {
+  const checked = await pLimit(FILES_AT_ONCE).map(imageLinks, async (link) => {
     const { entityId } = link.entry;
     // Without the entry's values the version is unknown, so all of the receipt's are checked.
     const version = recordedIn(link, "version");
     const rows = images.filter((image) => image.receiptId === entityId && image.version === (version ?? image.version));
     const fault = await faultOf(stores, link, rows.length > 0 ? rows : [{ key: null, sha256: null }]);
-    if (fault !== "removed") yield fault && { kind: `image_${fault}`, subject: `${entityId} v${version ?? "?"}` };
-  }
+    return { fault, subject: `${entityId} v${version ?? "?"}` } as const;
+  });
+  for (const { fault, subject } of checked) if (fault !== "removed") yield fault && { kind: `image_${fault}`, subject };
   for (const link of links.filter(isExport)) {
     const { entityId } = link.entry;
     const job = await findExport(stores.db, { companyId }, entityId);
