@@ -173,6 +173,7 @@ test("a real reading is located on the image, which zooms, moves and turns by ke
   await field(page, "Amount with tax, 8%").fill("900");
   await page.keyboard.press("Enter");
   await expect(page.getByText("do not add up to the total")).toBeVisible();
+  await expect(field(page, "Amount with tax, 8%")).toBeFocused();
   await field(page, "Amount with tax, 8%").fill("180");
   await page.keyboard.press("Enter");
   await expect(page.getByText("The queue is clear")).toBeVisible();

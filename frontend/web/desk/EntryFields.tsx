@@ -36,8 +36,8 @@ function Row({ entry, receipt, field, aside, warning, children }: RowProps) {
   const t = useDeskStrings();
   const language = useLanguage();
   const { errors, dirtyFields } = entry.form.formState;
-  const partError = field === "taxRates" && errors.parts ? "amount_invalid" : undefined;
-  const error = errors[field]?.message ?? partError;
+  const part = field === "taxRates" ? errors.parts?.find?.(Boolean) : undefined;
+  const error = (errors[field] ?? part?.gross ?? part?.tax)?.message;
   const verdict = dirtyFields[field] ? "entered" : verdictOf(receipt, field);
   const typed = verdict === "unsure" ? ownersValue(receipt, field) : null;
   const note = warning || (typed !== null && t.ownerTyped(typeof typed === "number" ? formatYen(typed) : typed));
@@ -103,7 +103,7 @@ function TaxRow({ entry, receipt }: Props) {
   }
   const yenBox = (index: number, part: "gross" | "tax") => (
     <input
-      {...form.register(`parts.${index}.${part}`)}
+      {...form.register(`parts.${index}.${part}`, { deps: "parts" })}
       aria-label={`${t[part]}, ${TAX_RATES[index]}%`}
       placeholder={lines[index]?.[`${part}Yen`].toLocaleString("en-US")}
       readOnly={!canEnter}
@@ -126,7 +126,7 @@ function TaxRow({ entry, receipt }: Props) {
             <input
               type="radio"
               value={value}
-              {...form.register("taxRates")}
+              {...form.register("taxRates", { deps: "parts" })}
               disabled={!canEnter}
               className="peer absolute inset-0 h-full w-full cursor-pointer appearance-none rounded-xl"
             />

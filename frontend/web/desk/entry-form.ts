@@ -19,7 +19,7 @@ const fields = confirmationInput.omit({ taxRate: true, taxLines: true }).extend(
   /** One for each of `TAX_RATES`. A blank box is worked out. */
   parts: z.array(z.object({ gross: typedYen, tax: typedYen })),
 });
-export type EntryForm = z.input<typeof fields>;
+type EntryForm = z.input<typeof fields>;
 
 /** The tax lines that the form starts from. */
 export const knownLines = (receipt: DeskReceipt): TaxLine[] =>
@@ -45,6 +45,13 @@ export function workOutLines(
   });
 }
 
+/** The control that a problem with the tax sends the focus to. The first amount is worked out, so a split starts at the second. */
+function placeToFix({ taxRates, parts }: Pick<EntryForm, "taxRates" | "parts">, problem: ErrorCode | null) {
+  const typedTax = TAX_RATES.findIndex((rate, index) => [MIXED, String(rate)].includes(taxRates) && parts[index]?.tax);
+  if (problem === "tax_too_large" && typedTax >= 0) return ["parts", typedTax, "tax"];
+  return taxRates === MIXED ? ["parts", 1, "gross"] : ["taxRates"];
+}
+
 export const entrySchema = (printed: TaxLine[]) =>
   fields.transform(({ taxRates, parts, ...values }, context): Confirmation => {
     const taxLines = workOutLines({ taxRates, parts }, values.amountYen, printed).filter(({ grossYen }) => grossYen);
@@ -53,7 +60,11 @@ export const entrySchema = (printed: TaxLine[]) =>
       taxLinesProblem(taxLines, values.amountYen, values.date) ??
       (taxRates === MIXED && taxLines.length < 2 ? "tax_split_missing" : null);
     if (problem === null && taxRate !== null) return { ...values, taxRate, taxLines };
-    context.addIssue({ code: "custom", path: ["taxRates"], message: problem ?? "required" });
+    context.addIssue({
+      code: "custom",
+      path: placeToFix({ taxRates, parts }, problem),
+      message: problem ?? "required",
+    });
     return z.NEVER;
   });
 
