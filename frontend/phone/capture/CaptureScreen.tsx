@@ -2,6 +2,7 @@ import { Button } from "@expense/common/components/Button";
 import { Notice } from "@expense/common/components/Notice";
 import { Screen } from "@expense/common/components/Screen";
 import { EmptyState } from "@expense/common/components/states";
+import { useIsFocused } from "expo-router";
 import Camera from "lucide-react-native/icons/camera";
 import CameraOff from "lucide-react-native/icons/camera-off";
 import FileText from "lucide-react-native/icons/file-text";
@@ -19,6 +20,8 @@ export function CaptureScreen() {
   const { access, onMountError } = useCameraAccess();
   const capture = useCapture();
   const { featured, progress, problem, isRetaking, count } = capture;
+  // A tapped alert opens a screen over this one. The camera and its light must stop, but not in mid-photo.
+  const isCovered = !useIsFocused() && !progress;
 
   const outcome = (
     <>
@@ -35,7 +38,7 @@ export function CaptureScreen() {
     </>
   );
 
-  if (access === "asking") return <View className="flex-1 bg-black" />;
+  if (access === "asking" || isCovered) return <View className="flex-1 bg-black" />;
   if (access === "granted") {
     return (
       <Viewfinder capture={capture} onMountError={onMountError}>

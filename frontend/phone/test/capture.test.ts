@@ -6,8 +6,9 @@ import { useSession } from "@expense/common/session/store";
 import { uploadRetryDelayMs } from "@expense/domain/upload-retry";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import TextRecognition from "@react-native-ml-kit/text-recognition";
-import { cleanup, fireEvent, screen } from "@testing-library/react-native";
+import { act, cleanup, fireEvent, screen } from "@testing-library/react-native";
 import * as ImagePicker from "expo-image-picker";
+import { router } from "expo-router";
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { Platform } from "react-native";
@@ -51,6 +52,9 @@ test("acceptance check 2 and known faults 1, 4 and 5: an offline photo outlives 
   await press("Capture");
   const { bytes } = await shoot();
   await screen.findByText("Post the paper in: 2階 総務部のポスト");
+  // As a tapped alert does. The camera must not run on behind the screen that it opens.
+  act(() => router.push("/notifications"));
+  expect(screen.queryByLabelText("Take a photo", { includeHiddenElements: true })).toBeNull();
 
   await killAndReopen(() => {
     const moved = "file:///another-container/documents/";
