@@ -74,7 +74,13 @@ export function Chips<Value>({ label, options, value, onChange, disabled, scroll
   );
   if (!scroll) return chips;
   return (
-    <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0">
+    <ScrollView
+      ref={strip}
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      className="shrink-0 grow-0"
+    >
       {chips}
     </ScrollView>
   );

@@ -1,17 +1,18 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 
 import { failureMessage } from "@expense/common/api/errors";
+import { KeyboardStickyView } from "@expense/common/device/input";
 import { useIsWide } from "@expense/common/theme/theme";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
-/** Clear of a tab bar and a floating button. A wide screen has only a footer there. */
-const BOTTOM_OFFSETS = { narrow: 148, wide: 84 };
+const CLEAR_OF_FOOTER = 84;
+const CLEAR_OF_TABS_AND_BUTTON = 148;
 
 function show(type: "success" | "error", text1: string, visibilityTime: number) {
   Toast.show({ type, text1, visibilityTime });
@@ -43,6 +44,15 @@ const config = { success: Message, error: Message };
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
-  const offset = BOTTOM_OFFSETS[useIsWide() ? "wide" : "narrow"];
-  return <Toast config={config} position="bottom" bottomOffset={bottom + offset} swipeable={false} />;
+  const offset = bottom + (useIsWide() ? CLEAR_OF_FOOTER : CLEAR_OF_TABS_AND_BUTTON);
+  // The library avoids the keyboard only on iOS, so on Android a failed save would be told behind it.
+  return (
+    <KeyboardStickyView
+      pointerEvents="none"
+      offset={{ opened: offset - CLEAR_OF_FOOTER }}
+      style={StyleSheet.absoluteFill}
+    >
+      <Toast config={config} position="bottom" bottomOffset={offset} avoidKeyboard={false} swipeable={false} />
+    </KeyboardStickyView>
+  );
 }

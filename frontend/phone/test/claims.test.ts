@@ -1,7 +1,7 @@
 import { signOut } from "@expense/common/session/session";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { Keyboard, Platform } from "react-native";
 
 import { backend, fill, press, renderApp, steps } from "./support/app";
 
@@ -37,7 +37,9 @@ test("acceptance check 5: a rejected claim shows its reason, is edited and resub
   await press(/3月の経費/);
   await screen.findAllByText("wrong period");
   await fill("Title", "March, corrected");
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
   await press("From");
+  expect(dismissKeyboard).toHaveBeenCalled();
   const pickDay = (picker, day) => act(() => void picker.onValueChange({}, new Date(2025, 1, day, 12)));
   if (Platform.OS === "android") pickDay(DateTimePickerAndroid.open.mock.lastCall[0], 20);
   else {
@@ -46,6 +48,8 @@ test("acceptance check 5: a rejected claim shows its reason, is edited and resub
     await press("Done");
   }
   await press("Resubmit");
+  const aboveKeyboard = within(screen.UNSAFE_getAllByType("KeyboardStickyView").at(-1));
+  await aboveKeyboard.findByText("Submitted to 鈴木 一郎");
   await screen.findByText("Submitted again");
   await screen.findByText("Waiting for 鈴木 一郎");
   expect(await applicant.get(`/claims/${id}`)).toMatchObject({

@@ -1,3 +1,5 @@
+import { Keyboard } from "react-native";
+
 import { Icon, type Glyph } from "@expense/common/components/Icon";
 import { Text } from "@expense/common/components/Text";
 import { Touchable } from "@expense/common/components/Touchable";
@@ -13,7 +15,11 @@ export function PickerButton({ label, text, icon, disabled, onPress }: Props) {
       aria-label={label}
       aria-valuetext={text}
       disabled={disabled}
-      onPress={onPress}
+      onPress={() => {
+        // The choices would unfold behind it.
+        Keyboard.dismiss();
+        onPress();
+      }}
       className="min-h-14 flex-row items-center gap-3 px-4"
     >
       <Text className={classes("flex-1", !text && "text-on-surface-variant")}>{text ?? t.choose}</Text>

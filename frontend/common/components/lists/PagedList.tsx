@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { FlatList, View } from "react-native";
+import { FlatList, Platform, View } from "react-native";
 
 import { failureMessage } from "@expense/common/api/errors";
 import type { Paged } from "@expense/common/api/hooks";
@@ -69,6 +69,8 @@ export function useListBehaviour<Row extends { id: string }>({ list, renderRow, 
     onStartReached: list.onStart,
     ...MOUNTED_ROWS,
     keyboardShouldPersistTaps: "handled" as const,
+    // A browser would take the focus from the field at any scroll.
+    keyboardDismissMode: Platform.select({ native: "on-drag" as const }),
     contentContainerStyle: { paddingBottom: END_SPACE },
   };
 }

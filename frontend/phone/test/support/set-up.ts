@@ -43,7 +43,10 @@ jest.mock("expo-secure-store", () => {
 });
 jest.mock("expo-task-manager", () => require("./notifications").taskManager);
 jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }));
-jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+jest.mock("react-native-keyboard-controller", () => ({
+  ...require("react-native-keyboard-controller/jest"),
+  KeyboardStickyView: "KeyboardStickyView",
+}));
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 
 // `findBy…` polls without a pause once a search outlasts its interval, which starves the backend in this process.
