@@ -4,7 +4,7 @@ import Check from "lucide-react-native/icons/check";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { FlatList, View } from "react-native";
 
-import { ClaimStatusPill, OperatorWait, StepPill, usePeriodText } from "@expense/common/claims/parts";
+import { ClaimStatusPill, OperatorWait, StepPill } from "@expense/common/claims/parts";
 import { useClaimStrings } from "@expense/common/claims/strings";
 import { Timeline } from "@expense/common/claims/Timeline";
 import { Button, ButtonRow } from "@expense/common/components/Button";
@@ -13,6 +13,7 @@ import { MOUNTED_ROWS } from "@expense/common/components/lists/PagedList";
 import { Notice } from "@expense/common/components/Notice";
 import { Screen } from "@expense/common/components/Screen";
 import { Text } from "@expense/common/components/Text";
+import { useFormat } from "@expense/common/i18n/format";
 import { useItemStrings } from "@expense/common/items/strings";
 import { ReceiptViewer } from "@expense/common/receipts/ReceiptViewer";
 import { useIsWide } from "@expense/common/theme/theme";
@@ -25,7 +26,7 @@ import { useReview } from "./use-review";
 function Heading({ claim }: { claim: Claim }) {
   const t = useClaimStrings();
   const { count } = useItemStrings();
-  const periodText = usePeriodText();
+  const format = useFormat();
   return (
     <View className="gap-1 rounded-card bg-primary-container px-4 py-3">
       <View className="flex-row items-center gap-3">
@@ -38,7 +39,7 @@ function Heading({ claim }: { claim: Claim }) {
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Text variant="caption" className="text-xs text-on-primary-container">
-          {periodText(claim)} ·{" "}
+          {format.range(claim.periodFrom, claim.periodTo)} ·{" "}
           {claim.reimburseYen === claim.totalYen ? count(claim.itemCount) : t.reimburse(formatYen(claim.reimburseYen))}
         </Text>
         <StepPill claim={claim} />

@@ -14,9 +14,10 @@ import { Icon } from "@expense/common/components/Icon";
 import { ListRow } from "@expense/common/components/lists/ListRow";
 import { PagedList } from "@expense/common/components/lists/PagedList";
 import { Screen } from "@expense/common/components/Screen";
+import { useFormat } from "@expense/common/i18n/format";
 import { useItemStrings } from "@expense/common/items/strings";
 
-import { ClaimStatusPill, STATUS_LOOKS, StepPill, usePeriodText } from "./parts";
+import { ClaimStatusPill, STATUS_LOOKS, StepPill } from "./parts";
 import { useClaimStrings } from "./strings";
 import { useClaims } from "./use-claims";
 
@@ -25,7 +26,7 @@ const FILTERS = ["draft", "rejected", "submitted", "approved", "exported"] as co
 export function ClaimsScreen() {
   const t = useClaimStrings();
   const items = useItemStrings();
-  const periodText = usePeriodText();
+  const format = useFormat();
   const { status, setStatus, list, home, claimAll } = useClaims();
 
   const unclaimed = !!home?.unclaimedCount && (
@@ -74,7 +75,7 @@ export function ClaimsScreen() {
           <ListRow
             {...STATUS_LOOKS[claim.status]}
             title={claim.title}
-            subtitle={periodText(claim)}
+            subtitle={format.range(claim.periodFrom, claim.periodTo)}
             value={formatYen(claim.totalYen)}
             onPress={() => router.push(`/claims/${claim.id}`)}
           >

@@ -11,9 +11,10 @@ import { Ranges } from "@expense/common/components/lists/Ranges";
 import { Screen } from "@expense/common/components/Screen";
 import { Text } from "@expense/common/components/Text";
 import { showSuccess } from "@expense/common/components/toast";
+import { useFormat } from "@expense/common/i18n/format";
 import { ItemRow } from "@expense/common/items/ItemRow";
 
-import { ClaimColumns, ClaimStatusPill, ClaimTotal, OperatorWait, usePeriodText } from "./parts";
+import { ClaimColumns, ClaimStatusPill, ClaimTotal, OperatorWait } from "./parts";
 import { useClaimStrings } from "./strings";
 import { Timeline } from "./Timeline";
 import { showClaim } from "./use-claim";
@@ -36,12 +37,12 @@ function WithdrawButton({ id }: { id: string }) {
 /** The owner's view of a claim that can no longer be edited. */
 export function SentClaim({ claim }: { claim: Claim }) {
   const t = useClaimStrings();
-  const periodText = usePeriodText();
+  const format = useFormat();
   return (
     <Screen title={t.oneTitle} width="wide" actions={<ClaimStatusPill claim={claim} />}>
       <View>
         <Text variant="heading">{claim.title}</Text>
-        <Text variant="caption">{periodText(claim)}</Text>
+        <Text variant="caption">{format.range(claim.periodFrom, claim.periodTo)}</Text>
       </View>
       <OperatorWait claim={claim} />
       <ClaimColumns

@@ -13,7 +13,6 @@ import { SummaryCard } from "@expense/common/components/Card";
 import type { Glyph } from "@expense/common/components/Icon";
 import { Notice } from "@expense/common/components/Notice";
 import { Pill } from "@expense/common/components/Pill";
-import { useFormat } from "@expense/common/i18n/format";
 import { useItemStrings } from "@expense/common/items/strings";
 import { useIsWide, type Tone } from "@expense/common/theme/theme";
 
@@ -37,11 +36,6 @@ export function ClaimStatusPill({ claim: { status, paidOn } }: { claim: ClaimSum
 export function StepPill({ claim: { status, step, approverIds } }: { claim: ClaimSummary }) {
   const t = useClaimStrings();
   return status === "submitted" && approverIds.length > 1 && <Pill label={t.step(step, approverIds.length)} />;
-}
-
-export function usePeriodText() {
-  const format = useFormat();
-  return ({ periodFrom, periodTo }: ClaimSummary) => `${format.day(periodFrom)} – ${format.day(periodTo)}`;
 }
 
 export function ClaimTotal({ claim }: { claim: Claim }) {

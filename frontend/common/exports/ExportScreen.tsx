@@ -26,7 +26,7 @@ export function ExportScreen() {
         {(job) => (
           <>
             <SummaryCard
-              label={t.range(format.day(job.from), format.day(job.to))}
+              label={format.range(job.from, job.to)}
               figure={formatYen(job.totalYen)}
               note={t.counts(job.claimCount, job.itemCount)}
             />

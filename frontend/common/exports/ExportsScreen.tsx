@@ -22,7 +22,7 @@ function ExportRow({ job }: { job: Export }) {
   return (
     <ListRow
       icon={FileSpreadsheet}
-      title={t.range(format.day(job.from), format.day(job.to))}
+      title={format.range(job.from, job.to)}
       subtitle={`${t.formats[job.format]} · ${format.instant(job.createdAt)}`}
       value={formatYen(job.totalYen)}
       trailing={<Pill tone={STATE_TONES[job.state]} label={t.states[job.state]} />}

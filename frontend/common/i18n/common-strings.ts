@@ -48,7 +48,7 @@ export const useCommonStrings = defineStrings({
     noDate: "日付未確定",
     menu: "メニュー",
     skipToContent: "本文へ移動",
-    offline: "オフラインです。最後に読み込んだ内容を表示しています。",
+    offline: "オフラインです。前回の内容を表示しています。",
     unreachable: "サーバーに接続できません。通信環境を確認して、もう一度お試しください。",
     unexpected: "問題が発生しました。もう一度お試しください。",
     couldNotLoad: "読み込めませんでした",

@@ -24,7 +24,7 @@ export const useOriginalsStrings = defineStrings({
     overdueHint: `画像の登録から${DAYS_FOR_PAPER_TO_ARRIVE}日を過ぎても届いていない原本です。`,
     empty: "該当する原本はありません",
     uploaded: (day) => `${day}に登録`,
-    shelved: (box, day) => `箱 ${box}・${day}まで`,
+    shelved: (box, day) => `保管箱 ${box}・${day}まで`,
     accept: "不一致を承認",
     acceptHint: "承認すると原本を保管できます。会計データには不一致の印が残ります。",
     reason: "理由",

@@ -80,6 +80,6 @@ export const useReceiptStrings = defineStrings({
       foreign_currency: "円建ての領収書ではありません。円での支払額を入力してください。",
     },
     retake: "撮り直す",
-    postPaper: (mailbox) => (mailbox ? `原本の投函先: ${mailbox}` : "原本は社内の領収書ポストに投函してください。"),
+    postPaper: (mailbox) => (mailbox ? `原本の投函先：${mailbox}` : "原本は社内の領収書ポストに投函してください。"),
   },
 });
