@@ -101,6 +101,11 @@ for (const client of ["phone", "web"] as const) {
     await button(page, "Resubmit").click();
     await expect(page.getByText("Waiting for 鈴木 一郎")).toBeVisible();
     expect(await applicant.get(`/claims/${claim.id}`)).toMatchObject({ status: "submitted", periodTo: "2025-03-31" });
+
+    await desk.evaluate(() => dispatchEvent(new Event("visibilitychange")));
+    await button(desk, /佐藤 花子/).click();
+    await expect(shown(desk, "Submitted again")).toBeVisible();
+    await expect(desk.getByText("This claim changed after you opened it")).toHaveCount(0);
   });
 }
 
@@ -171,6 +176,7 @@ test("approving moves on to the next claim, waits for the operator, and survives
   await button(page, "Approve").click();
   await expect(page.getByText("your decision was not recorded")).toBeVisible();
   await expect(page.getByText("First, renamed")).toBeVisible();
+  await expect(page.getByText("This claim changed after you opened it")).toBeVisible();
   await button(page, "Approve").click();
 
   await expect(page.getByText("Final approval waits for an operator to confirm 1 provisional receipt")).toBeVisible();

@@ -19,12 +19,14 @@ export function ReviewedItem({ item, selected, onSelect }: Props) {
   const dated = ({ date, amountYen }: { date: string | null; amountYen: number | null }) =>
     [date && format.day(date), amountText(amountYen)].filter(Boolean).join(" · ");
   const differs = receipt && (receipt.best.date !== item.date || receipt.best.amountYen !== item.amountYen);
+  // Until the receipt is confirmed, the tax is only the category's default and may contradict the image.
+  const showsTax = selected && !item.warnings.includes("provisional");
   const facts = [
     [t.purpose, item.purpose !== itemName(item) && item.purpose],
     [t.attendees, item.attendees],
     [t.onReceipt, differs && dated(receipt.best)],
     [t.onCard, selected && cardLine && dated(cardLine)],
-    [t.tax, selected && item.taxLines.map(({ rate, taxYen }) => `${formatYen(taxYen)} (${rate}%)`).join(" + ")],
+    [t.tax, showsTax && item.taxLines.map(({ rate, taxYen }) => `${formatYen(taxYen)} (${rate}%)`).join(" + ")],
     [t.regNo, selected && receipt?.payeeRegNo],
   ].filter(([, value]) => value);
   return (

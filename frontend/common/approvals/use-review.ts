@@ -6,6 +6,7 @@ import { useEffect, useState } from "react";
 import { call } from "@expense/common/api/call";
 import { hasCode } from "@expense/common/api/errors";
 import { useAction } from "@expense/common/api/hooks";
+import { showClaim } from "@expense/common/claims/use-claim";
 import { showFailure, showProblem, showSuccess } from "@expense/common/components/toast";
 import { useLanguage } from "@expense/common/i18n/language";
 
@@ -27,7 +28,9 @@ export function useReview(claim: Claim) {
   const owner = personName(claim.owner, useLanguage());
   const [selectedId, select] = useState(claim.items.find(({ receipt }) => receipt)?.id);
   const [rejecting, setRejecting] = useState(false);
-  const [openedVersion] = useState(claim.version);
+  // A resubmitted claim opens on the copy from its rejection, which is not the version under review.
+  const [reviewedVersion, setReviewedVersion] = useState<number>();
+  if (claim.canDecide && reviewedVersion === undefined) setReviewedVersion(claim.version);
   const [settled, setSettled] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(true), SETTLE_MS);
@@ -35,9 +38,14 @@ export function useReview(claim: Claim) {
   }, []);
 
   async function decide(decision: { action: "approve" } | { action: "reject"; reason: string }) {
-    await call(claimsApi.decide, { params: { id: claim.id }, body: { ...decision, version: claim.version } });
+    const decided = await call(claimsApi.decide, {
+      params: { id: claim.id },
+      body: { ...decision, version: claim.version },
+    });
     showSuccess(decision.action === "approve" ? t.approved(owner) : t.rejected(owner));
     await moveOn();
+    setReviewedVersion(decided.version);
+    showClaim(decided);
   }
   const approval = useAction(() => decide({ action: "approve" }), {
     onError: (error) => (hasCode(error, "stale_version") ? showProblem(t.notDecided) : showFailure(error)),
@@ -47,7 +55,7 @@ export function useReview(claim: Claim) {
     owner,
     selected: claim.items.find(({ id }) => id === selectedId) ?? claim.items[0],
     select,
-    changed: claim.version !== openedVersion && !approval.isPending && !approval.isSuccess,
+    changed: claim.version > (reviewedVersion ?? Infinity) && !approval.isPending,
     approve: { onPress: approval.mutate, busy: approval.isPending, disabled: !settled || claim.waitsForOperator },
     rejecting,
     setRejecting,
