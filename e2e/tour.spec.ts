@@ -1,6 +1,6 @@
 // Visits every screen of both browser builds and runs axe on it. By default each build is seen in one language and
-// colour scheme. TOUR=full tries every pairing, the web client at a phone's width, and the empty, loading and failed
-// states. STOPS, a regular expression, narrows it to some screens, and SCREENSHOTS names a folder for their pictures.
+// colour scheme. TOUR=full tries every pairing, the web client at a phone's width, the smallest phone, and the empty,
+// loading and failed states. STOPS, a regular expression, narrows it, and SCREENSHOTS names a folder for pictures.
 import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 
@@ -10,7 +10,11 @@ import { stopsOf, TOURISTS, type Stop } from "./support/stops";
 
 const LANGUAGES = ["en", "ja"] as const;
 const SCHEMES = ["light", "dark"] as const;
-const SIZES = { wide: { width: 1280, height: 800 }, narrow: { width: 390, height: 844 } };
+const SIZES = {
+  wide: { width: 1280, height: 800 },
+  narrow: { width: 390, height: 844 },
+  small: { width: 320, height: 568 },
+};
 
 type Variant = {
   client: Client;
@@ -27,6 +31,7 @@ const everyVariant = (): Variant[] => [
   ...[WEB, { ...WEB, size: "narrow" } as const, PHONE].flatMap((variant) =>
     LANGUAGES.flatMap((language) => SCHEMES.map((colorScheme) => ({ ...variant, language, colorScheme }))),
   ),
+  ...LANGUAGES.map((language) => ({ ...PHONE, size: "small", language }) as const),
   ...[WEB, PHONE].flatMap((variant) =>
     (["empty", "loading", "failed"] as const).map((state) => ({ ...variant, state })),
   ),
@@ -57,6 +62,23 @@ const goTo = (page: Page, url: string) =>
     return new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
   }, url);
 
+/** The words of a heading that break across lines, and the button labels that are cut short. */
+function crampedTexts() {
+  const broken = [...document.querySelectorAll("h1, h2")].flatMap(({ firstChild: text }) =>
+    [...(text?.nodeValue?.matchAll(/[a-z]+/gi) ?? [])].flatMap(({ 0: word, index }) => {
+      const range = new Range();
+      range.setStart(text, index);
+      range.setEnd(text, index + word.length);
+      return range.getClientRects().length > 1 ? word : [];
+    }),
+  );
+  const labels = [...document.querySelectorAll("[data-testid=button-text]")];
+  return [
+    ...broken,
+    ...labels.filter((label) => label.scrollWidth > label.clientWidth).map((label) => label.textContent),
+  ];
+}
+
 async function faultsOf(page: Page, { language }: Variant) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
@@ -73,6 +95,7 @@ async function faultsOf(page: Page, { language }: Variant) {
   if (lang !== language) faults.push(`The page's language is ${lang}`);
   if (!title.includes(" | ")) faults.push(`The page's title is only ${title}`);
   if (overflows) faults.push("The page is wider than the window");
+  for (const text of await page.evaluate(crampedTexts)) faults.push(`There is no room for "${text}"`);
   return faults;
 }
 

@@ -9,6 +9,9 @@ import { Touchable } from "./Touchable";
 
 const MODES = { filled: "contained", tonal: "contained-tonal", outlined: "outlined", text: "text" } as const;
 
+/** Paper keeps a label on one line, and would cut it short at the largest text sizes. */
+const MAX_LABEL_SCALE = 1.5;
+
 type Props = {
   label: string;
   onPress: () => void;
@@ -41,6 +44,7 @@ export function Button({
         mode={MODES[variant]}
         accessibilityLabel={label}
         icon={Drawing && (({ color }) => <Drawing color={color} size={20} />)}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
         loading={busy}
         disabled={disabled}
         onPress={() => void (busy || onPress())}

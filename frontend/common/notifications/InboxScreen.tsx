@@ -1,16 +1,18 @@
 import { tokyoDay, tokyoTime } from "@expense/domain/dates";
 import { NOTIFICATION_HEADLINES } from "@expense/domain/notifications";
 import Bell from "lucide-react-native/icons/bell";
+import CheckCheck from "lucide-react-native/icons/check-check";
 import FileText from "lucide-react-native/icons/file-text";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 
-import { Button } from "@expense/common/components/Button";
+import { Button, IconButton } from "@expense/common/components/Button";
 import { DayList } from "@expense/common/components/lists/DayList";
 import { ListRow } from "@expense/common/components/lists/ListRow";
 import { Pill } from "@expense/common/components/Pill";
 import { Screen } from "@expense/common/components/Screen";
 import { useLanguage } from "@expense/common/i18n/language";
 import { defineStrings } from "@expense/common/i18n/strings";
+import { useIsWide } from "@expense/common/theme/theme";
 
 import { useInbox } from "./use-inbox";
 
@@ -35,12 +37,10 @@ export function InboxScreen() {
   const t = useStrings();
   const language = useLanguage();
   const { list, hasUnread, markAllRead, open } = useInbox();
+  const marking = { label: t.markAllRead, icon: CheckCheck, onPress: markAllRead };
+  const markButton = useIsWide() ? <Button variant="text" {...marking} /> : <IconButton color="primary" {...marking} />;
   return (
-    <Screen
-      title={t.title}
-      scroll={false}
-      actions={hasUnread && <Button variant="text" label={t.markAllRead} onPress={markAllRead} />}
-    >
+    <Screen title={t.title} scroll={false} actions={hasUnread && markButton}>
       <DayList
         list={list}
         empty={{ icon: Bell, title: t.empty, message: t.emptyMessage }}

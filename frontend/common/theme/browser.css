@@ -9,6 +9,9 @@ body {
   color: rgb(var(--on-surface));
   font-family: Roboto, "Hiragino Sans", "Yu Gothic UI", "Noto Sans CJK JP", system-ui, sans-serif;
   accent-color: rgb(var(--primary));
+  /* Japanese otherwise breaks at any character, even before a word's last one. */
+  word-break: auto-phrase;
+  line-break: strict;
 }
 
 :focus-visible {

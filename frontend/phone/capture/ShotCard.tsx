@@ -24,7 +24,8 @@ export function ShotCard({ shot: { entry, receipt, warning, isPaper }, reminder,
   const words = useReceiptStrings();
   const format = useFormat();
   const { amountYen, date } = entry?.provisional ?? receipt?.best ?? {};
-  const reading = [amountYen && formatYen(amountYen), date && format.day(date)].filter(Boolean).join("  ");
+  const reading = [amountYen && formatYen(amountYen), date && format.day(date)].filter(Boolean);
+  const hasReading = reading.length > 0;
   const isBeingRead = !entry && (receipt?.reading ?? "pending") === "pending";
   const fault = entry?.refusal ? refusalMessage(entry.refusal) : warning && words.warnings[warning];
 
@@ -37,10 +38,16 @@ export function ShotCard({ shot: { entry, receipt, warning, isPaper }, reminder,
           <IconDisc icon={fault ? TriangleAlert : Check} tone={fault ? "warning" : "success"} />
         )}
         <View className="flex-1 gap-1">
-          <Text variant="strong">{reading || (isBeingRead ? t.reading : t.savedOnly)}</Text>
+          <View className="flex-row flex-wrap gap-x-2">
+            {(hasReading ? reading : [isBeingRead ? t.reading : t.savedOnly]).map((part) => (
+              <Text key={part} variant="strong">
+                {part}
+              </Text>
+            ))}
+          </View>
           <View className="flex-row flex-wrap gap-1.5">
             {entry && !entry.refusal && <Pill tone="info" label={queueWords.waiting} />}
-            {!!reading && receipt?.status !== "digitized" && <Pill tone="warning" label={words.provisional} />}
+            {hasReading && receipt?.status !== "digitized" && <Pill tone="warning" label={words.provisional} />}
           </View>
         </View>
         {!fault && isPaper && <Button variant="text" label={words.retake} onPress={onRetake} />}
