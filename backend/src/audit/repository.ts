@@ -7,6 +7,9 @@ import { users } from "../database/schema/people";
 import { within, type Scope } from "../database/scope";
 import type { extendChain } from "./chain";
 
+/** The entries that say that a record was removed on purpose. */
+export const IS_REMOVAL = inArray(auditEntries.action, ["discarded", "erased"]);
+
 export const startChain = (db: Database, companyId: string) => db.insert(auditHeads).values({ companyId });
 
 export const lockChainHead = (tx: Database, companyId: string) =>

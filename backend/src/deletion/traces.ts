@@ -2,6 +2,7 @@
 // so it does not matter which run, or which earlier deletion, removed the record.
 import { eq, inArray, isNull, sql, and } from "drizzle-orm";
 
+import { IS_REMOVAL } from "../audit/repository";
 import type { Context } from "../context";
 import type { Database } from "../database/connection";
 import { everyPage, paged } from "../database/paging";
@@ -67,17 +68,17 @@ async function* inGroups(keys: AsyncIterable<string>) {
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 
-async function knownToDatabase(db: Database, subject: Subject, receiptIds: string[]) {
+async function removedAmong(db: Database, subject: Subject, receiptIds: string[]) {
   const entries = await db
     .selectDistinct({ id: auditEntries.entityId })
     .from(auditEntries)
-    .where(within(subject, auditEntries, inArray(auditEntries.entityId, receiptIds)));
+    .where(within(subject, auditEntries, inArray(auditEntries.entityId, receiptIds), IS_REMOVAL));
   return new Set(entries.map(({ id }) => id));
 }
 
 /**
  * Each file below the person's folder that no image names. A restored database may never have heard of a receipt that
- * the first erasure kept: the ledger then gives the date until which its files stay.
+ * the first erasure kept, or of its last image: the ledger then gives the date until which its files stay.
  */
 export async function* unnamedFiles({ db, files }: Context, subject: Subject) {
   const folder = ownerFolder(subject.id);
@@ -94,10 +95,10 @@ export async function* unnamedFiles({ db, files }: Context, subject: Subject) {
     const unnamed = keys.filter((key) => !named.has(key.split(".")[0] ?? key));
     if (unnamed.length === 0) continue;
 
-    const known = await knownToDatabase(db, subject, ids);
+    const removed = await removedAmong(db, subject, ids);
     for (const key of unnamed) {
       const id = receiptOf(key);
-      yield { key, kept: !known.has(id) && (ledger ??= await readKeptReceipts(files, subject)).has(id) };
+      yield { key, kept: !removed.has(id) && (ledger ??= await readKeptReceipts(files, subject)).has(id) };
     }
   }
 }

@@ -1,5 +1,6 @@
 import { eq, gt, inArray, lte, sql } from "drizzle-orm";
 
+import { IS_REMOVAL } from "../audit/repository";
 import type { Database } from "../database/connection";
 import { firstRow, onlyRow } from "../database/rows";
 import { auditEntries, auditHeads, auditValues } from "../database/schema/audit";
@@ -47,7 +48,7 @@ export async function wasRemovedLater(db: Database, { entry }: Link) {
     auditEntries,
     eq(auditEntries.entityId, entry.entityId),
     eq(auditEntries.entity, entry.entity === "image" ? "receipt" : entry.entity),
-    inArray(auditEntries.action, ["discarded", "erased"]),
+    IS_REMOVAL,
     gt(auditEntries.sequence, entry.sequence),
   );
   return (await db.$count(auditEntries, removal)) > 0;

@@ -18,6 +18,7 @@ import {
   approve,
   approvedClaim,
   capture,
+  confirm,
   confirmedReceipt,
   draftClaim,
   eventually,
@@ -169,12 +170,19 @@ test("an older database erases the person again before serving, and loses no evi
   await applicant.patch("/me", { displayName: name });
   await applicant.put("/me/bank-details", BANK_DETAILS);
   const [loose, shelvedLater] = [await capture(applicant), await confirmedReceipt(company)];
+  const [retaken, uploadedLater] = [await capture(applicant), { id: await announce(applicant) }];
   const booked = await approvedClaim(company);
   await submittedClaim(company, [await addItem(company, { purpose: name })]);
   await company.operator.patch("/me", { displayName: name });
   const older = await dumpDatabase(backend.context.db);
 
   await shelve(company, shelvedLater.id);
+  await applicant.post(`/receipts/${retaken.id}/retakes`, fileForm("image", await photo()));
+  await applicant.put(`/receipts/${uploadedLater.id}/image`, fileForm("image", await photo()));
+  for (const { id } of [retaken, uploadedLater]) {
+    await confirm(company, id);
+    await shelve(company, id);
+  }
   const unknown = await shelve(company, (await confirmedReceipt(company)).id);
   const request = await erase(company);
   await expect(eraseOperator(backend.context, company.operator.email)).rejects.toThrow("Deactivate them first");
@@ -201,8 +209,11 @@ test("an older database erases the person again before serving, and loses no evi
   });
   expect(await statusOf(adminAgain, `/receipts/${loose.id}`)).toBe(404);
   expect(await statusOf(adminAgain, `/claims/${booked.id}`)).toBe(200);
-  expect((await adminAgain.get("/legal-holds")).items).toMatchObject([{ receiptId: shelvedLater.id, reason: null }]);
-  expect([shelvedLater, unknown].map((one) => filesOf(backend, one).length)).toEqual([2, 2]);
+  const holds = (await adminAgain.get("/legal-holds")).items.map(({ receiptId, reason }) => [receiptId, reason]);
+  expect(holds.sort()).toEqual([shelvedLater, retaken, uploadedLater].map(({ id }) => [id, null]).sort());
+  expect([shelvedLater, unknown, retaken, uploadedLater].map((one) => filesOf(backend, one).length)).toEqual([
+    2, 2, 4, 2,
+  ]);
   expect(lastMailsTo(applicant, restored)).toEqual([]);
 
   await nightOf(restored, request, tokyoDay(new Date()), 1);
