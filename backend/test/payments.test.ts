@@ -1,7 +1,8 @@
 import { expect, test } from "vitest";
 
 import { csvRows, exportedClaim, pay } from "./books-steps";
-import { addItem, approvedClaim, inboxOf } from "./steps";
+import { ask, settleClaims } from "./privacy/steps";
+import { addItem, approvedClaim, confirm, inboxOf } from "./steps";
 import { useBackend } from "./use-backend";
 
 const backend = useBackend();
@@ -101,4 +102,19 @@ test("a payment recorded by mistake is taken back once, and can then be recorded
 
   await pay(company, [claim], { date: "2025-04-02" });
   expect((await applicant.get(`/claims/${claim.id}`)).paidOn).toBe("2025-04-02");
+});
+
+test("undoing the payment of an unexported claim returns it, if its receipt was corrected downwards meanwhile", async () => {
+  const company = await backend.addCompany();
+  const { applicant, admin } = company;
+  const [lowered, sound] = [await approvedClaim(company), await approvedClaim(company)];
+  await settleClaims(company, await ask(applicant));
+  const { receiptId } = lowered.items[0];
+  await applicant.post(`/receipts/${receiptId}/corrections`, { reason: "金額が違います" });
+  await confirm(company, receiptId, { amountYen: 300 });
+
+  const statuses = () => Promise.all([lowered, sound].map(async ({ id }) => (await admin.get(`/claims/${id}`)).status));
+  expect(await statuses()).toEqual(["approved", "approved"]);
+  for (const { id } of [lowered, sound]) await admin.delete(`/claims/${id}/payment`);
+  expect(await statuses()).toEqual(["rejected", "approved"]);
 });

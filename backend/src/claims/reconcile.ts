@@ -20,16 +20,31 @@ async function tellApproverIfReady(change: Change, claim: ClaimRow, before: Rece
     await notify(change, [claim.waitingFor], "claim_ready", { claimId: claim.id });
 }
 
+/** Money that has been paid cannot be sent back, and an erased owner could not resubmit. */
+const isReturnable = ({ status, paidOn, restricted }: ClaimRow) =>
+  status !== "exported" && paidOn === null && !restricted;
+
+async function refuseWhileExporting(change: Change, { id, status }: ClaimRow) {
+  if (status !== "exported" && (await isInAnExport(change.tx, id))) throw new Refusal("claim_being_exported");
+}
+
+/** A receipt may have been corrected downward while the claim counted as paid. */
+export async function reconcileUnpaidClaim(change: Change, claim: ClaimRow) {
+  if (!isReturnable(claim)) return;
+  const items = await listItemsOfClaim(change.tx, change, claim.id);
+  if (!items.some(({ item, receipt }) => receipt && exceedsReceipt(item.amountYen, receipt.amountYen))) return;
+  await refuseWhileExporting(change, claim);
+  await returnOverclaimed(change, claim);
+}
+
 /** Brings a frozen claim in line with what an operator has just settled for one of its receipts. */
 export async function reconcileClaim(change: Change, before: ReceiptRow, receipt: ReceiptRow) {
   const loaded = await findItemOfReceipt(change.tx, change, receipt.id);
   if (!loaded?.claim || isEditable(loaded.claim.status)) return;
   const { item, claim } = loaded;
   const exported = claim.status === "exported";
-  if (!exported && (await isInAnExport(change.tx, claim.id))) throw new Refusal("claim_being_exported");
-  // Money that has been paid cannot be sent back, and an erased owner could not resubmit.
-  const returnable = !exported && claim.paidOn === null && !claim.restricted;
-  if (returnable && exceedsReceipt(item.amountYen, receipt.amountYen))
+  await refuseWhileExporting(change, claim);
+  if (isReturnable(claim) && exceedsReceipt(item.amountYen, receipt.amountYen))
     return void (await returnOverclaimed(change, claim));
 
   const settled = ({ date, amountYen, taxLines }: ReceiptRow) => ({ date, amountYen, taxLines });

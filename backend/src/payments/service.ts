@@ -9,6 +9,7 @@ import type { Employee } from "../actor";
 import { changeAs, type Change } from "../audit/change";
 import { recordViews } from "../audit/views";
 import { readBankDetails } from "../bank/service";
+import { reconcileUnpaidClaim } from "../claims/reconcile";
 import { claimRows, findClaim, listPaidClaims } from "../claims/repository";
 import type { Context } from "../context";
 import { everyPage, mapPage } from "../database/paging";
@@ -92,6 +93,7 @@ export async function listPaid(context: Context, admin: Employee, query: PageQue
 export async function undoPayment(change: Change, claimId: string) {
   const claim = found(await findClaim(change.tx, change, claimId));
   if (claim.paidOn === null) throw new Refusal("claim_not_paid");
-  await claimRows.update(change, claim, "payment_undone", { paidOn: null, settledElsewhere: false });
+  const unpaid = await claimRows.update(change, claim, "payment_undone", { paidOn: null, settledElsewhere: false });
   await notify(change, [claim.ownerId], "payment_undone", { claimId });
+  await reconcileUnpaidClaim(change, unpaid);
 }
