@@ -281,6 +281,18 @@ describe("approval", () => {
     await applicant.post(`/claims/${claim.id}/submit`);
     expect(await decide(approver, claim)).toBe("409 stale_version");
   });
+
+  test("an inbox does not show the title of a claim that has gone to another approver", async () => {
+    const company = await backend.addCompany();
+    const { applicant, approver, approver2, admin } = company;
+    const { id } = await submittedClaim(company, [await addItem(company)]);
+    await applicant.post(`/claims/${id}/withdraw`);
+    await admin.patch(`/users/${applicant.id}`, { approverId: approver2.id });
+    await applicant.patch(`/claims/${id}`, { title: "異動後の申請" });
+    await applicant.post(`/claims/${id}/submit`);
+    const subjects = async (person) => (await person.get("/notifications")).items.map(({ subject }) => subject);
+    expect([await subjects(approver), await subjects(approver2)]).toEqual([[null], ["異動後の申請"]]);
+  });
 });
 
 describe("claiming before the operator confirms", () => {

@@ -14,18 +14,20 @@ const addressedTo = (person: Owner, ...conditions: (SQL | undefined)[]) =>
 export const insertNotifications = (db: Database, rows: (typeof notifications.$inferInsert)[]) =>
   db.insert(notifications).values(rows);
 
-// A withdrawn claim is its owner's alone again, so its title stops showing in an approver's inbox.
-const subject = sql<string | null>`coalesce(
-  ${receipts.payee},
-  case when ${claims.status} <> 'draft' or ${claims.ownerId} = ${notifications.userId} then ${claims.title} end
-)`;
+const { ownerId, status, approverIds, restricted } = claims;
+const WITH_SUBJECT = {
+  ...getTableColumns(notifications),
+  subject: sql<string | null>`coalesce(${receipts.payee}, ${claims.title})`,
+  receiptOwnerId: receipts.ownerId,
+  claim: { ownerId, status, approverIds, restricted },
+};
 
 export const listNotifications = (db: Database, person: Owner, query: PageQuery) =>
   paged(
     query,
     ({ after, orderBy, limit }) =>
       db
-        .select({ ...getTableColumns(notifications), subject })
+        .select(WITH_SUBJECT)
         .from(notifications)
         .leftJoin(claims, eq(claims.id, notifications.claimId))
         .leftJoin(receipts, eq(receipts.id, notifications.receiptId))
