@@ -4,10 +4,11 @@ import { execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
 import { fileURLToPath } from "node:url";
 import sharp from "sharp";
-import { afterAll, describe, expect, test } from "vitest";
+import { afterAll, describe, expect, test, vi } from "vitest";
 
 import { removeLocation } from "../documents/remove-location";
 import { convertedPhoto, isUpright, markedPaper, pdfOf, pdfWithoutItsFont, photo } from "../documents/test/files";
+import { WorkersClosed } from "./lane";
 import { createReceiptWorkers } from "./pool";
 
 const workers = createReceiptWorkers({ readers: 1 });
@@ -130,13 +131,29 @@ describe("the child processes", () => {
     return { pool, file, own, child: own()[0].pid };
   }
 
-  test("a crash costs the task that was running, and no other", async () => {
+  test("a process that is killed costs no task", async () => {
     const { pool, file, child } = await started();
     process.kill(child, "SIGSTOP");
     const tasks = Promise.allSettled([1, 2, 3, 4].map(() => pool.accept(file)));
     await pool.accept(file);
     process.kill(child, "SIGKILL");
-    expect((await tasks).map(({ status }) => status)).toEqual(["rejected", "fulfilled", "fulfilled", "fulfilled"]);
+    expect((await tasks).map(({ status }) => status)).toEqual(["fulfilled", "fulfilled", "fulfilled", "fulfilled"]);
+    await pool.close();
+  });
+
+  test("a task that crashes a second process fails, and the next one runs", async () => {
+    const { pool, file, own, child } = await started();
+    await Promise.all([1, 2, 3].map(() => pool.accept(file)));
+    const second = own().find(({ pid }) => pid !== child).pid;
+    process.kill(child, "SIGSTOP");
+    const failure = pool.accept(file).catch((error) => error.message);
+    await pool.accept(file);
+    process.kill(second, "SIGSTOP");
+    process.kill(child, "SIGKILL");
+    await vi.waitFor(() => expect(() => process.kill(child, 0)).toThrow(), 30_000);
+    process.kill(second, "SIGKILL");
+    expect(await failure).toContain('"accept" failed');
+    expect((await pool.accept(file)).pageCount).toBe(1);
     await pool.close();
   });
 
@@ -159,7 +176,7 @@ describe("the child processes", () => {
     const readings = Promise.allSettled([pool.read(file), pool.read(file), pool.read(file)]);
     expect((await pool.accept(file)).pageCount).toBe(1);
     await pool.close();
-    expect((await readings).map(({ status }) => status)).toEqual(["rejected", "rejected", "rejected"]);
+    expect((await readings).map(({ reason }) => reason instanceof WorkersClosed)).toEqual([true, true, true]);
   });
 
   test("they die with their parent", async () => {

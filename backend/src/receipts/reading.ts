@@ -2,6 +2,7 @@ import type { Day } from "@expense/domain/dates";
 import { isClaimableAmount } from "@expense/domain/inputs";
 import type { Proposal } from "@expense/domain/reading";
 import { isConfirmed } from "@expense/domain/receipts";
+import { WorkersClosed } from "@expense/reader/workers/lane";
 
 import { asSystem } from "../audit/change";
 import type { Context } from "../context";
@@ -33,9 +34,10 @@ async function readImage(context: Context, { receiptId, version }: Reading) {
   const waiting = await findReceipt(context.db, EVERY_COMPANY, receiptId);
   if (!isUnread(waiting) || !waiting.image) return;
 
-  // An unreachable store throws, and the job is retried. A file that defeats the reader costs only its reading.
+  // An unreachable store or a shutdown throws, and the job is retried. A file that defeats the reader costs only its reading.
   const bytes = await readWhole(context.files, waiting.image.key);
   const read = await (bytes ? context.workers.read(bytes) : Promise.resolve(null)).catch((err: unknown) => {
+    if (err instanceof WorkersClosed) throw err;
     context.log.warn({ err, receiptId }, "could not read a receipt");
     return null;
   });
