@@ -37,6 +37,13 @@ program
   .requiredOption("--admin-name <name>", "the admin's name")
   .action(async (options) => (await provider()).createCompanyCommand(options));
 
+program
+  .command("appoint-admin <email>")
+  .description("give an admin to a company that has none, as can happen after a restore")
+  .requiredOption("--name <name>", "the admin's name")
+  .requiredOption("--company <id>", "the company's id, which `verify` prints")
+  .action(async (email, options) => (await provider()).appointAdminCommand(email, options));
+
 const operators = program.command("operators").description("manage the provider's operators, who serve every company");
 operators
   .command("list")
@@ -64,7 +71,7 @@ program
 program
   .command("restore <folder>")
   .description("load a backup into an empty database, erase again whoever was erased since, and verify")
-  .action(async (folder) => (await import("./commands/backup")).restore(folder));
+  .action(async (folder) => (await import("./commands/restore")).restore(folder));
 
 program
   .command("verify")

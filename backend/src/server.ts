@@ -2,7 +2,7 @@ import type { Context } from "./context";
 import type { Connection } from "./database/connection";
 import { applyLedger } from "./deletion/restore";
 import { JOBS, ROUTES } from "./features";
-import { buildApp, type Transport } from "./http/app";
+import { buildApp, closeApp, type Transport } from "./http/app";
 import { startJobQueue } from "./jobs/queue";
 import { createVault } from "./vault";
 
@@ -27,7 +27,7 @@ export async function createServer({ connection, transport, ...parts }: ServerPa
       }
     },
     async close() {
-      await app.close();
+      await closeApp(app);
       await jobs.stop();
       await context.workers.close();
       await connection.close();

@@ -2,14 +2,11 @@ import { FINDINGS } from "@expense/domain/findings";
 
 import { listCompanyNames } from "../verify/repository";
 import { verifyCompany } from "../verify/verify-company";
-import { CommandError } from "./command-error";
-import { withServer } from "./with-server";
+import { companyWithId, withServer } from "./with-server";
 
-export const verify = (options: { company?: string }) =>
+export const verify = ({ company }: { company?: string }) =>
   withServer(async (context) => {
-    const companies = (await listCompanyNames(context.db)).filter(({ id }) => id === (options.company ?? id));
-    if (options.company && companies.length === 0) throw new CommandError(`No company has the id ${options.company}.`);
-
+    const companies = company ? [await companyWithId(context, company)] : await listCompanyNames(context.db);
     for (const { id, name } of companies) {
       const { entries, files, heads, findings, findingCount } = await verifyCompany(context, id);
       const outcome = findingCount === 0 ? "intact" : "NOT INTACT";

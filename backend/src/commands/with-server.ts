@@ -7,6 +7,7 @@ import { readEnvironment } from "../production/environment";
 import { productionParts } from "../production/parts";
 import { createServer } from "../server";
 import { openTrial } from "../trial/server";
+import { listCompanyNames } from "../verify/repository";
 import { CommandError } from "./command-error";
 
 async function openServer() {
@@ -25,4 +26,10 @@ async function openServer() {
 export async function withServer<Result>(work: (context: Context) => Promise<Result>): Promise<Result> {
   const server = await openServer();
   return work(server.context).finally(server.close);
+}
+
+export async function companyWithId({ db }: Context, typed: string) {
+  const company = (await listCompanyNames(db)).find(({ id }) => id === typed);
+  if (!company) throw new CommandError(`No company has the id ${typed}.`);
+  return company;
 }

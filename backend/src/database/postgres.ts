@@ -59,7 +59,11 @@ export async function openPostgres(
     }
   }
 
-  await inTurn((holder) => migrate(drizzle(holder, DRIZZLE_OPTIONS), MIGRATIONS));
+  await inTurn(async (holder) => {
+    const { rows } = await holder.query<{ server_encoding: string }>("show server_encoding");
+    if (rows[0]?.server_encoding !== "UTF8") throw new Error("it must be created with the encoding UTF8");
+    await migrate(drizzle(holder, DRIZZLE_OPTIONS), MIGRATIONS);
+  });
   const db = Object.assign(drizzle(pool, DRIZZLE_OPTIONS), { transaction: transactionsOn(pool) });
   return { db, executeSql: (text, values) => pool.query(text, values), inTurn, close: () => pool.end() };
 }

@@ -14,7 +14,7 @@ import { Readable } from "node:stream";
 import type { FileStore } from "./store";
 
 const ALREADY_THERE = 412;
-const TIMEOUTS = { connectionTimeout: 5_000, socketTimeout: 60_000 };
+const TIMEOUTS = { connectionTimeout: 5_000, socketTimeout: 20_000 };
 
 /** Credentials come from the SDK's usual places, such as AWS_ACCESS_KEY_ID and AWS_SECRET_ACCESS_KEY. */
 export function createS3Store(

@@ -4,8 +4,9 @@ import compress from "@fastify/compress";
 import cookie from "@fastify/cookie";
 import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
-import Fastify, { type FastifyServerOptions } from "fastify";
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from "fastify";
 import { validatorCompiler } from "fastify-type-provider-zod";
+import { setTimeout } from "node:timers/promises";
 import { z } from "zod";
 
 import type { Context } from "../context";
@@ -21,6 +22,7 @@ export type Transport = { certificate?: { cert: Buffer; key: Buffer }; trustedPr
 
 /** Long enough for the largest file on a weak mobile signal. */
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
+const CLOSING_GRACE_MS = 15_000;
 
 export async function buildApp(context: Context, routes: readonly Route[], transport?: Transport) {
   const options: FastifyServerOptions = {
@@ -28,6 +30,8 @@ export async function buildApp(context: Context, routes: readonly Route[], trans
     // A path that the router cannot read names nothing.
     frameworkErrors: (_error, request, reply) => void sendError(new Refusal("not_found"), request, reply),
     forceCloseConnections: "idle",
+    // The database closes last, so a request that arrives during a shutdown can still be answered.
+    return503OnClosing: false,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: transport?.trustedProxies ?? false,
     ...(transport?.certificate && { https: transport.certificate }),
@@ -78,4 +82,12 @@ export async function buildApp(context: Context, routes: readonly Route[], trans
   // The phone app's browser build is for trying it out: a browser has no keychain for its tokens.
   await serveClients(app, transport ? ["web"] : ["web", "phone"]);
   return app;
+}
+
+/** Node closes idle connections only once, so one whose request ends later would hold the server open for a minute. */
+export async function closeApp(app: FastifyInstance) {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
+  const isLate = await Promise.race([app.close(), setTimeout(CLOSING_GRACE_MS, true, { ref: false })]);
+  if (isLate) app.log.warn("unfinished requests are cut off");
+  clearInterval(sweep);
 }

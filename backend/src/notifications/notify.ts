@@ -4,7 +4,7 @@ import type { Change } from "../audit/change";
 import { inChunks } from "../database/rows";
 import { queueMails } from "../mail/outbox";
 import { addressed } from "../users/account-mail";
-import { listAddressees, listDeciders } from "../users/repository";
+import { listAddressees, listAdmins } from "../users/repository";
 import { alertLetter } from "./alert-mail";
 import { insertNotifications } from "./repository";
 
@@ -41,5 +41,5 @@ export const notify = (change: Change, userIds: string[], kind: NotificationKind
   );
 
 export async function adminIds(change: Change): Promise<string[]> {
-  return (await listDeciders(change.tx, change)).filter(({ role }) => role === "admin").map(({ id }) => id);
+  return (await listAdmins(change.tx, change)).map(({ id }) => id);
 }

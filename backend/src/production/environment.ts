@@ -7,16 +7,27 @@ import { cardProviderVariables, missingProviderVariables } from "./card-provider
 
 const MIN_SECRET_LENGTH = 32;
 
+/** Holds when the address is malformed too, since that has its own message. */
+const whenUrl = (holds: (url: URL) => boolean) => (text: string) => !URL.canParse(text) || holds(new URL(text));
+
+function hasReadableLogin({ username, password }: URL) {
+  try {
+    decodeURIComponent(`${username}:${password}`);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 const urlOf = (protocol: RegExp, example: string) =>
-  z.url({ protocol, error: `set it to an address such as ${example}` });
+  z
+    .url({ protocol, error: `set it to an address such as ${example}` })
+    .refine(whenUrl(hasReadableLogin), "write each % of the user name and password as %25");
 
 const wholeNumber = (min: number, max: number, fallback: number) => {
   const error = `set it to a whole number from ${min} to ${max}`;
   return z.coerce.number(error).int(error).min(min, error).max(max, error).default(fallback);
 };
-
-/** Holds when the address is malformed too, since that has its own message. */
-const whenUrl = (holds: (url: URL) => boolean) => (text: string) => !URL.canParse(text) || holds(new URL(text));
 
 const environmentSchema = z.object({
   PUBLIC_URL: urlOf(/^https$/, "https://expenses.example.com (it must be https)")

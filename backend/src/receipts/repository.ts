@@ -129,6 +129,8 @@ export const listImages = (db: Database, scope: Scope, receiptId: string) =>
     .where(within(scope, receiptImages, eq(receiptImages.receiptId, receiptId)))
     .orderBy(receiptImages.version);
 
+export const hasAnyImage = async (db: Database) => (await db.select().from(receiptImages).limit(1)).length > 0;
+
 /** The payee that an operator last confirmed for this phone or registration number. */
 export async function lastPayeeWith(db: Database, scope: Scope, key: "payeePhone" | "payeeRegNo", value: string) {
   const last = await firstRow(

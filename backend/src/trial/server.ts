@@ -26,7 +26,7 @@ export async function openTrial(
   const server = await createServer({
     settings: { ...settings, secret, readers },
     connection: await openEmbeddedDatabase({ dataDir: join(folder, "database") }),
-    files: createFolderStore(join(folder, "files"), log),
+    files: await createFolderStore(join(folder, "files"), log),
     mailer: createFolderMailer(join(folder, "mail")),
     workers: createReceiptWorkers({ readers }),
     now: () => new Date(),

@@ -10,7 +10,7 @@ import { deletePasskeysOf } from "../passkeys/repository";
 import { ADDRESS_CHANGED, INVITATION, writeTo } from "./account-mail";
 import { dutiesOf, handOver } from "./handover";
 import { userView } from "./profile";
-import { findColleague, listDeciders, userRows } from "./repository";
+import { findColleague, findUserByEmail, listAdmins, listDeciders, userRows } from "./repository";
 
 const UNIQUE_VIOLATION = "23505";
 
@@ -21,7 +21,7 @@ export const refusingTakenEmail = <Result>(write: PromiseLike<Result>): PromiseL
   });
 
 export async function isLastAdmin(db: Database, scope: Scope, userId: string) {
-  const admins = (await listDeciders(db, scope)).filter(({ role }) => role === "admin");
+  const admins = await listAdmins(db, scope);
   return admins.length === 1 && admins[0]?.id === userId;
 }
 
@@ -70,4 +70,13 @@ export async function changeUser(change: Change, id: string, { successorId = nul
     await writeTo(change.context, change.tx, before, ADDRESS_CHANGED);
   }
   return after;
+}
+
+/** While a company has an admin, who else becomes one is for them to say, not for the provider. */
+export async function appointAdmin(change: Change, person: { email: string; displayName: string }) {
+  if ((await listAdmins(change.tx, change)).length > 0) throw new Refusal("company_has_admin");
+  const known = await findUserByEmail(change.tx, person.email);
+  return known?.companyId === change.companyId
+    ? changeUser(change, known.id, { role: "admin", active: true })
+    : addUser(change, { ...person, role: "admin", approverId: null });
 }

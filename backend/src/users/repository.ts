@@ -72,6 +72,9 @@ export const listDeciders = (db: Database, scope: Scope) =>
     .where(within(scope, users, inArray(users.role, DECIDERS), eq(users.active, true)))
     .orderBy(users.createdAt, users.id);
 
+export const listAdmins = async (db: Database, scope: Scope) =>
+  (await listDeciders(db, scope)).filter(({ role }) => role === "admin");
+
 export const insertUser = (db: Database, user: typeof users.$inferInsert) =>
   onlyRow(db.insert(users).values(user).returning());
 

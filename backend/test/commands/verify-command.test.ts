@@ -15,7 +15,7 @@ test("the verify command passes intact books, and names an altered image with a 
   onTestFinished(() => rm(folder, { recursive: true, force: true }));
   const backend = await startBackend({
     connection: await openEmbeddedDatabase({ dataDir: join(folder, "database") }),
-    files: createFolderStore(join(folder, "files"), createLog("warn")),
+    files: await createFolderStore(join(folder, "files"), createLog("warn")),
   });
   const receipt = await capture(await backend.signIn("applicant@example.com"));
   await backend.close();

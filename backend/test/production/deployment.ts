@@ -128,6 +128,8 @@ export async function createDeployment(databaseUrl: string, overrides: Variables
     run,
     serve,
     signIn,
+    /** Any first command does it. A store that is still new once the database names images is refused. */
+    setUpStore: () => run(["operators", "list"]),
     async close() {
       await Promise.all(started.map((command) => command.stop("SIGKILL")));
       await mailServer.close();

@@ -1,15 +1,19 @@
 import { execFileSync } from "node:child_process";
+import { once } from "node:events";
 import { readFileSync } from "node:fs";
-import { readdir, rm, writeFile } from "node:fs/promises";
+import { mkdir, readdir, rm } from "node:fs/promises";
+import { Agent, request } from "node:http";
 import { get } from "node:https";
 import { join } from "node:path";
 import { setTimeout } from "node:timers/promises";
 import { describe, expect, onTestFinished, test } from "vitest";
 
-import { createFolderStore } from "../../src/files/folder-store";
+import { openPostgres } from "../../src/database/postgres";
+import { openFolderStore } from "../../src/files/folder-store";
 import { createLog } from "../../src/log";
 import { createTrialAccounts } from "../../src/trial/accounts";
 import { storeChainHeads } from "../../src/verify/chain-heads";
+import { runExport } from "../books-steps";
 import { createClient, fileForm } from "../client";
 import { emptyPostgres, freshPostgres, POSTGRES_URL } from "../database";
 import { erase } from "../privacy/steps";
@@ -38,7 +42,8 @@ describe.runIf(POSTGRES_URL)("production mode", () => {
     const deployment = await deploy();
     const [server, worker] = [await deployment.serve(["--no-jobs"]), deployment.start(["work"])];
     const company = await companyOn(deployment, server);
-    expect((await approvedClaim(company)).status).toBe("approved");
+    const { status, items } = await approvedClaim(company);
+    expect(status).toBe("approved");
 
     const plain = createClient(server.url);
     expect(await plain.get("/health")).toEqual({ status: "ok", trial: false });
@@ -52,18 +57,35 @@ describe.runIf(POSTGRES_URL)("production mode", () => {
     expect(trialCode.status).toBe(401);
 
     await rm(deployment.env.FILES_DIR, { recursive: true });
-    await writeFile(deployment.env.FILES_DIR, "not a folder");
     const upload = `/receipts/${await announce(company.applicant)}/image`;
     expect(await company.applicant.refusal("PUT", upload, fileForm("image", await photo()))).toBe(
       "503 storage_unavailable",
     );
+    expect(await company.admin.refusal("GET", `/receipts/${items[0].receiptId}/image`)).toBe("503 storage_unavailable");
+    await mkdir(deployment.env.FILES_DIR);
+    for (const command of [["work"], ["backup", join(deployment.folder, "backup")]])
+      await expect(deployment.run(command)).rejects.toThrow("the stored receipts were not found there");
 
-    expect(await Promise.all([server.stop(), worker.stop()])).toEqual([0, 0]);
+    const headers = { ...company.applicant.headers, "content-type": "application/json", expect: "100-continue" };
+    const inFlight = request(`${server.url}/me`, { method: "PATCH", headers, agent: new Agent({ keepAlive: true }) });
+    await once(inFlight, "continue");
+    const stopped = Promise.all([server.stop(), worker.stop()]);
+    await eventually(() => plain.get("/health").then(() => false, Boolean));
+    const [answer] = await once(inFlight.end(JSON.stringify({ displayName: "山田" })), "response");
+    expect(answer.resume().statusCode).toBe(200);
+    expect(await stopped).toEqual([0, 0]);
+    expect(server.output).not.toContain("cut off");
     const logged = (server.output + worker.output)
       .trim()
       .split("\n")
       .map((line) => JSON.parse(line));
     expect(JSON.stringify(logged)).not.toMatch(/@example|こもれび|佐藤|Bearer/);
+  });
+
+  test("a database that is not in UTF-8 is refused", async () => {
+    const { url, drop } = await emptyPostgres("template template0 encoding 'SQL_ASCII' locale 'C'");
+    onTestFinished(drop);
+    await expect(openPostgres(url, log)).rejects.toThrow("encoding UTF8");
   });
 
   test("with its own certificate it speaks TLS, with HSTS", async () => {
@@ -117,10 +139,13 @@ describe.runIf(POSTGRES_URL)("production mode", () => {
     const unbooked = (await capture(company.applicant)).id;
     const backup = join(deployment.folder, "backup");
     await deployment.run(["backup", backup]);
+    const lostExport = await runExport(company);
     await erase(company);
+    await company.admin.patch(`/users/${company.approver.id}`, { role: "admin" });
+    await erase({ ...company, admin: company.approver }, company.admin);
     await storeChainHeads({
       db: deployment.db,
-      files: createFolderStore(deployment.env.FILES_DIR, log),
+      files: openFolderStore(deployment.env.FILES_DIR, log),
       now: () => new Date(),
     });
     await server.stop();
@@ -131,11 +156,17 @@ describe.runIf(POSTGRES_URL)("production mode", () => {
     await expect(deployment.run(["restore", backup], { ...there, SECRET_KEY: "x".repeat(32) })).rejects.toThrow(
       "another key",
     );
-    expect(await deployment.run(["restore", backup], there)).toMatch(/had reached audit entry[^]+: intact/);
+    const report = await deployment.run(["restore", backup], there);
+    expect(report).toMatch(/had reached audit entry[^]+has no admin[^]+: intact/);
+    const { companyId, email } = company.approver;
+    expect(report.match(/(exports|receipts)\/\S+/g)).toEqual([`exports/${companyId}/${lostExport.id}/`]);
+    const appoint = ["appoint-admin", email, "--name", "鈴木 一郎", "--company", companyId];
+    await deployment.run(appoint, there);
+    await expect(deployment.run(appoint, there)).rejects.toThrow("This company has an admin");
 
     const restored = await deployment.serve([], there);
     onTestFinished(() => restored.stop().then(target.drop));
-    const admin = await deployment.signIn(restored.url, company.admin.email);
+    const admin = await deployment.signIn(restored.url, email);
     const refresh = ({ refreshToken }) => admin.refusal("POST", "/auth/refresh", { refreshToken });
     expect([await refresh(company.applicant), await refresh(company.approver)]).toEqual([
       "410 account_erased",

@@ -28,6 +28,7 @@ test.each([
   [{ DATABASE_URL: "postgres://localhost/expenses?host=db.example.com" }, "DATABASE_URL: add ?sslmode=verify-full"],
   [{ DATABASE_URL: "./data/database" }, "DATABASE_URL: set it to an address"],
   [{ FILES_DIR: "", S3_BUCKET: "receipts", S3_ENDPOINT: "http://s3.example.com" }, "S3_ENDPOINT: use https"],
+  [{ SMTP_URL: "smtp://app:hunter2%@mail.example.com" }, "SMTP_URL: write each %"],
   [{ S3_BUCKET: "receipts" }, "set exactly one"],
   [{ TRUSTED_PROXIES: "" }, "give a certificate and its key, or the addresses of the proxy"],
   [{ TRUSTED_PROXIES: "true" }, "TRUSTED_PROXIES: list addresses"],

@@ -6,7 +6,7 @@ import { expect, onTestFinished, test } from "vitest";
 
 import { openEmbeddedDatabase } from "../../src/database/embedded";
 import { openPostgres } from "../../src/database/postgres";
-import { createFolderStore } from "../../src/files/folder-store";
+import { openFolderStore } from "../../src/files/folder-store";
 import { copyMissing } from "../../src/files/whole-files";
 import { createLog } from "../../src/log";
 import { verifyCompany } from "../../src/verify/verify-company";
@@ -35,7 +35,7 @@ test.each(releases())("what version %s stored opens whole, and its work goes on"
   const stored = storedBy(version);
   const seen = JSON.parse(readFileSync(stored.seen, "utf8"));
   const files = createMemoryStore();
-  await copyMissing(createFolderStore(stored.files, log), files);
+  await copyMissing(openFolderStore(stored.files, log), files);
   let startReading;
   const reading = new Promise((resolve) => (startReading = resolve));
   const backend = await startBackend({

@@ -26,7 +26,7 @@ await mkdir(dirname(stored.seen));
 
 const log = createLog("error");
 const connection = await freshPostgres(log);
-const backend = await startBackend({ connection, files: createFolderStore(stored.files, log) });
+const backend = await startBackend({ connection, files: await createFolderStore(stored.files, log) });
 const company = await backend.addCompany();
 const { applicant, approver, colleague, admin } = company;
 

@@ -22,6 +22,11 @@ export const ADMIN_ERRORS = {
     ja: "データを削除したユーザーは変更できません。",
     en: "A person whose data was erased cannot be changed.",
   },
+  company_has_admin: {
+    status: 409,
+    ja: "この会社には管理者がいます。追加はその管理者に依頼してください。",
+    en: "This company has an admin. Ask them to add another.",
+  },
   operator_unknown: {
     status: 404,
     ja: "このメールアドレスのオペレーターはいません。",
