@@ -62,7 +62,7 @@ const goTo = (page: Page, url: string) =>
     return new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
   }, url);
 
-/** The words of a heading that break across lines, and the button labels that are cut short. */
+/** The words of a heading that break across lines, button labels that are cut short, and text outside its box. */
 function crampedTexts() {
   const broken = [...document.querySelectorAll("h1, h2")].flatMap(({ firstChild: text }) =>
     [...(text?.nodeValue?.matchAll(/[a-z]+/gi) ?? [])].flatMap(({ 0: word, index }) => {
@@ -72,11 +72,15 @@ function crampedTexts() {
       return range.getClientRects().length > 1 ? word : [];
     }),
   );
-  const labels = [...document.querySelectorAll("[data-testid=button-text]")];
-  return [
-    ...broken,
-    ...labels.filter((label) => label.scrollWidth > label.clientWidth).map((label) => label.textContent),
-  ];
+  const cut = [...document.querySelectorAll("[data-testid=button-text]")].filter(
+    (label) => label.scrollWidth > label.clientWidth,
+  );
+  const spilled = [...document.querySelectorAll("div[dir=auto]")].filter(
+    (text) =>
+      getComputedStyle(text).position !== "absolute" &&
+      text.getBoundingClientRect().right > text.parentElement.getBoundingClientRect().right + 1,
+  );
+  return [...broken, ...[...cut, ...spilled].map((text) => text.textContent)];
 }
 
 async function faultsOf(page: Page, { language }: Variant) {

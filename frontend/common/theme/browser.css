@@ -9,9 +9,18 @@ body {
   color: rgb(var(--on-surface));
   font-family: Roboto, "Hiragino Sans", "Yu Gothic UI", "Noto Sans CJK JP", system-ui, sans-serif;
   accent-color: rgb(var(--primary));
-  /* Japanese otherwise breaks at any character, even before a word's last one. */
-  word-break: auto-phrase;
   line-break: strict;
+}
+
+/* Short Japanese lines break between phrases. Running text and names may break anywhere, as they do in print. */
+h1,
+.text-center {
+  word-break: auto-phrase;
+}
+
+/* As on a phone, a long word gives way, and does not push its neighbour out of the row. */
+:where(.flex-1, .shrink) {
+  min-width: 0;
 }
 
 :focus-visible {
