@@ -201,6 +201,9 @@ test("expenses are added, picked for a claim, reduced, taken out, withdrawn and 
   await button(page, "Save and add another").click();
   await expect(page.getByText(/needs a purpose of at least 10/)).toBeVisible();
   await screenshot(page, "phone-item-create");
+  // Paper draws one of these neighbours' outlines, and the app the other.
+  const { y, height } = await page.getByTestId("text-input-outline").first().boundingBox();
+  expect(await page.getByLabel("Date", { exact: true }).locator("..").boundingBox()).toMatchObject({ y, height });
   await page.getByLabel("Purpose").fill("客先訪問の電車代（行き）");
   await page.getByRole("radio", { name: categories[0].name }).click();
   await button(page, "Save and add another").click();

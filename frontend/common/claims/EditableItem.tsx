@@ -72,7 +72,7 @@ export function EditableItem({ item, editor, ref }: Props) {
         />
       </View>
       {item.problems.length > 0 && (
-        <View className="gap-2 px-3 pb-3 pt-1">
+        <View className="gap-2 px-3 pb-3">
           {needsCategory && <CategoryChoice item={item} editor={editor} invalid={blocked} />}
           {problems.map(({ code }) => (
             <View key={code} className="flex-row items-center gap-2">

@@ -16,7 +16,7 @@ export type Head = z.output<typeof headSchema>;
 export function HeadFields({ form: { control } }: { form: Form<Head, Head> }) {
   const t = useClaimStrings();
   return (
-    <View className="gap-2.5">
+    <View className="gap-1">
       <TextField control={control} name="title" label={t.title} limit={MAX_NAME_LENGTH} />
       <FieldRow>
         <DateField control={control} name="periodFrom" label={t.from} />

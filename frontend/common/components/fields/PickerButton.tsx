@@ -20,7 +20,7 @@ export function PickerButton({ label, text, icon, disabled, onPress }: Props) {
         Keyboard.dismiss();
         onPress();
       }}
-      className="min-h-14 flex-row items-center gap-3 px-4"
+      className="min-h-12 flex-row items-center gap-3 px-4"
     >
       <Text className={classes("flex-1", !text && "text-on-surface-variant")}>{text ?? t.choose}</Text>
       <Icon icon={icon} size={20} />

@@ -15,7 +15,7 @@ export function Select<Value>({ label, options, value, disabled, onChange, ...co
         const option = options[Number(event.target.value)];
         if (option) onChange(option.value);
       }}
-      className="h-[54px] w-full min-w-0 truncate rounded-xl border-r-[12px] border-transparent bg-surface px-3 text-base text-on-surface outline-offset-0"
+      className="h-12 w-full min-w-0 truncate rounded-xl border-r-[12px] border-transparent bg-surface px-3 text-base text-on-surface outline-offset-0"
     >
       {chosen < 0 && <option value={-1}>{t.choose}</option>}
       {options.map((option, index) => (

@@ -69,10 +69,10 @@ export function WithNotes({ id, flush, error, hint, count, children }: NotesProp
   );
 }
 
-/** The look of an outlined text field, for a control that is not one. */
+/** The look of an outlined text field, for a control that is not one. Paper's starts 6 points down and is 50 high. */
 export function Outline({ label, invalid, children }: { label: string; invalid: boolean; children: ReactNode }) {
   return (
-    <View className={classes("rounded-xl border bg-surface", invalid ? "border-error" : "border-outline")}>
+    <View className={classes("mt-1.5 rounded-xl border bg-surface", invalid ? "border-error" : "border-outline")}>
       {children}
       <Text
         aria-hidden
