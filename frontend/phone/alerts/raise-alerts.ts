@@ -21,14 +21,17 @@ const SEEN_UNTIL = storageKey("alerts");
 
 export const wantsAlerts = (user: Me | null): user is Me => !!user?.alertsOnDevice && hasRole(user.role, EMPLOYEES);
 
-/** Android shows its question only once the app has a channel. */
+/** Without it, Android does not show its question, and files an alert under "Miscellaneous". */
+async function openChannel() {
+  if (Platform.OS !== "android") return;
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: useAlertStrings.now().channel,
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
 export async function askForPermission() {
-  if (Platform.OS === "android") {
-    await Notifications.setNotificationChannelAsync(CHANNEL, {
-      name: useAlertStrings.now().channel,
-      importance: Notifications.AndroidImportance.DEFAULT,
-    });
-  }
+  await openChannel();
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
 }
@@ -56,6 +59,7 @@ async function raise() {
   const news = items.filter(({ createdAt, readAt }) => seenUntil !== null && createdAt > seenUntil && !readAt);
   await AsyncStorage.setItem(SEEN_UNTIL, items[0]?.createdAt ?? seenUntil ?? "0");
   if (news.length === 0 || !(await Notifications.getPermissionsAsync()).granted) return;
+  await openChannel();
   for (const notification of news.reverse()) await show(notification, user.id);
 }
 

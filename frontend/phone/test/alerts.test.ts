@@ -54,6 +54,7 @@ test("with the app closed, the background task raises a mismatch once, and old n
   await Promise.all([runInBackground(), runInBackground()]);
   expect(shown()).toEqual(["A paper original does not match its receipt"]);
   expect(system.shown[0].content.data.screen).toBe(`/receipts/${claim.items[0].receipt.id}`);
+  expect(system.channels).toEqual(Platform.OS === "android" ? [system.shown[0].trigger.channelId] : []);
 });
 
 test("signing out clears the alerts, and a colleague's tap on one opens nothing", async () => {
