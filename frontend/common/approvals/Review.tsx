@@ -29,8 +29,8 @@ function Heading({ claim }: { claim: Claim }) {
   const format = useFormat();
   return (
     <View className="gap-1 rounded-card bg-primary-container px-4 py-3">
-      <View className="flex-row items-center gap-3">
-        <Text variant="strong" className="flex-1 text-on-primary-container">
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        <Text variant="strong" className="shrink grow basis-36 text-on-primary-container">
           {claim.title}
         </Text>
         <Text variant="title" className="text-on-primary-container">

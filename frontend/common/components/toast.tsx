@@ -1,3 +1,4 @@
+import { useSegments } from "expo-router";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
@@ -6,7 +7,6 @@ import Toast, { type ToastConfigParams } from "react-native-toast-message";
 
 import { failureMessage } from "@expense/common/api/errors";
 import { KeyboardStickyView } from "@expense/common/device/input";
-import { useIsWide } from "@expense/common/theme/theme";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -44,7 +44,8 @@ const config = { success: Message, error: Message };
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
-  const offset = bottom + (useIsWide() ? CLEAR_OF_FOOTER : CLEAR_OF_TABS_AND_BUTTON);
+  const segments: string[] = useSegments();
+  const offset = bottom + (segments.includes("(tabs)") ? CLEAR_OF_TABS_AND_BUTTON : CLEAR_OF_FOOTER);
   // The library avoids the keyboard only on iOS, so on Android a failed save would be told behind it.
   return (
     <KeyboardStickyView

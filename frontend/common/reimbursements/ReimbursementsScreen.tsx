@@ -2,7 +2,6 @@ import { PAYMENT_ACTIONS, type Owed } from "@expense/domain/api/payments";
 import { formatYen } from "@expense/domain/money";
 import { personName } from "@expense/domain/people";
 import Banknote from "lucide-react-native/icons/banknote";
-import Download from "lucide-react-native/icons/download";
 import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
 import { View } from "react-native";
@@ -81,7 +80,7 @@ export function ReimbursementsScreen() {
   const header = (
     <View className="gap-1 px-4 pb-1 pt-2">
       <SummaryCard label={t.owed} figure={totalYen === undefined ? "–" : formatYen(totalYen)}>
-        <Button icon={Download} label={t.download} busy={saveList.isPending} onPress={saveList.mutate} />
+        <Button label={t.download} busy={saveList.isPending} onPress={saveList.mutate} />
       </SummaryCard>
       <Button
         className="self-start"
@@ -94,7 +93,7 @@ export function ReimbursementsScreen() {
   const footer = selection && (
     <View className="flex-row flex-wrap items-center justify-between gap-3">
       <Text variant="strong">{selection}</Text>
-      <Button label={t.record} onPress={startRecording} />
+      <Button label={t.record} className="grow" onPress={startRecording} />
     </View>
   );
   return (

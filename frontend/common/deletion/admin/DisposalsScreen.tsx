@@ -26,7 +26,6 @@ export function DisposalsScreen() {
       <ListRow
         title={place}
         subtitle={sheet}
-        icon={Shredder}
         trailing={<Button variant="text" label={t.destroyed} onPress={destroyed} />}
       />
     );

@@ -64,7 +64,7 @@ function Answers({ control: { canComplete, complete, setRefusing } }: Pick<Parts
   const t = useRequestStrings();
   return (
     <ButtonRow>
-      <Button variant="outlined" label={t.refuse} onPress={() => setRefusing(true)} />
+      <Button variant="outlined" label={t.refuse} onPress={() => setRefusing(true)} className="grow md:grow-0" />
       <Button
         destructive
         label={t.complete}

@@ -3,7 +3,7 @@ import { isEditable } from "@expense/domain/claims";
 import Download from "lucide-react-native/icons/download";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { ItemDetailsFields } from "@expense/common/categories/ItemDetailsFields";
 import { useCategories } from "@expense/common/categories/use-categories";
@@ -26,6 +26,9 @@ import { useDetailStrings } from "./strings";
 import { useDetailsForm } from "./use-details-form";
 import { useReceipt, useReceiptActions } from "./use-receipt";
 import { ValuesCard } from "./ValuesCard";
+
+/** On a shorter phone the image gives up room, so that the categories start in sight. */
+const TALL_PHONE = 760;
 
 function SettledDetails({ item }: { item: NonNullable<Receipt["item"]> }) {
   const t = useDetailStrings();
@@ -56,6 +59,7 @@ function Detail({ receipt }: { receipt: Receipt }) {
   const common = useCommonStrings();
   const me = useMe();
   const isWide = useIsWide();
+  const imageHeight = useWindowDimensions().height < TALL_PHONE ? "h-44" : "h-64";
   const { id, item } = receipt;
   const isOwner = receipt.ownerId === me.id;
   const editable = isOwner && (!item?.claimStatus || isEditable(item.claimStatus));
@@ -94,7 +98,7 @@ function Detail({ receipt }: { receipt: Receipt }) {
     >
       <View className={isWide ? "flex-row items-start gap-6" : "gap-4"}>
         <View className={isWide ? "flex-1 web:sticky web:top-2" : ""}>
-          <ReceiptViewer receipt={receipt} className={isWide ? "h-[600px]" : "h-64"} />
+          <ReceiptViewer receipt={receipt} className={isWide ? "h-[600px]" : imageHeight} />
         </View>
         <View className={isWide ? "flex-1 gap-4" : "gap-4"}>
           <ReceiptNotices receipt={receipt} retake={isOwner ? actions.retake : undefined} />

@@ -79,13 +79,13 @@ export function ValuesCard({ receipt, isOwner }: { receipt: Receipt; isOwner: bo
         </Fact>
       ))}
       {!!payeeRegNo && <Fact label={t.regNo}>{payeeRegNo}</Fact>}
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
         <Icon icon={locked ? Lock : Hourglass} size={16} />
-        <Text variant="caption" className="flex-1">
+        <Text variant="caption" className="shrink grow basis-28 text-xs">
           {locked ? t.lockedNote : t.provisionalNote}
         </Text>
+        {isOwner && <Button variant="text" className="-my-2 -mr-3" label={action} onPress={() => setEditing(true)} />}
       </View>
-      {isOwner && <Button variant="text" className="-my-2 self-end" label={action} onPress={() => setEditing(true)} />}
       {editing && <ValuesDialog receipt={receipt} title={action} onClose={() => setEditing(false)} />}
     </Card>
   );
