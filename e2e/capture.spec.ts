@@ -52,6 +52,8 @@ test("acceptance check 2: a receipt captured offline waits, and is digitizing af
   await button(page, "Done (2)").tap();
   await expect(page.getByText("Waiting to upload")).toHaveCount(2);
   await screenshot(page, "home-offline");
+  const toasts = await page.getByTestId("toasts").boundingBox();
+  expect(toasts.y + toasts.height).toBeLessThan((await button(page, "Capture").boundingBox()).y);
   expect((await company.applicant.get("/receipts")).items).toEqual([]);
 
   await page.context().setOffline(false);

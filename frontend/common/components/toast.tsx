@@ -46,14 +46,15 @@ export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
   const segments: string[] = useSegments();
   const offset = bottom + (segments.includes("(tabs)") ? CLEAR_OF_TABS_AND_BUTTON : CLEAR_OF_FOOTER);
-  // The library avoids the keyboard only on iOS, so on Android a failed save would be told behind it.
+  // The library keeps a toast where it first showed, and avoids the keyboard only on iOS, so this view places it.
   return (
     <KeyboardStickyView
+      testID="toasts"
       pointerEvents="none"
       offset={{ opened: offset - CLEAR_OF_FOOTER }}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, { bottom: offset }]}
     >
-      <Toast config={config} position="bottom" bottomOffset={offset} avoidKeyboard={false} swipeable={false} />
+      <Toast config={config} position="bottom" bottomOffset={0} avoidKeyboard={false} swipeable={false} />
     </KeyboardStickyView>
   );
 }
