@@ -38,7 +38,11 @@ test("acceptance check 9: April's journal has a row for each item, and its claim
 
   const page = await openAdmin(open, company, /^Export/);
   await button(page, "New export").click();
+  await page.route("**/exports/preview?*", (route) => route.abort());
   await page.getByLabel("From", { exact: true }).fill("2025-04-01");
+  await expect(page.getByText("This could not be loaded")).toBeVisible();
+  await expect(button(page, "Export")).toBeDisabled();
+  await page.unrouteAll();
   await page.getByLabel("To", { exact: true }).fill("2025-04-30");
   await expect(page.getByText("1 claim, 2 items")).toBeVisible();
   await expect(page.getByText("1 older approved claim (¥3,300) would be left behind")).toBeVisible();

@@ -16,9 +16,9 @@ import { useNewExport } from "./use-new-export";
 
 export function NewExportScreen() {
   const t = useExportStrings();
-  const { control, preview, startFrom, submit, busy } = useNewExport();
+  const { control, preview, canStart, startFrom, submit, busy } = useNewExport();
   const formats = EXPORT_FORMATS.map((value) => ({ value, label: t.formats[value] }));
-  const footer = <Button label={t.start} busy={busy} disabled={preview?.data?.claimCount === 0} onPress={submit} />;
+  const footer = <Button label={t.start} busy={busy} disabled={!canStart} onPress={submit} />;
   return (
     <Screen title={t.create} footer={footer}>
       <Text variant="caption">{t.rangeHint}</Text>

@@ -16,6 +16,8 @@ export function useNewExport() {
     control: form.control,
     /** Null while the range is not one. Pressing Export then says why. */
     preview: range ? preview : null,
+    /** An export cannot be undone, so it waits until its figures show. */
+    canStart: !range || !!preview.data?.claimCount,
     startFrom: (day: Day) => form.setValue("from", day),
     ...useSubmit(form, async (body) => {
       const { id } = await call(exportsApi.create, { body });
