@@ -11,7 +11,7 @@ import {
   submittedClaim,
 } from "../backend/test/steps";
 import { samplePath } from "./support/browser";
-import { expect, screenshot, test } from "./support/fixtures";
+import { expect, screenshot, signIn, test } from "./support/fixtures";
 
 const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
 const shown = (page: Page, text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true });
@@ -256,4 +256,13 @@ test("the claims list and a claim's progress read in Japanese", async ({ open, c
   await expect(button(page, /大阪出張/)).toHaveCount(0);
   await button(page, /3月の経費/).click();
   await expect(page.getByText("鈴木 一郎さんが承認")).toBeVisible();
+});
+
+test("categories that cannot be loaded say so, and do not pass for none", async ({ open, company }) => {
+  await addItem(company, { receiptId: (await confirmedReceipt(company)).id });
+  const page = await open("web", null);
+  await page.route("**/categories", (route) => route.abort());
+  await signIn(page, "web", company.applicant.email);
+  await button(page, /¥3,300.*· …/).click();
+  await expect(page.getByText(/Check your connection/)).toBeVisible();
 });

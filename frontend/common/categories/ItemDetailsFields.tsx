@@ -27,10 +27,11 @@ type Props<Values extends Details, Parsed> = { control: Control<Values, unknown,
 /** What only the owner knows about an expense, in any form that has these fields. */
 export function ItemDetailsFields<Values extends Details, Parsed>(props: Props<Values, Parsed>) {
   const t = useStrings();
+  const { options, hint } = useCategories();
   const field = (name: keyof Details) => ({ ...props, name: name as FieldPath<Values>, label: t.labels[name] });
   return (
     <>
-      <ChoiceField {...field("categoryId")} chips options={useCategories().options} />
+      <ChoiceField {...field("categoryId")} chips options={options} hint={hint} />
       <TextField {...field("purpose")} limit={MAX_NOTE_LENGTH} />
       <TextField {...field("attendees")} limit={MAX_NOTE_LENGTH} />
       <ChoiceField {...field("paidBy")} chips options={PAYERS.map((value) => ({ value, label: t.payers[value] }))} />

@@ -24,11 +24,11 @@ type Props = { lines: CardLine[]; onSubmit: (details: z.output<typeof schema>) =
 export function MakeItemsDialog({ lines, ...dialog }: Props) {
   const t = useLineStrings();
   const form = useSchemaForm(schema, { categoryId: null, purpose: "" });
-  const categories = useCategories().options;
+  const { options, hint } = useCategories();
   return (
     <FormDialog title={t.makeItems(lines.length)} form={form} submitLabel={t.create} {...dialog}>
       {lines.some(({ hasLikelyReceipt }) => hasLikelyReceipt) && <Notice tone="warning" message={t.receiptWarning} />}
-      <ChoiceField chips control={form.control} name="categoryId" label={t.category} options={categories} />
+      <ChoiceField chips control={form.control} name="categoryId" label={t.category} options={options} hint={hint} />
       <TextField
         control={form.control}
         name="purpose"
