@@ -108,7 +108,7 @@ test("labels print alone, and a barcode from elsewhere asks for its company", as
   await company.admin.patch("/company", { name });
   const page = await open("web", company.operator);
   async function chooseCompany() {
-    await page.getByLabel("Find a company by name").fill(name);
+    await page.getByLabel("Find a company").fill(name);
     await page.getByRole("combobox", { name: "Company" }).selectOption({ label: name });
   }
   await scan(page, "ext-77");

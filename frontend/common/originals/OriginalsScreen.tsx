@@ -54,7 +54,7 @@ export function OriginalsScreen() {
       <PagedList
         list={list}
         renderRow={(receipt) => <OriginalRow receipt={receipt} onAccept={() => startAccepting(receipt.id)} />}
-        empty={{ icon: Archive, title: t.empty }}
+        empty={{ icon: Archive, title: t.empty, message: t.emptyHint }}
       />
       {!!acceptance && (
         <FormDialog title={t.accept} submitLabel={t.confirmAccept} {...acceptance}>

@@ -8,7 +8,7 @@ export const useIntakeStrings = defineStrings({
     barcode: "Batch barcode",
     open: "Open batch",
     company: "Company",
-    companyName: "Find a company by name",
+    companyName: "Find a company",
     labels: "Batch labels",
     labelsHint: "Put one label on each envelope that a company's mailbox sends. Its barcode names the company.",
     sheets: "Labels",

@@ -59,7 +59,7 @@ export const useDetailStrings = defineStrings({
     taxAt: (rate) => `消費税 ${rate}%`,
     taxOf: (tax, gross) => `${tax}（対象 ${gross}）`,
     notRead: "未確定",
-    provisionalNote: "オペレーターが内容を確認して確定します。",
+    provisionalNote: "オペレーターが確認して確定します。",
     lockedNote: "確定済みのため変更できません。",
     editValues: "値を入力",
     requestCorrection: "修正を依頼",
