@@ -93,7 +93,7 @@ test("a photo is read by the real reader, and goes from the viewfinder to an app
   await openViewfinder(page);
   await screenshot(page, "capture");
   await button(page, "Take a photo").tap();
-  await expect(page.getByText(/¥845\s*Dec 3, 2026/)).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText(/^¥845\s*Dec 3, 2026$/)).toBeVisible({ timeout: 60_000 });
   await screenshot(page, "capture-read");
   await button(page, "Done (1)").tap();
 
@@ -138,7 +138,7 @@ test("known fault 10: a cut-off photo prompts a retake, which becomes a new vers
   await screenshot(page, "capture-cut-off");
   await button(page, "Retake").tap();
   await button(page, "Take a photo").tap();
-  await expect(page.getByText(/¥845\s*Dec/)).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText(/^¥845\s*Dec 3, 2026$/)).toBeVisible({ timeout: 60_000 });
   expect((await company.applicant.get("/receipts")).items).toMatchObject([{ image: { version: 2 } }]);
 });
 

@@ -175,6 +175,7 @@ test("a month goes through all four roles by keyboard alone", async ({ open, com
     await admin.goTo(/^Admin/, "Search receipts");
     await admin.type("Payee", "Canary\n");
     await admin.press(/Canary Taxi/);
+    await admin.sees("Kept until");
     await admin.press("Back");
     await expect(admin.find("button", /Canary Taxi/)).toBeFocused();
     await expect(admin.find("textbox", "Payee")).toHaveValue("Canary");
