@@ -132,13 +132,18 @@ export const findIssuer = (id: string): Issuer | undefined => CATALOGUE.find((is
 
 const KATAKANA_OFFSET = "ア".charCodeAt(0) - "あ".charCodeAt(0);
 
-const searchable = (text: string) =>
+const wordsOf = (text: string) =>
   text
     .normalize("NFKC")
     .toLowerCase()
-    .replace(/[\s・-]/g, "")
-    .replace(/[ぁ-ゖ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_OFFSET));
+    .replace(/[ぁ-ゖ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_OFFSET))
+    .split(/[\s・-]/);
 
 /** Matches either name, whatever the width, case, spacing or kind of kana. */
-export const issuerMatches = ({ id, name }: Issuer, typed: string): boolean =>
-  [id, name.ja, name.en].some((text) => searchable(text).includes(searchable(typed)));
+export function issuerMatches({ id, name }: Issuer, typed: string): boolean {
+  const wanted = wordsOf(typed).join("");
+  // A match runs over a space only from a word's start, or "suica" would find "Mitsui Card".
+  const fits = (word: string, index: number, words: string[]) =>
+    word.includes(wanted) || words.slice(index).join("").startsWith(wanted);
+  return [id, name.ja, name.en].some((text) => wordsOf(text).some(fits));
+}
