@@ -2,7 +2,8 @@
 const SERVER_STATES = /^(08|53|57P|58|25P03)\w*$/;
 const NETWORK_CODES = /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)$/;
 // The driver gives these no code.
-const DROPPED = /^(Connection terminated|Client has encountered a connection error|Query read timeout|timeout exceeded)/;
+const DROPPED =
+  /^(Connection terminated|Client has encountered a connection error|Query read timeout|timeout exceeded)/;
 
 /** Whether the database failed for a reason that passes, so that the same call is worth making again. */
 export function isOutage(error: unknown): boolean {
